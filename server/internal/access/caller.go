@@ -1,0 +1,59 @@
+// Package access authenticates a request and defines what its caller may see.
+package access
+
+import (
+	"context"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"hudur.app/server/internal/api"
+)
+
+// Caller is the authenticated author of a request. An operation whose OpenAPI security requirement
+// has no membership receives only UserID, TokenHash and Now.
+type Caller struct {
+	UserID    uuid.UUID
+	TokenHash []byte
+	// Now is the time at which the request was authenticated.
+	Now time.Time
+
+	MembershipID uuid.UUID
+	MasjidID     uuid.UUID
+	Role         api.Role
+	// ClassIDs is the caller's scope, from the membership_classes view. Queries filter by it.
+	ClassIDs []uuid.UUID
+	Location *time.Location
+	// Today is the date of Now in the masjid's time zone.
+	Today       time.Time
+	IsSuspended bool
+}
+
+type callerKey struct{}
+
+// WithCaller returns a context that carries caller.
+func WithCaller(ctx context.Context, caller *Caller) context.Context {
+	return context.WithValue(ctx, callerKey{}, caller)
+}
+
+// GetCaller returns the request's caller, or nil in an operation that needs no session token.
+func GetCaller(ctx context.Context) *Caller {
+	caller, _ := ctx.Value(callerKey{}).(*Caller)
+	return caller
+}
+
+// IsStaff reports whether the caller is an admin or a teacher.
+func (c *Caller) IsStaff() bool {
+	return c.Role == api.RoleAdmin || c.Role == api.RoleTeacher
+}
+
+// CanSeeClass reports whether classID is in the caller's scope.
+func (c *Caller) CanSeeClass(classID uuid.UUID) bool {
+	return slices.Contains(c.ClassIDs, classID)
+}
+
+// CanTeachClass reports whether the caller is a teacher of classID or an admin of its masjid.
+func (c *Caller) CanTeachClass(classID uuid.UUID) bool {
+	return c.IsStaff() && c.CanSeeClass(classID)
+}

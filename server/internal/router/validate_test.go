@@ -1,0 +1,47 @@
+package router_test
+
+import (
+	"net/http"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"hudur.app/server/internal/api"
+	"hudur.app/server/internal/testserver"
+)
+
+func TestValidate_RefusesAMalformedBody(t *testing.T) {
+	t.Parallel()
+	for name, body := range map[string]string{
+		"empty":         ``,
+		"truncated":     `{"email":`,
+		"wrong type":    `{"email": 1, "password": "x"}`,
+		"NUL character": `{"email": "a\u0000", "password": "x"}`,
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			rawBody := testserver.RawBody{ContentType: "application/json", Data: []byte(body)}
+
+			response := testserver.New(t).Send(testserver.SignedOut, http.MethodPost, "/auth/login", rawBody)
+
+			response.RequireError(http.StatusUnprocessableEntity, "invalid_input")
+		})
+	}
+}
+
+func TestValidate_NamesTheLimitOfAnOversizedBody(t *testing.T) {
+	t.Parallel()
+	body := api.Credentials{Email: strings.Repeat("a", 1<<20), Password: "x"}
+
+	response := testserver.New(t).Send(testserver.SignedOut, http.MethodPost, "/auth/login", body)
+
+	require.Contains(t, response.RequireError(http.StatusRequestEntityTooLarge, "body_too_large").Message, "1048576")
+}
+
+func TestValidate_NamesAnInvalidPathParameter(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+
+	server.Get(server.CreateSchool(2).Teacher, "/classes/1/snapshot").RequireFieldError("classId", "invalid")
+}

@@ -1,0 +1,32 @@
+-- name: ListSchedules :many
+SELECT
+    c.id AS class_id, c.name AS class_name, c.room, c.archived_on, s.valid_from, s.weekdays, s.duration_min,
+    (extract(epoch FROM s.start_time) / 60)::int AS start_minute
+FROM classes c
+JOIN class_schedules s ON s.class_id = c.id
+WHERE c.id = ANY(sqlc.arg(class_ids)::uuid[])
+ORDER BY c.name, c.id, s.valid_from;
+
+-- name: ListClassCancellations :many
+SELECT c.id AS class_id, x.from_date, x.to_date, x.reason
+FROM classes c
+JOIN cancellations x ON x.masjid_id = c.masjid_id AND (x.class_id IS NULL OR x.class_id = c.id)
+WHERE c.id = ANY(sqlc.arg(class_ids)::uuid[]) AND x.to_date >= @from_date AND x.from_date <= @to_date
+ORDER BY x.class_id NULLS LAST, x.from_date, x.id;
+
+-- name: ListRegisterSummaries :many
+SELECT
+    s.class_id, s.date, s.register_taken_at, teacher.display_name AS taken_by,
+    counts.present_count, counts.absent_count, counts.late_count, counts.excused_count
+FROM class_sessions s
+JOIN memberships teacher ON teacher.id = s.taken_by
+CROSS JOIN LATERAL (
+    SELECT
+        count(*) FILTER (WHERE m.status = 'present')::int AS present_count,
+        count(*) FILTER (WHERE m.status = 'absent')::int AS absent_count,
+        count(*) FILTER (WHERE m.status = 'late')::int AS late_count,
+        count(*) FILTER (WHERE m.status = 'excused')::int AS excused_count
+    FROM effective_marks m
+    WHERE m.class_id = s.class_id AND m.date = s.date
+) counts
+WHERE s.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND s.date >= @from_date AND s.date <= @to_date;
