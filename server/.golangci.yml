@@ -3,7 +3,20 @@ run:
   allow-parallel-runners: true
 linters:
   default: standard
-  enable: [bodyclose, depguard, errorlint, forbidigo, gocritic, modernize, nilerr, revive, testifylint, unconvert, unparam]
+  enable:
+    [
+      bodyclose,
+      depguard,
+      errorlint,
+      forbidigo,
+      gocritic,
+      modernize,
+      nilerr,
+      revive,
+      testifylint,
+      unconvert,
+      unparam,
+    ]
   settings:
     forbidigo:
       forbid:
@@ -14,13 +27,25 @@ linters:
         features:
           files: ['**/internal/**', '!**/internal/router/**', '!$test']
           deny:
-            - { pkg: hudur.app/server/internal/account, desc: &feature only the router imports a feature }
+            - {
+                pkg: hudur.app/server/internal/account,
+                desc: &feature only the router imports a feature,
+              }
             - { pkg: hudur.app/server/internal/class, desc: *feature }
             - { pkg: hudur.app/server/internal/register, desc: *feature }
         production:
-          files: ['**/cmd/**', '**/internal/**', '!**/internal/testserver/**', '!$test']
+          files:
+            [
+              '**/cmd/**',
+              '**/internal/**',
+              '!**/internal/testserver/**',
+              '!$test',
+            ]
           deny:
-            - { pkg: hudur.app/server/dev, desc: &dev the production binary holds no stand-in or seed }
+            - {
+                pkg: hudur.app/server/dev,
+                desc: &dev the production binary holds no stand-in or seed,
+              }
             - { pkg: hudur.app/server/internal/devdb, desc: *dev }
             - { pkg: hudur.app/server/internal/factory, desc: *dev }
             - { pkg: hudur.app/server/internal/testserver, desc: *dev }

@@ -23,7 +23,8 @@ sql:
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
           - db_type: uuid
             nullable: true
-            go_type: { import: github.com/google/uuid, type: UUID, pointer: true }
+            go_type:
+              { import: github.com/google/uuid, type: UUID, pointer: true }
           - { db_type: date, go_type: time.Time }
           - db_type: date
             nullable: true

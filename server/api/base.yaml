@@ -19,7 +19,12 @@ components:
       description: The membership that the request acts as. Optional when the user has exactly one.
   parameters:
     ClassId:
-      { name: classId, in: path, required: true, schema: { type: string, format: uuid } }
+      {
+        name: classId,
+        in: path,
+        required: true,
+        schema: { type: string, format: uuid },
+      }
   responses:
     Failure:
       description: The request was refused or failed.
@@ -31,8 +36,13 @@ components:
       type: object
       required: [code, message]
       properties:
-        code: { type: string, description: A stable identifier that the app translates. }
-        message: { type: string, description: Technical English for developers. }
+        code:
+          {
+            type: string,
+            description: A stable identifier that the app translates.,
+          }
+        message:
+          { type: string, description: Technical English for developers. }
         fieldErrors:
           type: array
           items: { $ref: '#/components/schemas/FieldError' }
@@ -41,9 +51,14 @@ components:
       type: object
       required: [field, code]
       properties:
-        field: { type: string, description: 'A dotted path, such as marks.0.status.' }
+        field:
+          {
+            type: string,
+            description: 'A dotted path, such as marks.0.status.',
+          }
         code: { type: string }
-        limit: { type: integer, description: The bound that the value violates. }
+        limit:
+          { type: integer, description: The bound that the value violates. }
     Role:
       type: string
       enum: [admin, teacher, learner]

@@ -64,10 +64,12 @@ components:
         memberships:
           type: array
           items: { $ref: '#/components/schemas/Membership' }
-        readAt: { type: string, format: date-time, description: The server's time. }
+        readAt:
+          { type: string, format: date-time, description: The server's time. }
     Membership:
       type: object
-      required: [id, role, displayName, masjidId, masjidName, timezone, isSuspended]
+      required:
+        [id, role, displayName, masjidId, masjidName, timezone, isSuspended]
       properties:
         id: { type: string, format: uuid }
         role: { $ref: '#/components/schemas/Role' }
@@ -75,4 +77,8 @@ components:
         masjidId: { type: string, format: uuid }
         masjidName: { type: string }
         timezone: { type: string, description: The masjid's IANA time zone. }
-        isSuspended: { type: boolean, description: Whether the provider has suspended the masjid. }
+        isSuspended:
+          {
+            type: boolean,
+            description: Whether the provider has suspended the masjid.,
+          }

@@ -44,7 +44,18 @@ components:
         readAt: { type: string, format: date-time }
     SchoolClass:
       type: object
-      required: [id, name, room, weekdays, startTime, durationMin, learnerCount, teacherNames, isArchived]
+      required:
+        [
+          id,
+          name,
+          room,
+          weekdays,
+          startTime,
+          durationMin,
+          learnerCount,
+          teacherNames,
+          isArchived,
+        ]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }

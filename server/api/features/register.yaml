@@ -72,14 +72,24 @@ paths:
 components:
   parameters:
     SessionDate:
-      { name: date, in: path, required: true, schema: { type: string, format: date } }
+      {
+        name: date,
+        in: path,
+        required: true,
+        schema: { type: string, format: date },
+      }
   schemas:
     Register:
       type: object
       required: [registerTakenAt, takenBy, entries, readAt]
       properties:
         registerTakenAt: { type: string, format: date-time, nullable: true }
-        takenBy: { type: string, nullable: true, description: The name of whoever saved it first. }
+        takenBy:
+          {
+            type: string,
+            nullable: true,
+            description: The name of whoever saved it first.,
+          }
         entries:
           type: array
           items: { $ref: '#/components/schemas/RegisterEntry' }
@@ -99,7 +109,8 @@ components:
           allOf: [{ $ref: '#/components/schemas/MarkStatus' }]
         clientUpdatedAt: { type: string, format: date-time, nullable: true }
         reportStatus: { $ref: '#/components/schemas/ReportStatus' }
-        flaggedAbsenceCount: { $ref: '#/components/schemas/FlaggedAbsenceCount' }
+        flaggedAbsenceCount:
+          { $ref: '#/components/schemas/FlaggedAbsenceCount' }
     FlaggedAbsenceCount:
       type: integer
       description: The learner's absences from this class in the last 30 days. Present only from 3 up.
@@ -150,7 +161,12 @@ components:
       type: object
       required: [fromDate, learners, enrolments, reports, registers, readAt]
       properties:
-        fromDate: { type: string, format: date, description: The first date that the snapshot covers. }
+        fromDate:
+          {
+            type: string,
+            format: date,
+            description: The first date that the snapshot covers.,
+          }
         learners:
           type: array
           description: In register order.
@@ -172,7 +188,8 @@ components:
       properties:
         learnerId: { type: string, format: uuid }
         displayName: { type: string }
-        flaggedAbsenceCount: { $ref: '#/components/schemas/FlaggedAbsenceCount' }
+        flaggedAbsenceCount:
+          { $ref: '#/components/schemas/FlaggedAbsenceCount' }
     SnapshotEnrolment:
       type: object
       required: [learnerId, startsOn]

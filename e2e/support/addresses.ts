@@ -1,0 +1,5 @@
+export const PREVIEW_PORT = Number(process.env.E2E_PORT ?? 18080);
+export const API_PORT = PREVIEW_PORT + 1;
+
+export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+export const API_URL = `http://127.0.0.1:${API_PORT}`;

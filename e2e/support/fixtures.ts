@@ -1,0 +1,46 @@
+import '../../src/i18n';
+
+import { expect, test as base } from '@playwright/test';
+import i18next from 'i18next';
+
+import { captureScreen } from './captureScreen';
+import { Phone } from './Phone';
+import { createDemo, createSchool, type Demo, type School } from './server';
+
+export interface PhoneOptions {
+  fontScale: number;
+}
+
+interface Fixtures {
+  /** Fails the test if the app throws, or contacts a host other than loopback. */
+  phone: Phone;
+  /** A new masjid with a class of 12. */
+  school: School;
+  demo: Demo;
+  /** Checks the current screen's accessibility and saves it as build/screenshots/<name>.<variant>.png. */
+  capture: (name: string) => Promise<void>;
+}
+
+export const test = base.extend<Fixtures & PhoneOptions>({
+  fontScale: [1, { option: true }],
+  phone: async ({ context, locale, fontScale }, provide) => {
+    const problems: string[] = [];
+    context.on('weberror', event => problems.push(String(event.error().stack)));
+    context.on('request', request => {
+      if (/^https?:\/\/(?!127\.0\.0\.1:)/.test(request.url())) {
+        problems.push(`Request to another host: ${request.url()}`);
+      }
+    });
+    await i18next.changeLanguage(locale);
+    await provide(new Phone(context, fontScale));
+    expect(problems).toEqual([]);
+  },
+  school: async ({}, provide) => provide(await createSchool(12)),
+  demo: async ({}, provide) => provide(await createDemo()),
+  capture: ({ phone }, provide, { project }) =>
+    provide(name =>
+      captureScreen(phone.page, name, project.name.replace('screens-', '')),
+    ),
+});
+
+export { expect };

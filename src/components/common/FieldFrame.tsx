@@ -1,0 +1,83 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { radius, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../store/ThemeContext';
+import { AppText } from './AppText';
+
+export interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** The label above a control, and its error or hint below. */
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<FieldFrameProps>) {
+  const styles = useStyles();
+  const note = error ?? hint;
+  return (
+    <View style={styles.frame}>
+      <AppText variant="label">{label}</AppText>
+      {children}
+      {!!note && (
+        <AppText
+          variant="caption"
+          color={error ? 'danger' : 'textMuted'}
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+        >
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** The outlined box of a text or picker field. */
+export function FieldBox({
+  isFocused,
+  isInvalid,
+  children,
+}: PropsWithChildren<{ isFocused?: boolean; isInvalid: boolean }>) {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.box,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  frame: { gap: 6 },
+  box: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingStart: 14,
+    paddingEnd: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+  },
+  focused: {
+    borderColor: colors.primary,
+    boxShadow: `0 0 0 1px ${colors.primary}`,
+  },
+  invalid: {
+    borderColor: colors.danger,
+    boxShadow: `0 0 0 1px ${colors.danger}`,
+  },
+}));

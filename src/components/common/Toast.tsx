@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, spacing } from '../../constants/theme';
+import { useTheme } from '../../store/ThemeContext';
+import { EntranceView } from '../animations/EntranceView';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+const ACTION_BAR_CLEARANCE = 92;
+
+export interface ToastProps {
+  message: string;
+  tone: 'success' | 'danger';
+}
+
+export function Toast({ message, tone }: ToastProps) {
+  const backgroundColor = useTheme().colors[tone];
+  const bottom = useSafeAreaInsets().bottom + ACTION_BAR_CLEARANCE;
+  return (
+    <EntranceView
+      role="status"
+      offsetY={24}
+      style={[styles.toast, { bottom, backgroundColor }]}
+    >
+      <Icon
+        name={tone === 'success' ? 'check-circle' : 'alert-circle'}
+        color="onFill"
+        size={20}
+      />
+      <AppText variant="bodyStrong" color="onFill">
+        {message}
+      </AppText>
+    </EntranceView>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    alignSelf: 'center',
+    maxWidth: '90%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.sheet,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { joinDetails } from '../../i18n/formatText';
+import type { TrackedSession } from '../../services/register/sessionStates';
+import { useMembership } from '../../store/AccountContext';
+import { useDates } from '../../store/DatesContext';
+import { RowGroup } from '../common/Card';
+import { IconBox } from '../common/IconBox';
+import { ListRow } from '../common/ListRow';
+import { Section } from '../layout/Section';
+import {
+  describeSession,
+  sessionAppearances,
+  SessionRow,
+} from '../register/SessionRow';
+
+export function TodaysClasses({ sessions }: { sessions: TrackedSession[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDates();
+  const Row =
+    useMembership().role === 'learner' ? LearnerSessionRow : StaffSessionRow;
+  const todaysSessions = sessions.filter(({ date }) => date === dates.today);
+  const nextSession = sessions.find(({ state }) => state === 'upcoming');
+  const openClasses = () => navigation.navigate('Classes');
+
+  return (
+    <Section
+      title={t('home.todaysClasses')}
+      action={{ label: t('classes.title'), onPress: openClasses }}
+    >
+      <RowGroup>
+        {todaysSessions.map(session => (
+          <Row key={session.classId} session={session} />
+        ))}
+        {todaysSessions.length === 0 && (
+          <ListRow
+            title={t('home.noClassesToday')}
+            subtitle={
+              nextSession &&
+              t('home.nextClass', {
+                details: joinDetails(
+                  nextSession.className,
+                  dates.formatInstant(nextSession.startsAt),
+                ),
+              })
+            }
+            leading={<IconBox icon="calendar-blank-outline" tone="neutral" />}
+            onPress={openClasses}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function StaffSessionRow({ session }: { session: TrackedSession }) {
+  const { t } = useTranslation();
+  const subtitle = joinDetails(
+    useDates().formatTime(session.startsAt),
+    describeSession(t, session),
+  );
+  return (
+    <SessionRow {...session} title={session.className} subtitle={subtitle} />
+  );
+}
+
+function LearnerSessionRow({ session }: { session: TrackedSession }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDates();
+  const { state, classId } = session;
+  return (
+    <ListRow
+      title={session.className}
+      subtitle={joinDetails(
+        dates.formatTimeRange(session.startsAt, session.endsAt),
+        describeSession(t, session),
+      )}
+      leading={<IconBox icon="school-outline" />}
+      pill={
+        state === 'past'
+          ? undefined
+          : {
+              label: t(`register.sessionStates.${state}`),
+              tone: sessionAppearances[state].tone,
+            }
+      }
+      onPress={() => navigation.navigate('ClassDetail', { classId })}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '../../components/common/Avatar';
+import { Button } from '../../components/common/Button';
+import { RowGroup } from '../../components/common/Card';
+import { IconBox } from '../../components/common/IconBox';
+import { ListRow } from '../../components/common/ListRow';
+import { OptionSheet } from '../../components/common/OptionSheet';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import {
+  LanguageSheet,
+  useLanguageName,
+} from '../../components/settings/LanguageSheet';
+import { useConfirmedSignOut } from '../../hooks/useAuthentication';
+import { useObservable } from '../../hooks/useObservable';
+import { APPEARANCES } from '../../services/startServices';
+import { useAccount } from '../../store/AccountContext';
+import { useServices } from '../../store/ServicesContext';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const services = useServices();
+  const account = useAccount();
+  const languageName = useLanguageName();
+  const appearance = useObservable(services.appearance);
+  const signOut = useConfirmedSignOut();
+  const [openSheet, setOpenSheet] = useState<'language' | 'appearance'>();
+  const closeSheet = () => setOpenSheet(undefined);
+
+  return (
+    <Screen title={t('settings.title')}>
+      <ScrollBody>
+        <RowGroup>
+          <ListRow
+            title={account.displayName}
+            subtitle={account.email}
+            leading={<Avatar name={account.displayName} size={44} />}
+          />
+        </RowGroup>
+        <RowGroup>
+          <ListRow
+            title={t('settings.language')}
+            subtitle={languageName}
+            leading={<IconBox icon="translate" />}
+            onPress={() => setOpenSheet('language')}
+          />
+          <ListRow
+            title={t('settings.appearance')}
+            subtitle={t(`settings.appearances.${appearance}`)}
+            leading={<IconBox icon="theme-light-dark" />}
+            onPress={() => setOpenSheet('appearance')}
+          />
+        </RowGroup>
+        <Button
+          variant="secondary"
+          icon="logout"
+          label={t('account.signOut.action')}
+          onPress={() => void signOut()}
+        />
+      </ScrollBody>
+      {openSheet === 'language' && <LanguageSheet onClose={closeSheet} />}
+      {openSheet === 'appearance' && (
+        <OptionSheet
+          title={t('settings.appearance')}
+          options={APPEARANCES.map(value => ({
+            value,
+            label: t(`settings.appearances.${value}`),
+          }))}
+          value={appearance}
+          onSelect={value => void services.appearance.save(value)}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}

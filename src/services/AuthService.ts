@@ -1,0 +1,133 @@
+import * as v from 'valibot';
+
+import type { Platform } from '../platform';
+import { createObservable } from '../utils/observable';
+import { configureApiClient, setApiCredentials } from './apiClient';
+import { accountResource } from './cache/resources';
+import { ACCOUNT_SCOPE, type ResponseCache } from './cache/ResponseCache';
+import { type Authentication, type Membership, signOut } from './generated';
+import { loadPreference, type Preference } from './preferences';
+import type { ServerClock } from './serverClock';
+
+const TOKEN_KEY = 'sessionToken';
+/** A slower response, such as one that spanned a suspension of the app, says little about the time. */
+const MAX_CLOCK_SYNC_LATENCY_MS = 15_000;
+
+export interface SignedInState extends Authentication {
+  status: 'signedIn';
+  /** The membership on screen. Undefined when the user has none. */
+  membership: Membership | undefined;
+}
+
+export type AuthState = SignedInState | { status: 'signedOut' | 'expired' };
+
+/** Null when signed out. iOS keeps the keychain when the app is deleted, but not this. */
+const vSessionFlag = v.nullable(
+  v.object({ membershipId: v.optional(v.string()) }),
+);
+
+/** Owns the session token, the account and the selected membership. */
+export class AuthService {
+  readonly state = createObservable<AuthState>({ status: 'signedOut' });
+
+  private constructor(
+    private readonly platform: Platform,
+    private readonly cache: ResponseCache,
+    private readonly clock: ServerClock,
+    private readonly sessionFlag: Preference<v.InferInput<typeof vSessionFlag>>,
+  ) {}
+
+  /** Restores the last sign-in with no network request. */
+  static async load(
+    platform: Platform,
+    cache: ResponseCache,
+    clock: ServerClock,
+  ): Promise<AuthService> {
+    const { preferences, keystore } = platform;
+    const flag = await loadPreference(
+      preferences,
+      'session',
+      vSessionFlag,
+      null,
+    );
+    const auth = new AuthService(platform, cache, clock, flag);
+    configureApiClient(platform, refusedToken => {
+      if (refusedToken === auth.getSignedInState()?.token) {
+        void auth.endSession('expired');
+      }
+    });
+
+    const account = cache.read(accountResource);
+    if (flag.get() && account) {
+      // A keystore that cannot decrypt the token leaves the user able to sign in again.
+      const token = await keystore.getItem(TOKEN_KEY).catch(() => null);
+      if (token) {
+        auth.publishState({ token, account });
+      }
+    }
+    return auth;
+  }
+
+  /** Stores the result of signing in or joining. */
+  async startSession({ token, account }: Authentication): Promise<void> {
+    await this.clock.syncWithServer(account.readAt);
+    await this.platform.keystore.setItem(TOKEN_KEY, token);
+    this.cache.clear();
+    this.cache.write(accountResource, account);
+    await this.sessionFlag.save({ membershipId: account.memberships[0]?.id });
+    this.publishState({ token, account });
+  }
+
+  /** Fetches the account and the server's time. */
+  async refreshAccount(): Promise<void> {
+    const token = this.getSignedInState()?.token;
+    const startTime = Date.now();
+    const account = await this.cache.refresh(accountResource);
+    if (!token || token !== this.getSignedInState()?.token) {
+      return;
+    }
+    const membershipIds = account.memberships.map(({ id }) => id);
+    this.cache.deleteOtherScopes([ACCOUNT_SCOPE, ...membershipIds]);
+    this.publishState({ token, account });
+    if (Date.now() - startTime <= MAX_CLOCK_SYNC_LATENCY_MS) {
+      await this.clock.syncWithServer(account.readAt);
+    }
+  }
+
+  async selectMembership(membershipId: string): Promise<void> {
+    await this.sessionFlag.save({ membershipId });
+    const state = this.getSignedInState();
+    if (state) {
+      this.publishState(state);
+    }
+  }
+
+  /** Signs out at once, also offline. Queued registers stay on the phone. */
+  signOut(): Promise<void> {
+    // If the request fails, the server's token expires unused.
+    signOut().catch(() => undefined);
+    return this.endSession('signedOut');
+  }
+
+  getSignedInState(): SignedInState | undefined {
+    const state = this.state.get();
+    return state.status === 'signedIn' ? state : undefined;
+  }
+
+  private publishState({ token, account }: Authentication): void {
+    const selectedId = this.sessionFlag.get()?.membershipId;
+    const membership =
+      account.memberships.find(({ id }) => id === selectedId) ??
+      account.memberships[0];
+    setApiCredentials({ token, membershipId: membership?.id });
+    this.state.set({ status: 'signedIn', token, account, membership });
+  }
+
+  private async endSession(status: 'signedOut' | 'expired'): Promise<void> {
+    setApiCredentials({});
+    this.state.set({ status });
+    this.cache.clear();
+    await this.sessionFlag.save(null);
+    await this.platform.keystore.removeItem(TOKEN_KEY);
+  }
+}

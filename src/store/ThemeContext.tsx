@@ -1,0 +1,30 @@
+import { createContext, type PropsWithChildren, use } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { type Theme, themes } from '../constants/theme';
+import { useObservable } from '../hooks/useObservable';
+import { useServices } from './ServicesContext';
+
+const ThemeContext = createContext<Theme>(themes.light);
+
+export function ThemeProvider({ children }: PropsWithChildren) {
+  const appearance = useObservable(useServices().appearance);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = themes[appearance === 'system' ? systemScheme : appearance];
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** Builds a style sheet for each theme, and returns the hook that selects the current one. */
+export function createThemedStyles<
+  Styles extends StyleSheet.NamedStyles<Styles>,
+>(buildStyles: (colors: Theme['colors']) => Styles): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(themes.light.colors));
+  const darkStyles = StyleSheet.create(buildStyles(themes.dark.colors));
+  return function useStyles() {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}
