@@ -93,7 +93,13 @@ export default defineConfig(
     },
   },
   {
+    // `expect(fake.method)` reads a mock and never calls it.
+    files: ['**/*.test.{ts,tsx}'],
+    rules: { '@typescript-eslint/unbound-method': 'off' },
+  },
+  {
     files: ['src/platform/native/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
     rules: { 'no-restricted-imports': ['error', { patterns: [devImports] }] },
   },
 );

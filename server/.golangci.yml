@@ -27,12 +27,26 @@ linters:
         features:
           files: ['**/internal/**', '!**/internal/router/**', '!$test']
           deny:
-            - {
-                pkg: hudur.app/server/internal/account,
-                desc: &feature only the router imports a feature,
-              }
+            - pkg: hudur.app/server/internal/socket
+              desc: &feature only the router imports a feature
+            - { pkg: hudur.app/server/internal/absence, desc: *feature }
+            - { pkg: hudur.app/server/internal/account, desc: *feature }
+            - { pkg: hudur.app/server/internal/calendar, desc: *feature }
             - { pkg: hudur.app/server/internal/class, desc: *feature }
+            - { pkg: hudur.app/server/internal/export, desc: *feature }
+            - { pkg: hudur.app/server/internal/file, desc: *feature }
+            - { pkg: hudur.app/server/internal/homework, desc: *feature }
+            - { pkg: hudur.app/server/internal/importer, desc: *feature }
+            - { pkg: hudur.app/server/internal/invite, desc: *feature }
+            - { pkg: hudur.app/server/internal/member, desc: *feature }
+            - { pkg: hudur.app/server/internal/notice, desc: *feature }
+            - { pkg: hudur.app/server/internal/notification, desc: *feature }
+            - { pkg: hudur.app/server/internal/office, desc: *feature }
+            - { pkg: hudur.app/server/internal/onboarding, desc: *feature }
+            - { pkg: hudur.app/server/internal/quiz, desc: *feature }
             - { pkg: hudur.app/server/internal/register, desc: *feature }
+            - { pkg: hudur.app/server/internal/resource, desc: *feature }
+            - { pkg: hudur.app/server/internal/verse, desc: *feature }
         production:
           files:
             [

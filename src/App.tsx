@@ -8,6 +8,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 import type { Platform } from './platform';
 import { StartupErrorScreen } from './screens/shared/StartupErrorScreen';
 import { type Services, startServices } from './services/startServices';
+import { AppLockProvider } from './store/AppLockContext';
 import { ServicesContext } from './store/ServicesContext';
 import { ThemeProvider } from './store/ThemeContext';
 import { ToastProvider } from './store/ToastContext';
@@ -40,9 +41,11 @@ export function App({ platform }: { platform: Platform }) {
         <ServicesContext value={startup}>
           <ThemeProvider>
             <RootView>
-              <ToastProvider>
-                <RootNavigator />
-              </ToastProvider>
+              <AppLockProvider>
+                <ToastProvider>
+                  <RootNavigator />
+                </ToastProvider>
+              </AppLockProvider>
             </RootView>
           </ThemeProvider>
         </ServicesContext>

@@ -1,8 +1,15 @@
 import type { AppState, Platform } from '../../src/platform';
 import type { KeyValueStorage } from '../../src/platform/storage';
 import { createObservable, type Observable } from '../../src/utils/observable';
+import { browserAudio } from './audio';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { openBrowserDatabase } from './database';
+import { browserDeviceLock } from './deviceLock';
+import { browserFiles } from './files';
+import { browserLinks } from './links';
+import { browserPhotos } from './photos';
+import { browserPushGateway } from './pushGateway';
+import { browserSockets } from './sockets';
 
 function createBrowserStorage(prefix: string): KeyValueStorage {
   return {
@@ -56,5 +63,12 @@ export function createBrowserPlatform(apiBaseUrl: string): Platform {
     },
     haptics: { playSelection: () => undefined, playSuccess: () => undefined },
     dateTimePicker: { presentation: 'inline', Picker: BrowserDateTimePicker },
+    files: browserFiles,
+    links: browserLinks,
+    deviceLock: browserDeviceLock,
+    photos: browserPhotos,
+    audio: browserAudio,
+    pushGateway: browserPushGateway,
+    sockets: browserSockets,
   };
 }

@@ -7,9 +7,16 @@ import type { AppState, Platform } from '../../src/platform';
 import type { DateTimePickerProps } from '../../src/platform/dateTimePicker';
 import type { KeyValueStorage } from '../../src/platform/storage';
 import { createObservable } from '../../src/utils/observable';
+import { createFakeAudio } from './audio';
+import { createFakeDeviceLock } from './deviceLock';
 import { FAKE_API_URL } from './FakeServer';
+import { createFakeFiles } from './files';
 import { InMemoryDatabase } from './InMemoryDatabase';
+import { createFakeLinks } from './links';
+import { createFakePhotos } from './photos';
+import { createFakePushGateway } from './pushGateway';
 import { SeededServer } from './SeededServer';
+import { createFakeSockets } from './sockets';
 
 function createInMemoryStorage(): KeyValueStorage {
   const items = new Map<string, string>();
@@ -48,6 +55,13 @@ export async function createFakePlatform() {
     },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     dateTimePicker: { presentation: 'dialog', Picker: FakeDateTimePicker },
+    files: createFakeFiles(),
+    links: createFakeLinks(),
+    deviceLock: createFakeDeviceLock(),
+    photos: createFakePhotos(),
+    audio: createFakeAudio(),
+    pushGateway: createFakePushGateway(),
+    sockets: createFakeSockets(),
   } satisfies Platform;
   return { ...platform, server, database };
 }

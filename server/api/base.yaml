@@ -25,6 +25,11 @@ components:
         required: true,
         schema: { type: string, format: uuid },
       }
+    PageCursor:
+      name: cursor
+      in: query
+      description: The nextCursor of the previous page.
+      schema: { type: string, maxLength: 200 }
   responses:
     Failure:
       description: The request was refused or failed.
@@ -59,6 +64,15 @@ components:
         code: { type: string }
         limit:
           { type: integer, description: The bound that the value violates. }
+    Name:
+      description: A name or title in a request.
+      type: string
+      maxLength: 200
+      pattern: '\S'
+    LongText:
+      description: Instructions, a notice, an answer or feedback in a request.
+      type: string
+      maxLength: 20000
     Role:
       type: string
       enum: [admin, teacher, learner]

@@ -206,6 +206,13 @@ components:
       schema:
         type: string
         format: uuid
+    PageCursor:
+      name: cursor
+      in: query
+      description: The nextCursor of the previous page.
+      schema:
+        type: string
+        maxLength: 200
     SessionDate:
       name: date
       in: path
@@ -252,6 +259,15 @@ components:
         limit:
           type: integer
           description: The bound that the value violates.
+    Name:
+      description: A name or title in a request.
+      type: string
+      maxLength: 200
+      pattern: \S
+    LongText:
+      description: Instructions, a notice, an answer or feedback in a request.
+      type: string
+      maxLength: 20000
     Role:
       type: string
       enum:

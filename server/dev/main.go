@@ -3,16 +3,19 @@
 package main
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"log/slog"
 	"net"
 	"os"
 	"os/signal"
+	"path/filepath"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
 
+	"hudur.app/server/dev/standin"
 	"hudur.app/server/internal/backend"
 	"hudur.app/server/internal/database"
 	"hudur.app/server/internal/devdb"
@@ -22,6 +25,8 @@ import (
 type config struct {
 	Host string `env:"HOST" envDefault:"127.0.0.1"`
 	Port string `env:"PORT" envDefault:"8080"`
+	// PublicURL defaults to the address that the server listens on.
+	PublicURL string `env:"PUBLIC_URL"`
 	// IsTemporary selects a new database that is dropped on exit, in place of DATABASE_URL's.
 	IsTemporary bool `env:"TEMPORARY_DATABASE"`
 }
@@ -50,8 +55,20 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 	defer closeDatabase()
+	mediaDirectory := filepath.Join(os.TempDir(), db.Pool.Config().ConnConfig.Database+"_media")
+	if err := os.MkdirAll(mediaDirectory, 0o700); err != nil {
+		return fmt.Errorf("create media directory: %w", err)
+	}
+	if config.IsTemporary {
+		defer os.RemoveAll(mediaDirectory)
+	}
 
-	services := &backend.Services{DB: db, Logger: slog.Default(), Now: backend.ReadSystemClock}
+	services, err := backend.NewServices(db, slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})))
+	if err != nil {
+		return err
+	}
+	standIns := standin.Install(services, cmp.Or(config.PublicURL, "http://"+listener.Addr().String()), mediaDirectory)
+	standIns.Mailer.Output, standIns.Relay.Output = os.Stdout, os.Stdout
 	accounts, err := readAccounts()
 	if err != nil {
 		return err
@@ -59,13 +76,14 @@ func runServer(ctx context.Context) error {
 	if err := seedEmptyDatabase(ctx, services, accounts); err != nil {
 		return err
 	}
-	apiHandler, err := router.New(services)
+	server, err := router.New(services)
 	if err != nil {
 		return err
 	}
-	fmt.Printf("API: http://%s\n", listener.Addr())
+	server.Handler = addDevRoutes(server.Handler, services, standIns, accounts)
+	fmt.Println("API:", services.PublicURL)
 	printAccounts(accounts)
-	return router.Serve(ctx, listener, newDevRouter(services, accounts, apiHandler))
+	return server.Run(ctx, listener)
 }
 
 func openDatabase(ctx context.Context, isTemporary bool) (db *database.DB, closeDatabase func(), err error) {

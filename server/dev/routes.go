@@ -6,34 +6,31 @@ import (
 	"slices"
 	"strconv"
 
-	"github.com/go-chi/chi/v5"
-	"github.com/go-chi/chi/v5/middleware"
 	"github.com/go-chi/cors"
 
 	"hudur.app/server/dev/seed"
+	"hudur.app/server/dev/standin"
 	"hudur.app/server/internal/backend"
 	"hudur.app/server/internal/factory"
 )
 
-// newDevRouter adds CORS for the browser preview, and the fixture routes, to apiHandler.
-func newDevRouter(services *backend.Services, accounts []seed.Account, apiHandler http.Handler) http.Handler {
-	routes := chi.NewRouter()
-	routes.Use(middleware.Recoverer)
-	routes.Post("/dev/schools", func(w http.ResponseWriter, r *http.Request) {
+// addDevRoutes adds CORS for the browser preview, and the routes of the end-to-end tests.
+func addDevRoutes(apiHandler http.Handler, services *backend.Services, standIns standin.Set, accounts []seed.Account) http.Handler {
+	mux := standIns.NewServeMux(apiHandler)
+	mux.HandleFunc("POST /dev/schools", func(w http.ResponseWriter, r *http.Request) {
 		learnerCount := factory.Must(strconv.Atoi(r.URL.Query().Get("learnerCount")))
 		writeJSON(w, factory.CreateSchool(services.DB, services.Now(), learnerCount))
 	})
-	routes.Post("/dev/demos", func(w http.ResponseWriter, r *http.Request) {
+	mux.HandleFunc("POST /dev/demos", func(w http.ResponseWriter, r *http.Request) {
 		uniqueAccounts := slices.Clone(accounts)
 		for index := range uniqueAccounts {
 			uniqueAccounts[index].Credentials = factory.GenerateCredentials()
 		}
 		writeJSON(w, seed.CreateDemo(r.Context(), services, uniqueAccounts).Logins)
 	})
-
-	mux := http.NewServeMux()
-	mux.Handle("/dev/", routes)
-	mux.Handle("/", apiHandler)
+	mux.HandleFunc("GET /dev/mail", func(w http.ResponseWriter, r *http.Request) {
+		writeJSON(w, standIns.Mailer.ListMessages(r.URL.Query().Get("to")))
+	})
 	return cors.Handler(cors.Options{
 		AllowedOrigins: []string{"http://localhost:*", "http://127.0.0.1:*"},
 		AllowedMethods: []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},

@@ -10,3 +10,9 @@ FROM memberships m
 JOIN masjids j ON j.id = m.masjid_id
 WHERE m.user_id = sqlc.arg(user_id)::uuid AND m.status = 'active'
 ORDER BY m.role = 'learner', j.name, m.display_name, m.id;
+
+-- name: DeleteExpiredTokens :exec
+WITH deleted_rate_limits AS (
+    DELETE FROM rate_limits r WHERE r.expires_at <= @now
+)
+DELETE FROM session_tokens t WHERE t.expires_at <= @now;

@@ -8,6 +8,7 @@ export interface FormSubmission {
   /** Validates and sends the form. It does nothing while a send is in progress. */
   submit: () => void;
   isSubmitting: boolean;
+  isDirty: boolean;
   /** The last failure, unless it is shown under a field. */
   error: unknown;
 }
@@ -44,6 +45,7 @@ export function useFormSubmission<Input extends FieldValues, Output>(
   return {
     submit: () => void submitForm(),
     isSubmitting: form.formState.isSubmitting,
+    isDirty: form.formState.isDirty,
     error,
   };
 }

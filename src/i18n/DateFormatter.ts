@@ -63,6 +63,13 @@ export class DateFormatter {
     ]);
   }
 
+  /** "Sat 9 Jan – Sun 10 Jan", or one day if the dates are the same. */
+  formatDateRange(fromDate: string, toDate: string): string {
+    return fromDate === toDate
+      ? this.formatDayWithDate(fromDate)
+      : `${this.formatShortDate(fromDate)} – ${this.formatShortDate(toDate)}`;
+  }
+
   /** "18:00". */
   formatTime(instant: Instant): string {
     return getLocalTime(instant, this.timezone);

@@ -54,7 +54,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
               label={t(labelKey)}
               accessibilityState={{ selected: screen === currentScreen }}
               onPress={() => {
-                navigation.navigate(screen);
+                navigation.jumpTo<string>(screen);
                 navigation.closeDrawer();
               }}
               style={[

@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 
 import { useObservable } from '../hooks/useObservable';
 import { useAutomaticOfflineRefresh } from '../hooks/useOfflineRefresh';
-import { useDeliveryConfirmation } from '../hooks/useRegisterQueue';
 import type { SignedInState } from '../services/AuthService';
 import type { Membership } from '../services/generated';
 import { AccountContext, MembershipContext } from '../store/AccountContext';
@@ -11,6 +10,7 @@ import { RegisterSyncProvider } from '../store/RegisterSyncContext';
 import { useServices } from '../store/ServicesContext';
 import { AppDrawer } from './AppDrawer';
 import { AppStack } from './AppStack';
+import { MembershipEffects } from './MembershipEffects';
 import { getRoleRoutes } from './routes';
 import { noMembershipScreens, signedOutScreens } from './routes/account';
 import { RoutesContext } from './RoutesContext';
@@ -58,10 +58,4 @@ function MembershipApp({ membership }: { membership: Membership }) {
       </RoutesContext>
     </MembershipContext>
   );
-}
-
-/** Runs the subscriptions that last as long as a membership is on screen. */
-function MembershipEffects() {
-  useDeliveryConfirmation();
-  return null;
 }

@@ -1,8 +1,15 @@
 import type { AxiosAdapter } from 'axios';
 
 import type { Observable } from '../utils/observable';
+import type { Audio } from './audio';
 import type { DateTimePicker } from './dateTimePicker';
 import type { Device, Haptics } from './device';
+import type { DeviceLock } from './deviceLock';
+import type { Files } from './files';
+import type { Links } from './links';
+import type { Photos } from './photos';
+import type { PushGateway } from './pushGateway';
+import type { Sockets } from './sockets';
 import type { KeyValueStorage, SqlDatabase } from './storage';
 
 /** `inactive` is visible but not receiving input, as under iOS's app switcher. */
@@ -23,4 +30,11 @@ export interface Platform {
   device: Device;
   haptics: Haptics;
   dateTimePicker: DateTimePicker;
+  files: Files;
+  links: Links;
+  deviceLock: DeviceLock;
+  photos: Photos;
+  audio: Audio;
+  pushGateway: PushGateway;
+  sockets: Sockets;
 }

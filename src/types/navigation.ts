@@ -4,16 +4,36 @@ import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
 import type { IconName } from '../components/common/Icon';
+import type { AbsenceParams } from '../navigation/routes/absence';
 import type { AccountParams } from '../navigation/routes/account';
+import type { CalendarParams } from '../navigation/routes/calendar';
 import type { HomeParams } from '../navigation/routes/home';
+import type { HomeworkParams } from '../navigation/routes/homework';
+import type { InviteParams } from '../navigation/routes/invite';
+import type { NoticeParams } from '../navigation/routes/notice';
+import type { OfficeParams } from '../navigation/routes/office';
+import type { QuizParams } from '../navigation/routes/quiz';
 import type { RegisterParams } from '../navigation/routes/register';
+import type { ResourceParams } from '../navigation/routes/resource';
 import type { SettingsParams } from '../navigation/routes/settings';
+import type { SpreadsheetParams } from '../navigation/routes/spreadsheet';
+import type { VerseParams } from '../navigation/routes/verse';
 import type { Role } from '../services/generated';
 
-type FeatureParams = AccountParams &
+type FeatureParams = AbsenceParams &
+  AccountParams &
+  CalendarParams &
   HomeParams &
+  HomeworkParams &
+  InviteParams &
+  NoticeParams &
+  OfficeParams &
+  QuizParams &
   RegisterParams &
-  SettingsParams;
+  ResourceParams &
+  SettingsParams &
+  SpreadsheetParams &
+  VerseParams;
 
 /** `Main` is the drawer, which is the first screen of the stack. */
 export type RouteParams = FeatureParams & {
@@ -40,7 +60,8 @@ export interface DrawerItem {
   isInFooter?: boolean;
 }
 
-export type ClassTabName = 'register';
+export type ClassTabName =
+  'register' | 'homework' | 'quizzes' | 'resources' | 'notices' | 'members';
 
 export interface ClassTabProps {
   classId: string;

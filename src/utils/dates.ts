@@ -19,3 +19,12 @@ export function getLocalTime(instant: Instant, timezone: string): string {
 export function addDays(date: string, dayCount: number): string {
   return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
 }
+
+/** Returns the ISO timestamp at which the clocks in `timezone` show `time` on `date`. */
+export function getInstant(
+  date: string,
+  time: string,
+  timezone: string,
+): string {
+  return moment.tz(`${date}T${time}`, timezone).toISOString();
+}

@@ -1,10 +1,11 @@
 package main
 
 import (
-	"github.com/caarlos0/env/v11"
+	"context"
+
 	"github.com/spf13/cobra"
 
-	"hudur.app/server/internal/database"
+	"hudur.app/server/internal/backend"
 )
 
 func newMigrateCommand() *cobra.Command {
@@ -12,12 +13,8 @@ func newMigrateCommand() *cobra.Command {
 		Use:   "migrate",
 		Short: "Apply pending database migrations",
 		Args:  cobra.NoArgs,
-		RunE: func(*cobra.Command, []string) error {
-			config, err := env.ParseAs[databaseConfig]()
-			if err != nil {
-				return err
-			}
-			return database.Migrate(config.URL)
-		},
+		RunE: withServices(func(ctx context.Context, services *backend.Services, _ []string) error {
+			return services.DB.Migrate(ctx)
+		}),
 	}
 }

@@ -2,53 +2,49 @@ package main
 
 import (
 	"context"
+	"errors"
 	"fmt"
-	"log/slog"
 	"net"
-	"os"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/spf13/cobra"
 
 	"hudur.app/server/internal/backend"
-	"hudur.app/server/internal/database"
 	"hudur.app/server/internal/router"
 )
 
 func newServeCommand() *cobra.Command {
 	return &cobra.Command{
 		Use:   "serve",
-		Short: "Serve the API until SIGINT or SIGTERM",
+		Short: "Serve the API and work the job queue until SIGINT or SIGTERM",
 		Args:  cobra.NoArgs,
-		RunE:  func(command *cobra.Command, _ []string) error { return runServer(command.Context()) },
+		RunE:  withServices(runServer),
 	}
 }
 
-func runServer(ctx context.Context) error {
-	config, err := env.ParseAs[serveConfig]()
+func runServer(ctx context.Context, services *backend.Services, _ []string) error {
+	var address struct {
+		Host string `env:"HOST" envDefault:"127.0.0.1"`
+		Port string `env:"PORT" envDefault:"8080"`
+	}
+	err := errors.Join(
+		env.Parse(&address),
+		env.Parse(&services.Settings),
+		configureMail(services),
+		configureMedia(services),
+		configurePush(services),
+	)
 	if err != nil {
 		return err
 	}
-	db, err := database.Open(ctx, config.Database.URL)
+	server, err := router.New(services)
 	if err != nil {
 		return err
 	}
-	defer db.Pool.Close()
-
-	services := &backend.Services{
-		Settings: config.Settings,
-		DB:       db,
-		Logger:   slog.New(slog.NewJSONHandler(os.Stderr, nil)),
-		Now:      backend.ReadSystemClock,
-	}
-	handler, err := router.New(services)
-	if err != nil {
-		return err
-	}
-	listener, err := net.Listen("tcp", net.JoinHostPort(config.Host, config.Port))
+	listener, err := net.Listen("tcp", net.JoinHostPort(address.Host, address.Port))
 	if err != nil {
 		return fmt.Errorf("listen on HOST and PORT: %w", err)
 	}
 	services.Logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
-	return router.Serve(ctx, listener, handler)
+	return server.Run(ctx, listener)
 }

@@ -49,7 +49,12 @@ type Demo struct {
 // CreateDemo inserts two masjids. accounts must hold two entries for each role.
 func CreateDemo(ctx context.Context, services *backend.Services, accounts []Account) *Demo {
 	demo := createMainMasjid(services, accounts)
-	seedRegisters(ctx, demo)
+	for _, seedFeature := range []func(context.Context, *Demo){
+		seedRegisters, seedInvites, seedOffice, seedAbsences, seedCalendar,
+		seedHomework, seedResources, seedQuizzes, seedNotices, seedVerses,
+	} {
+		seedFeature(ctx, demo)
+	}
 	createSecondMasjid(ctx, demo, accounts)
 	return demo
 }

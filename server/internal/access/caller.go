@@ -57,3 +57,29 @@ func (c *Caller) CanSeeClass(classID uuid.UUID) bool {
 func (c *Caller) CanTeachClass(classID uuid.UUID) bool {
 	return c.IsStaff() && c.CanSeeClass(classID)
 }
+
+// CanSeeMasjidContent reports whether the caller may see masjid-wide notices and events. A learner
+// with no place may not.
+func (c *Caller) CanSeeMasjidContent() bool {
+	return c.IsStaff() || len(c.ClassIDs) > 0
+}
+
+// RequireClassStaff guards a teacher's action on a class or its material: 404 outside the caller's
+// scope, and 403 for a learner of the class.
+func (c *Caller) RequireClassStaff(classID uuid.UUID) error {
+	if !c.CanSeeClass(classID) {
+		return api.ErrNotFound
+	}
+	if !c.IsStaff() {
+		return api.ErrForbidden
+	}
+	return nil
+}
+
+// RequireAdmin returns a 403 unless the caller is an admin. Check a record's visibility first.
+func (c *Caller) RequireAdmin() error {
+	if c.Role != api.RoleAdmin {
+		return api.ErrForbidden
+	}
+	return nil
+}

@@ -1,21 +1,25 @@
 package database
 
 import (
+	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
-	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/stdlib"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+	"github.com/riverqueue/river/rivermigrate"
 
 	"hudur.app/server/migrations"
 )
 
-// Migrate applies every pending migration to databaseURL. Concurrent calls are safe.
-func Migrate(databaseURL string) error {
-	migrator, err := NewMigrator(databaseURL)
+// Migrate applies Hudur's and River's pending migrations. Concurrent calls are safe.
+func (db *DB) Migrate(ctx context.Context) error {
+	migrator, err := db.NewMigrator()
 	if err != nil {
 		return err
 	}
@@ -23,23 +27,45 @@ func Migrate(databaseURL string) error {
 	if err := migrator.Up(); err != nil && !errors.Is(err, migrate.ErrNoChange) {
 		return fmt.Errorf("apply migrations: %w", err)
 	}
+	if err := db.migrateRiver(ctx); err != nil {
+		return fmt.Errorf("apply River's migrations: %w", err)
+	}
 	return nil
 }
 
-// NewMigrator returns a golang-migrate instance for the embedded migrations, on a connection with
-// no statement timeout. The caller closes it.
-func NewMigrator(databaseURL string) (*migrate.Migrate, error) {
+// NewMigrator returns a golang-migrate instance for the embedded migrations. The caller closes it.
+func (db *DB) NewMigrator() (*migrate.Migrate, error) {
 	source, err := iofs.New(migrations.Files, ".")
 	if err != nil {
 		return nil, fmt.Errorf("read embedded migrations: %w", err)
 	}
-	config, err := pgxpool.ParseConfig(databaseURL)
-	if err != nil {
-		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
-	}
-	driver, err := migratepgx.WithInstance(stdlib.OpenDB(*config.ConnConfig), &migratepgx.Config{})
+	driver, err := migratepgx.WithInstance(stdlib.OpenDB(*db.getConfigWithoutTimeout()), &migratepgx.Config{})
 	if err != nil {
 		return nil, fmt.Errorf("connect to PostgreSQL at DATABASE_URL: %w", err)
 	}
 	return migrate.NewWithInstance("iofs", source, "pgx5", driver)
+}
+
+// migrateRiver holds an advisory lock, because rivermigrate takes none.
+func (db *DB) migrateRiver(ctx context.Context) error {
+	lockConn, err := pgx.ConnectConfig(ctx, db.getConfigWithoutTimeout())
+	if err != nil {
+		return err
+	}
+	defer lockConn.Close(ctx)
+	if _, err := lockConn.Exec(ctx, "SELECT pg_advisory_lock(hashtext('river migrations'))"); err != nil {
+		return err
+	}
+	migrator, err := rivermigrate.New(riverpgxv5.New(db.Pool), &rivermigrate.Config{Logger: slog.New(slog.DiscardHandler)})
+	if err != nil {
+		return err
+	}
+	_, err = migrator.Migrate(ctx, rivermigrate.DirectionUp, nil)
+	return err
+}
+
+func (db *DB) getConfigWithoutTimeout() *pgx.ConnConfig {
+	config := db.Pool.Config().ConnConfig
+	delete(config.RuntimeParams, "statement_timeout")
+	return config
 }

@@ -5,7 +5,6 @@ import (
 
 	"github.com/stretchr/testify/require"
 
-	"hudur.app/server/internal/database"
 	"hudur.app/server/internal/devdb"
 )
 
@@ -14,7 +13,7 @@ func TestMigrations_ApplyAgainAfterRollingBack(t *testing.T) {
 	db, dropDatabase, err := devdb.OpenTemporary(t.Context())
 	require.NoError(t, err)
 	defer dropDatabase()
-	migrator, err := database.NewMigrator(db.Pool.Config().ConnString())
+	migrator, err := db.NewMigrator()
 	require.NoError(t, err)
 	defer migrator.Close()
 

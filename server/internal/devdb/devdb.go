@@ -70,10 +70,11 @@ func prepareDatabase(ctx context.Context, databaseURL url.URL) (*database.DB, er
 	if err := createMissingDatabase(ctx, databaseURL); err != nil {
 		return nil, fmt.Errorf("PostgreSQL is not usable at %s (start it, or set DATABASE_URL to a role that can create databases): %w", databaseURL.Redacted(), err)
 	}
-	if err := database.Migrate(databaseURL.String()); err != nil {
+	db, err := database.Open(ctx, databaseURL.String())
+	if err != nil {
 		return nil, err
 	}
-	return database.Open(ctx, databaseURL.String())
+	return db, db.Migrate(ctx)
 }
 
 func createMissingDatabase(ctx context.Context, databaseURL url.URL) error {

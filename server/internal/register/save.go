@@ -11,6 +11,7 @@ import (
 	"hudur.app/server/internal/api"
 	"hudur.app/server/internal/database"
 	"hudur.app/server/internal/database/query"
+	"hudur.app/server/internal/live"
 )
 
 // SaveMarks merges an upload into the register and reports the marks that did not take effect.
@@ -28,6 +29,7 @@ func (h Handler) SaveMarks(ctx context.Context, request api.SaveMarksRequestObje
 	if err := h.mergeMarks(ctx, caller, request); err != nil {
 		return nil, err
 	}
+	h.PublishChange(ctx, live.Change{MasjidID: caller.MasjidID, Tag: "register", Audience: live.AudienceStaff, ClassID: request.ClassID})
 	register, rows, err := h.loadRegister(ctx, request.ClassID, request.Date.Time, caller.Today)
 	if err != nil {
 		return nil, err

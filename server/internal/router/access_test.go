@@ -30,6 +30,12 @@ var (
 	ownScopePolicy = newMemberPolicy(succeeds, succeeds, succeeds)
 	// hiddenRecordPolicy is for a record that none of the callers can see.
 	hiddenRecordPolicy = newMemberPolicy(http.StatusNotFound, http.StatusNotFound, http.StatusNotFound)
+	// classMaterialPolicy is for reading what a whole class may see.
+	classMaterialPolicy = newMemberPolicy(http.StatusNotFound, http.StatusNotFound, succeeds)
+	// teachingPolicy is for a teacher's action on a record that the class's learners can see.
+	teachingPolicy = newMemberPolicy(http.StatusNotFound, http.StatusNotFound, http.StatusForbidden)
+	// officePolicy is for an admin's operation on their own masjid, with no record id in the request.
+	officePolicy = newMemberPolicy(succeeds, http.StatusForbidden, http.StatusForbidden)
 )
 
 func newMemberPolicy(foreignAdmin, otherTeacher, classmate int) accessPolicy {
@@ -67,7 +73,25 @@ type accessCase struct {
 
 func listAccessCases() map[string]accessCase {
 	cases := map[string]accessCase{}
-	for _, featureCases := range []map[string]accessCase{accountAccessCases, classAccessCases, registerAccessCases} {
+	for _, featureCases := range []map[string]accessCase{
+		absenceAccessCases,
+		accountAccessCases,
+		calendarAccessCases,
+		classAccessCases,
+		exportAccessCases,
+		fileAccessCases,
+		homeworkAccessCases,
+		importerAccessCases,
+		inviteAccessCases,
+		memberAccessCases,
+		noticeAccessCases,
+		notificationAccessCases,
+		officeAccessCases,
+		quizAccessCases,
+		registerAccessCases,
+		resourceAccessCases,
+		verseAccessCases,
+	} {
 		maps.Copy(cases, featureCases)
 	}
 	return cases

@@ -47,7 +47,7 @@ func (p pipeline) resolveCaller(r *http.Request, operation operation) (*access.C
 	if err != nil {
 		return nil, err
 	}
-	if caller.IsSuspended {
+	if caller.IsSuspended && !operation.allowsSuspended {
 		return nil, access.ErrMasjidSuspended
 	}
 	return caller, nil

@@ -1,5 +1,5 @@
-// Package router joins the feature handlers into one http.Handler, behind authentication and
-// validation that follow the OpenAPI file.
+// Package router joins the features into one server: their handlers, behind authentication and
+// validation that follow the OpenAPI file, and their background work.
 package router
 
 import (
@@ -13,9 +13,18 @@ import (
 
 	"hudur.app/server/internal/api"
 	"hudur.app/server/internal/backend"
+	"hudur.app/server/internal/onboarding"
+	"hudur.app/server/internal/socket"
 )
 
 var loadSpec = sync.OnceValues(api.GetSpec)
+
+// Server is one replica.
+type Server struct {
+	Handler  http.Handler
+	services *backend.Services
+	hub      *socket.Hub
+}
 
 // pipeline holds the state of the middleware that runs before every operation.
 type pipeline struct {
@@ -23,13 +32,14 @@ type pipeline struct {
 	operations operationIndex
 }
 
-// New returns the HTTP API.
-func New(services *backend.Services) (http.Handler, error) {
+// New returns a server that is not running yet.
+func New(services *backend.Services) (*Server, error) {
 	spec, err := loadSpec()
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI document: %w", err)
 	}
 	p := pipeline{Services: services, operations: newOperationIndex(spec)}
+	hub := socket.NewHub(services)
 
 	root := chi.NewRouter()
 	root.Use(
@@ -40,6 +50,9 @@ func New(services *backend.Services) (http.Handler, error) {
 	)
 	root.NotFound(func(w http.ResponseWriter, r *http.Request) { p.writeError(w, r, api.ErrNotFound) })
 	root.Get("/healthz", func(w http.ResponseWriter, _ *http.Request) { w.WriteHeader(http.StatusNoContent) })
+	root.Get("/readyz", p.checkReadiness)
+	hub.MountRoutes(root)
+	onboarding.MountPages(root, services)
 
 	strictHandler := api.NewStrictHandlerWithOptions(newHandlers(services), nil, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  p.writeBindingError,
@@ -49,7 +62,15 @@ func New(services *backend.Services) (http.Handler, error) {
 		BaseRouter:       root.With(p.limitRequest, p.authenticateRequest, p.validateRequest),
 		ErrorHandlerFunc: p.writeBindingError,
 	})
-	return root, nil
+	return &Server{Handler: root, services: services, hub: hub}, nil
+}
+
+func (p pipeline) checkReadiness(w http.ResponseWriter, r *http.Request) {
+	if err := p.DB.Pool.Ping(r.Context()); err != nil {
+		p.writeError(w, r, api.NewStatusError(http.StatusServiceUnavailable, "not_ready", "the database does not answer"))
+		return
+	}
+	w.WriteHeader(http.StatusNoContent)
 }
 
 func newClientIPMiddleware(trustedProxies []netip.Prefix) func(http.Handler) http.Handler {

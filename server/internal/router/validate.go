@@ -22,16 +22,22 @@ func init() {
 
 // validateRequest checks parameters and body against the operation's schemas.
 func (p pipeline) validateRequest(next http.Handler) http.Handler {
-	options := &openapi3filter.Options{
-		AuthenticationFunc:  openapi3filter.NoopAuthenticationFunc,
-		SkipSettingDefaults: true,
-	}
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		operation := p.operations.findOperation(r)
+		validatedRequest := r
+		if operation.isUpload { // The validator would buffer the body.
+			validatedRequest = r.Clone(r.Context())
+			validatedRequest.Body = http.NoBody
+		}
 		err := openapi3filter.ValidateRequest(r.Context(), &openapi3filter.RequestValidationInput{
-			Request:    r,
+			Request:    validatedRequest,
 			PathParams: getPathParameters(r),
-			Route:      p.operations.findOperation(r).route,
-			Options:    options,
+			Route:      operation.route,
+			Options: &openapi3filter.Options{
+				AuthenticationFunc:  openapi3filter.NoopAuthenticationFunc,
+				SkipSettingDefaults: true,
+				ExcludeRequestBody:  operation.isUpload,
+			},
 		})
 		if err != nil {
 			p.writeError(w, r, convertValidationError(err))

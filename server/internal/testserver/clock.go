@@ -29,3 +29,8 @@ func (c *Clock) Set(now time.Time) {
 func (c *Clock) Advance(duration time.Duration) {
 	c.Set(c.Now().Add(duration))
 }
+
+// NowOrNil implements rivertype.TimeGenerator.
+func (c *Clock) NowOrNil() *time.Time {
+	return new(c.Now())
+}

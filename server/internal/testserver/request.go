@@ -17,12 +17,6 @@ import (
 // SignedOut is the caller of a request with no session token.
 var SignedOut = factory.Member{}
 
-// RawBody is a request body that is sent as it is, not encoded as JSON.
-type RawBody struct {
-	ContentType string
-	Data        []byte
-}
-
 // Response is a complete HTTP response.
 type Response struct {
 	Status int
@@ -43,10 +37,7 @@ func (s *Server) Get(caller factory.Member, path string) Response {
 // fails if the response does not match the OpenAPI file.
 func (s *Server) Send(caller factory.Member, method, path string, body any) Response {
 	s.t.Helper()
-	rawBody, isRaw := body.(RawBody)
-	if !isRaw && body != nil {
-		rawBody = RawBody{ContentType: "application/json", Data: factory.Must(json.Marshal(body))}
-	}
+	rawBody := EncodeBody(body)
 	request, err := http.NewRequestWithContext(s.t.Context(), method, s.URL+path, bytes.NewReader(rawBody.Data))
 	require.NoError(s.t, err)
 	request.Header.Set("Content-Type", rawBody.ContentType)

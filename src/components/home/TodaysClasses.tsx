@@ -5,6 +5,7 @@ import { joinDetails } from '../../i18n/formatText';
 import type { TrackedSession } from '../../services/register/sessionStates';
 import { useMembership } from '../../store/AccountContext';
 import { useDates } from '../../store/DatesContext';
+import type { QueryState } from '../../types/query';
 import { RowGroup } from '../common/Card';
 import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
@@ -14,8 +15,31 @@ import {
   sessionAppearances,
   SessionRow,
 } from '../register/SessionRow';
+import { SectionQuery } from './SectionQuery';
 
-export function TodaysClasses({ sessions }: { sessions: TrackedSession[] }) {
+export function TodaysClasses({
+  query,
+}: {
+  query: QueryState<TrackedSession[]>;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Section
+      title={t('home.todaysClasses')}
+      action={{
+        label: t('calendar.title'),
+        onPress: () => navigation.navigate('Calendar'),
+      }}
+    >
+      <SectionQuery query={query}>
+        {sessions => <TodaysRows sessions={sessions} />}
+      </SectionQuery>
+    </Section>
+  );
+}
+
+function TodaysRows({ sessions }: { sessions: TrackedSession[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDates();
@@ -23,35 +47,28 @@ export function TodaysClasses({ sessions }: { sessions: TrackedSession[] }) {
     useMembership().role === 'learner' ? LearnerSessionRow : StaffSessionRow;
   const todaysSessions = sessions.filter(({ date }) => date === dates.today);
   const nextSession = sessions.find(({ state }) => state === 'upcoming');
-  const openClasses = () => navigation.navigate('Classes');
-
   return (
-    <Section
-      title={t('home.todaysClasses')}
-      action={{ label: t('classes.title'), onPress: openClasses }}
-    >
-      <RowGroup>
-        {todaysSessions.map(session => (
-          <Row key={session.classId} session={session} />
-        ))}
-        {todaysSessions.length === 0 && (
-          <ListRow
-            title={t('home.noClassesToday')}
-            subtitle={
-              nextSession &&
-              t('home.nextClass', {
-                details: joinDetails(
-                  nextSession.className,
-                  dates.formatInstant(nextSession.startsAt),
-                ),
-              })
-            }
-            leading={<IconBox icon="calendar-blank-outline" tone="neutral" />}
-            onPress={openClasses}
-          />
-        )}
-      </RowGroup>
-    </Section>
+    <RowGroup>
+      {todaysSessions.map(session => (
+        <Row key={session.classId} session={session} />
+      ))}
+      {todaysSessions.length === 0 && (
+        <ListRow
+          title={t('home.noClassesToday')}
+          subtitle={
+            nextSession &&
+            t('home.nextClass', {
+              details: joinDetails(
+                nextSession.className,
+                dates.formatInstant(nextSession.startsAt),
+              ),
+            })
+          }
+          leading={<IconBox icon="calendar-blank-outline" tone="neutral" />}
+          onPress={() => navigation.navigate('Classes')}
+        />
+      )}
+    </RowGroup>
   );
 }
 

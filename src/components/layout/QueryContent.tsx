@@ -90,7 +90,7 @@ function LoadErrorPage({ query }: { query: QueryState<unknown> }) {
   );
 }
 
-function RefreshErrorBanner({ query }: { query: QueryState<unknown> }) {
+export function RefreshErrorBanner({ query }: { query: QueryState<unknown> }) {
   const { t } = useTranslation();
   return useIsOnline() ? (
     <ErrorBanner

@@ -2,17 +2,24 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AbsencesSection } from '../../components/absence/AbsencesSection';
+import { PlaceRequestStatus } from '../../components/account/PlaceRequestStatus';
 import { PressableScale } from '../../components/animations/PressableScale';
 import { Avatar } from '../../components/common/Avatar';
-import { SkeletonBlock, SkeletonRows } from '../../components/common/Skeleton';
 import { HeroCard } from '../../components/home/HeroCard';
 import { TeacherHero } from '../../components/home/TeacherHero';
 import { TodaysClasses } from '../../components/home/TodaysClasses';
 import { UnfinishedRegisters } from '../../components/home/UnfinishedRegisters';
-import { QueryContent } from '../../components/layout/QueryContent';
+import { DueHomeworkSection } from '../../components/homework/DueHomeworkSection';
+import { RefreshErrorBanner } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { LatestNoticesSection } from '../../components/notice/LatestNoticesSection';
+import { OfficeDashboard } from '../../components/office/OfficeDashboard';
+import { QuizzesSection } from '../../components/quiz/QuizzesSection';
 import { QueueBanner } from '../../components/register/QueueBanner';
+import { HeroVerse } from '../../components/verse/HeroVerse';
+import { VerseCard } from '../../components/verse/VerseCard';
 import { spacing } from '../../constants/theme';
 import { useRefreshOfflineData } from '../../hooks/useOfflineRefresh';
 import { useRegisterQueue } from '../../hooks/useRegisterQueue';
@@ -20,12 +27,15 @@ import { useSessions } from '../../hooks/useSessions';
 import { useMembership } from '../../store/AccountContext';
 import type { ScreenProps } from '../../types/navigation';
 
+/** Each section loads by itself, so none waits for or blanks another. */
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
   const { role, masjidName, displayName } = useMembership();
   const queryClient = useQueryClient();
   const refreshOfflineData = useRefreshOfflineData();
-  const query = useSessions();
+  const sessionsQuery = useSessions();
+  const sessions = sessionsQuery.data ?? [];
+  // While registers wait, the queue's banner already says that there is no connection.
   const hasQueuedRegisters = useRegisterQueue().waiting.length > 0;
 
   return (
@@ -42,36 +52,32 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       }
     >
       <QueueBanner />
-      <QueryContent
-        query={query}
-        // The queue's banner already says that there is no connection.
-        refreshErrorBanner={hasQueuedRegisters ? null : undefined}
-        skeleton={
-          <>
-            <SkeletonBlock height={240} />
-            <SkeletonRows rowCount={3} />
-          </>
+      {!!sessionsQuery.error && !hasQueuedRegisters && (
+        <RefreshErrorBanner query={sessionsQuery} />
+      )}
+      <ScrollBody
+        onRefresh={() =>
+          Promise.all([refreshOfflineData(), queryClient.invalidateQueries()])
         }
       >
-        {sessions => (
-          <ScrollBody
-            onRefresh={() =>
-              Promise.all([
-                refreshOfflineData(),
-                queryClient.invalidateQueries(),
-              ])
-            }
-          >
-            {role === 'teacher' ? (
-              <TeacherHero sessions={sessions} />
-            ) : (
-              <HeroCard />
-            )}
-            <UnfinishedRegisters sessions={sessions} />
-            <TodaysClasses sessions={sessions} />
-          </ScrollBody>
+        {role === 'admin' && <OfficeDashboard />}
+        {role === 'teacher' && <TeacherHero sessions={sessions} />}
+        {role === 'learner' && (
+          <>
+            <HeroCard>
+              <HeroVerse />
+            </HeroCard>
+            <PlaceRequestStatus />
+          </>
         )}
-      </QueryContent>
+        <UnfinishedRegisters sessions={sessions} />
+        <TodaysClasses query={sessionsQuery} />
+        {role !== 'learner' && <VerseCard />}
+        <DueHomeworkSection />
+        <QuizzesSection />
+        <AbsencesSection />
+        <LatestNoticesSection />
+      </ScrollBody>
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '../../components/common/Avatar';
+import { AccountRow } from '../../components/account/AccountRow';
+import { DeleteAccountButton } from '../../components/account/DeleteAccountButton';
 import { Button } from '../../components/common/Button';
 import { RowGroup } from '../../components/common/Card';
 import { IconBox } from '../../components/common/IconBox';
@@ -9,6 +10,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { OptionSheet } from '../../components/common/OptionSheet';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { NotificationSettings } from '../../components/notification/NotificationSettings';
 import {
   LanguageSheet,
   useLanguageName,
@@ -16,13 +18,11 @@ import {
 import { useConfirmedSignOut } from '../../hooks/useAuthentication';
 import { useObservable } from '../../hooks/useObservable';
 import { APPEARANCES } from '../../services/startServices';
-import { useAccount } from '../../store/AccountContext';
 import { useServices } from '../../store/ServicesContext';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const services = useServices();
-  const account = useAccount();
   const languageName = useLanguageName();
   const appearance = useObservable(services.appearance);
   const signOut = useConfirmedSignOut();
@@ -32,13 +32,7 @@ export function SettingsScreen() {
   return (
     <Screen title={t('settings.title')}>
       <ScrollBody>
-        <RowGroup>
-          <ListRow
-            title={account.displayName}
-            subtitle={account.email}
-            leading={<Avatar name={account.displayName} size={44} />}
-          />
-        </RowGroup>
+        <AccountRow />
         <RowGroup>
           <ListRow
             title={t('settings.language')}
@@ -53,12 +47,14 @@ export function SettingsScreen() {
             onPress={() => setOpenSheet('appearance')}
           />
         </RowGroup>
+        <NotificationSettings />
         <Button
           variant="secondary"
           icon="logout"
           label={t('account.signOut.action')}
           onPress={() => void signOut()}
         />
+        <DeleteAccountButton />
       </ScrollBody>
       {openSheet === 'language' && <LanguageSheet onClose={closeSheet} />}
       {openSheet === 'appearance' && (

@@ -51,6 +51,13 @@ export const MIGRATIONS: readonly string[] = [
     sent_status TEXT NOT NULL,
     stored_status TEXT
   );
+  CREATE TABLE form_drafts (
+    user_id TEXT NOT NULL,
+    membership_id TEXT NOT NULL,
+    key TEXT NOT NULL,
+    body TEXT NOT NULL,
+    PRIMARY KEY (user_id, membership_id, key)
+  );
   `,
 ];
 

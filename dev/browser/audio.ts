@@ -1,0 +1,3 @@
+import type { Audio } from '../../src/platform/audio';
+
+export const browserAudio: Audio = {};

@@ -1,0 +1,3 @@
+import type { Photos } from '../../src/platform/photos';
+
+export const browserPhotos: Photos = {};

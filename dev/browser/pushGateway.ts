@@ -1,0 +1,3 @@
+import type { PushGateway } from '../../src/platform/pushGateway';
+
+export const browserPushGateway: PushGateway = {};

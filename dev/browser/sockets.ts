@@ -1,0 +1,3 @@
+import type { Sockets } from '../../src/platform/sockets';
+
+export const browserSockets: Sockets = {};

@@ -1,0 +1,5 @@
+package seed
+
+import "context"
+
+func seedQuizzes(context.Context, *Demo) {}

@@ -1,0 +1,5 @@
+package seed
+
+import "context"
+
+func seedResources(context.Context, *Demo) {}

@@ -1,0 +1,3 @@
+package router_test
+
+var absenceAccessCases = map[string]accessCase{}

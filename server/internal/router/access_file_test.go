@@ -1,0 +1,3 @@
+package router_test
+
+var fileAccessCases = map[string]accessCase{}

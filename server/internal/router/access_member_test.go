@@ -1,0 +1,3 @@
+package router_test
+
+var memberAccessCases = map[string]accessCase{}

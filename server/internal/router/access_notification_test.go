@@ -1,0 +1,3 @@
+package router_test
+
+var notificationAccessCases = map[string]accessCase{}

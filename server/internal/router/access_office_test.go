@@ -1,0 +1,3 @@
+package router_test
+
+var officeAccessCases = map[string]accessCase{}

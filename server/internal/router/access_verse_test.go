@@ -1,0 +1,3 @@
+package router_test
+
+var verseAccessCases = map[string]accessCase{}

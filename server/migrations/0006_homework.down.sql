@@ -1,0 +1,1 @@
+DROP TABLE submission_photos, submissions, homework;

@@ -1,0 +1,2 @@
+-- name: NotifyListeners :exec
+SELECT pg_notify(@channel, @payload);

@@ -1,0 +1,3 @@
+export function AbsencesSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlaceRequestStatus() {
+  return null;
+}

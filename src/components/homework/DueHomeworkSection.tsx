@@ -1,0 +1,3 @@
+export function DueHomeworkSection() {
+  return null;
+}

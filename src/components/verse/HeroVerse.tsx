@@ -1,0 +1,3 @@
+export function HeroVerse() {
+  return null;
+}

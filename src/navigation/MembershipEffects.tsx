@@ -1,0 +1,11 @@
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { usePushNotifications } from '../hooks/usePushNotifications';
+import { useDeliveryConfirmation } from '../hooks/useRegisterQueue';
+
+/** Runs the subscriptions that last as long as a membership is on screen. */
+export function MembershipEffects() {
+  useDeliveryConfirmation();
+  useLiveUpdates();
+  usePushNotifications();
+  return null;
+}

@@ -1,0 +1,8 @@
+import type { RouteGroup } from '../../types/navigation';
+
+export type CalendarParams = {
+  Calendar: undefined;
+  Cancellations: undefined;
+};
+
+export const calendarRoutes: RouteGroup[] = [];

@@ -1,0 +1,8 @@
+import type { RouteGroup } from '../../types/navigation';
+
+export type SpreadsheetParams = {
+  ImportLearners: undefined;
+  Export: undefined;
+};
+
+export const spreadsheetRoutes: RouteGroup[] = [];

@@ -1,0 +1,15 @@
+import { Linking } from 'react-native';
+
+import type { Links } from '../links';
+
+export const links: Links = {
+  getInitialUrl: () => Linking.getInitialURL(),
+  subscribeToUrls(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) =>
+      listener(url),
+    );
+    return () => subscription.remove();
+  },
+  openUrl: async url => void (await Linking.openURL(url)),
+  openSettings: () => Linking.openSettings(),
+};

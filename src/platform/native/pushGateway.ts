@@ -1,0 +1,3 @@
+import type { PushGateway } from '../pushGateway';
+
+export const pushGateway: PushGateway = {};

@@ -1,0 +1,3 @@
+import type { Sockets } from '../sockets';
+
+export const sockets: Sockets = {};

@@ -1,0 +1,1 @@
+export type Sockets = object;
