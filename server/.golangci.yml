@@ -66,7 +66,7 @@ linters:
   exclusions:
     presets: [std-error-handling]
     rules:
-      - { path: benchmark/, linters: [forbidigo] }
+      - { path: benchmark/|testserver/request\.go, linters: [forbidigo] }
 formatters:
   enable: [gofmt, goimports]
   settings:

@@ -64,3 +64,12 @@ func findCredentials(accounts []Account, role api.Role, index int) api.Credentia
 	withRole := slices.DeleteFunc(slices.Clone(accounts), func(account Account) bool { return account.Role != role })
 	return withRole[index].Credentials
 }
+
+// GenerateAccounts returns random accounts for CreateDemo, so that one database can hold many demos.
+func GenerateAccounts() []Account {
+	var accounts []Account
+	for _, role := range slices.Repeat([]api.Role{api.RoleAdmin, api.RoleTeacher, api.RoleLearner}, 2) {
+		accounts = append(accounts, Account{Credentials: factory.GenerateCredentials(), Role: role})
+	}
+	return accounts
+}

@@ -143,12 +143,11 @@ func TestAccess_UnauthorisedCallersAreRefused(t *testing.T) {
 func TestAccess_OwnerSucceeds(t *testing.T) {
 	t.Parallel()
 	methods := listMethodsByOperationID()
-	for operationID, testCase := range listAccessCases() {
+	for operationID := range listAccessCases() {
 		t.Run(operationID, func(t *testing.T) {
 			t.Parallel()
 			server := testserver.New(t)
-			school := server.CreateSchool(2)
-			request := testCase.buildRequest(accessFixture{School: school, server: server, caller: school.Learner})
+			request := buildValidRequest(server, operationID)
 
 			response := server.Send(request.owner, methods[operationID], request.path, request.body)
 

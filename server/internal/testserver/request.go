@@ -6,6 +6,7 @@ import (
 	"io"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -22,6 +23,8 @@ type Response struct {
 	Status int
 	Header http.Header
 	Body   []byte
+	// Duration is the real time from sending the request to reading the last byte.
+	Duration time.Duration
 
 	t   testing.TB
 	log *LogBuffer
@@ -49,12 +52,13 @@ func (s *Server) Send(caller factory.Member, method, path string, body any) Resp
 		request.Header.Set("X-Membership-Id", caller.ID.String())
 	}
 
+	start := time.Now()
 	httpResponse, err := http.DefaultClient.Do(request)
 	require.NoError(s.t, err)
 	defer httpResponse.Body.Close()
 	responseBody, err := io.ReadAll(httpResponse.Body)
 	require.NoError(s.t, err)
-	response := Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: responseBody, t: s.t, log: s.Log}
+	response := Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, Body: responseBody, Duration: time.Since(start), t: s.t, log: s.Log}
 	require.NoError(s.t, validateResponse(request, response))
 	return response
 }
