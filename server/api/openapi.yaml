@@ -75,6 +75,111 @@ paths:
                 $ref: '#/components/schemas/ClassList'
         default:
           $ref: '#/components/responses/Failure'
+    post:
+      operationId: createClass
+      tags:
+        - class
+      summary: Creates a class. A repeated id changes nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClassCreation'
+      responses:
+        "204":
+          description: The class exists.
+        default:
+          $ref: '#/components/responses/Failure'
+  /classes/{classId}:
+    parameters:
+      - $ref: '#/components/parameters/ClassId'
+    put:
+      operationId: updateClass
+      tags:
+        - class
+      summary: Replaces a class's name, room and teachers, and sets its schedule from a date.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClassInput'
+      responses:
+        "204":
+          description: The class is updated.
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteClass
+      tags:
+        - class
+      summary: Deletes a class that has no learners and no records.
+      responses:
+        "204":
+          description: The class is deleted.
+        default:
+          $ref: '#/components/responses/Failure'
+  /classes/{classId}/settings:
+    parameters:
+      - $ref: '#/components/parameters/ClassId'
+    get:
+      operationId: getClassSettings
+      tags:
+        - class
+      summary: Returns what an admin can edit in a class.
+      responses:
+        "200":
+          description: The settings.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClassSettings'
+        default:
+          $ref: '#/components/responses/Failure'
+  /classes/{classId}/archive:
+    parameters:
+      - $ref: '#/components/parameters/ClassId'
+    put:
+      operationId: archiveClass
+      tags:
+        - class
+      summary: Ends a class's sessions from today, and keeps its records and enrolments.
+      responses:
+        "204":
+          description: The class is archived.
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: restoreClass
+      tags:
+        - class
+      summary: Resumes an archived class's sessions from today.
+      responses:
+        "204":
+          description: The class is active.
+        default:
+          $ref: '#/components/responses/Failure'
+  /classes/{classId}/schedules/{validFrom}:
+    parameters:
+      - $ref: '#/components/parameters/ClassId'
+    delete:
+      operationId: deleteClassSchedule
+      tags:
+        - class
+      summary: Deletes a schedule that starts after today, unless it is the class's only one.
+      parameters:
+        - name: validFrom
+          in: path
+          required: true
+          schema:
+            type: string
+            format: date
+      responses:
+        "204":
+          description: The schedule is deleted.
+        default:
+          $ref: '#/components/responses/Failure'
   /sessions:
     get:
       operationId: listSessions
@@ -102,6 +207,289 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SessionList'
+        default:
+          $ref: '#/components/responses/Failure'
+  /members:
+    get:
+      operationId: listMembers
+      tags:
+        - member
+        - class
+        - invite
+      summary: Lists one group of the masjid's members by name. Erased members are in no group.
+      parameters:
+        - name: group
+          in: query
+          required: true
+          schema:
+            $ref: '#/components/schemas/MemberGroup'
+        - name: search
+          in: query
+          description: Words that the name must contain, regardless of case and diacritics.
+          schema:
+            type: string
+            maxLength: 200
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          description: A page of members.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberPage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createLearner
+      tags:
+        - member
+      summary: Creates a learner with no login, enrolled in classId from today. A repeated id changes nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LearnerCreation'
+      responses:
+        "204":
+          description: The learner exists.
+        default:
+          $ref: '#/components/responses/Failure'
+  /members/{memberId}:
+    parameters:
+      - $ref: '#/components/parameters/MemberId'
+    get:
+      operationId: getMember
+      tags:
+        - member
+        - class
+        - invite
+      summary: Returns a member with their login and enrolments.
+      responses:
+        "200":
+          description: The member.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberDetails'
+        default:
+          $ref: '#/components/responses/Failure'
+    put:
+      operationId: updateMember
+      tags:
+        - member
+      summary: Sets a member's name and guardian contact.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberInput'
+      responses:
+        "204":
+          description: The member is updated.
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: eraseMember
+      tags:
+        - member
+      summary: Removes a learner and deletes their personal data. Their marks stay, with no name.
+      responses:
+        "204":
+          description: The learner is erased.
+        default:
+          $ref: '#/components/responses/Failure'
+  /members/{memberId}/role:
+    parameters:
+      - $ref: '#/components/parameters/MemberId'
+    put:
+      operationId: changeMemberRole
+      tags:
+        - member
+      summary: Makes a staff member an admin or a teacher.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberRoleChange'
+      responses:
+        "204":
+          description: The role is set.
+        default:
+          $ref: '#/components/responses/Failure'
+  /members/{memberId}/removal:
+    parameters:
+      - $ref: '#/components/parameters/MemberId'
+    put:
+      operationId: removeMember
+      tags:
+        - member
+      summary: Ends a member's access, enrolments and teaching, and keeps their records.
+      responses:
+        "204":
+          description: The member is removed.
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: restoreMember
+      tags:
+        - member
+      summary: Makes a removed learner active again, in no class.
+      responses:
+        "204":
+          description: The learner is active.
+        default:
+          $ref: '#/components/responses/Failure'
+  /members/{memberId}/login:
+    parameters:
+      - $ref: '#/components/parameters/MemberId'
+    delete:
+      operationId: detachMemberLogin
+      tags:
+        - member
+      summary: Detaches the login from a learner, and keeps both.
+      responses:
+        "204":
+          description: The learner has no login.
+        default:
+          $ref: '#/components/responses/Failure'
+  /staff:
+    get:
+      operationId: listStaff
+      tags:
+        - member
+        - invite
+      summary: Lists by name the active and invited staff, who can be assigned to a class.
+      responses:
+        "200":
+          description: The staff.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffList'
+        default:
+          $ref: '#/components/responses/Failure'
+  /classes/{classId}/members:
+    parameters:
+      - $ref: '#/components/parameters/ClassId'
+    get:
+      operationId: listClassMembers
+      tags:
+        - member
+        - class
+        - register
+      summary: Lists a class's teachers and its current and future learners, for its staff.
+      responses:
+        "200":
+          description: The members by name.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClassMembers'
+        default:
+          $ref: '#/components/responses/Failure'
+  /enrolments/changes:
+    post:
+      operationId: changeEnrolments
+      tags:
+        - member
+      summary: Adds learners to a class, ends their enrolment, or both, which is a move. All or nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EnrolmentChange'
+      responses:
+        "204":
+          description: The enrolments are changed.
+        default:
+          $ref: '#/components/responses/Failure'
+  /enrolments/pending:
+    get:
+      operationId: listPendingEnrolments
+      tags:
+        - member
+        - class
+        - invite
+      summary: Lists the place requests that await a decision, oldest first.
+      responses:
+        "200":
+          description: The pending enrolments.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PendingEnrolmentList'
+        default:
+          $ref: '#/components/responses/Failure'
+  /enrolments/{enrolmentId}/approval:
+    parameters:
+      - $ref: '#/components/parameters/PendingEnrolmentId'
+    put:
+      operationId: approveEnrolment
+      tags:
+        - member
+      summary: Approves a pending enrolment from today.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EnrolmentApproval'
+      responses:
+        "204":
+          description: The enrolment is approved.
+        default:
+          $ref: '#/components/responses/Failure'
+  /enrolments/{enrolmentId}/refusal:
+    parameters:
+      - $ref: '#/components/parameters/PendingEnrolmentId'
+    put:
+      operationId: declineEnrolment
+      tags:
+        - member
+      summary: Declines a pending enrolment.
+      responses:
+        "204":
+          description: The enrolment is declined.
+        default:
+          $ref: '#/components/responses/Failure'
+  /office/summary:
+    get:
+      operationId: getOfficeSummary
+      tags:
+        - member
+        - class
+        - register
+        - absence
+        - invite
+      summary: Counts the masjid's records and the work that awaits an admin.
+      responses:
+        "200":
+          description: The counts.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfficeSummary'
+        default:
+          $ref: '#/components/responses/Failure'
+  /office/masjid:
+    put:
+      operationId: updateMasjid
+      tags:
+        - account
+      summary: Sets the masjid's name and time zone. Classes keep their local times.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MasjidSettings'
+      responses:
+        "204":
+          description: The masjid is updated.
         default:
           $ref: '#/components/responses/Failure'
   /classes/{classId}/sessions/{date}:
@@ -213,6 +601,20 @@ components:
       schema:
         type: string
         maxLength: 200
+    MemberId:
+      name: memberId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    PendingEnrolmentId:
+      name: enrolmentId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
     SessionDate:
       name: date
       in: path
@@ -509,6 +911,425 @@ components:
           type: integer
         excused:
           type: integer
+    ClassSchedule:
+      type: object
+      description: Applies from validFrom until the class's next schedule.
+      required:
+        - validFrom
+        - weekdays
+        - startTime
+        - durationMin
+      properties:
+        validFrom:
+          type: string
+          format: date
+        weekdays:
+          type: array
+          description: ISO weekdays, from 1 for Monday.
+          minItems: 1
+          maxItems: 7
+          uniqueItems: true
+          items:
+            type: integer
+            minimum: 1
+            maximum: 7
+        startTime:
+          $ref: '#/components/schemas/TimeOfDay'
+        durationMin:
+          type: integer
+          minimum: 1
+          maximum: 1440
+    ClassInput:
+      type: object
+      required:
+        - name
+        - room
+        - teacherIds
+        - schedule
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        room:
+          type: string
+          maxLength: 200
+        teacherIds:
+          type: array
+          maxItems: 50
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+        schedule:
+          $ref: '#/components/schemas/ClassSchedule'
+    ClassCreation:
+      type: object
+      required:
+        - id
+        - settings
+      properties:
+        id:
+          type: string
+          format: uuid
+        settings:
+          $ref: '#/components/schemas/ClassInput'
+    ClassSettings:
+      type: object
+      required:
+        - name
+        - room
+        - teacherIds
+        - schedules
+      properties:
+        name:
+          type: string
+        room:
+          type: string
+        teacherIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        schedules:
+          type: array
+          description: The schedule in force today and the later ones, by date. Never empty.
+          items:
+            $ref: '#/components/schemas/ClassSchedule'
+    MemberGroup:
+      type: string
+      enum:
+        - learners
+        - staff
+        - removed
+    MemberStatus:
+      type: string
+      enum:
+        - invited
+        - active
+        - removed
+    MemberPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberSummary'
+        nextCursor:
+          type: string
+    MemberSummary:
+      type: object
+      required:
+        - id
+        - displayName
+        - role
+        - status
+        - classNames
+        - hasPendingEnrolment
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        status:
+          $ref: '#/components/schemas/MemberStatus'
+        classNames:
+          type: array
+          description: The active classes that the member teaches, attends or will attend.
+          items:
+            type: string
+        hasPendingEnrolment:
+          type: boolean
+    MemberDetails:
+      type: object
+      required:
+        - id
+        - displayName
+        - role
+        - status
+        - guardianContact
+        - hasOpenInvite
+        - enrolments
+        - taughtClassIds
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        status:
+          $ref: '#/components/schemas/MemberStatus'
+        guardianContact:
+          type: string
+        loginEmail:
+          type: string
+          description: Absent when the member has no login.
+        hasOpenInvite:
+          type: boolean
+          description: Whether an invite is neither used nor revoked.
+        enrolments:
+          type: array
+          description: The pending and approved enrolments, latest end first.
+          items:
+            $ref: '#/components/schemas/MemberEnrolment'
+        taughtClassIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+    MemberEnrolment:
+      type: object
+      required:
+        - id
+        - classId
+        - className
+        - isPending
+        - startsOn
+      properties:
+        id:
+          type: string
+          format: uuid
+        classId:
+          type: string
+          format: uuid
+        className:
+          type: string
+        isPending:
+          type: boolean
+        startsOn:
+          type: string
+          format: date
+        endsOn:
+          type: string
+          format: date
+          description: Inclusive.
+    MemberInput:
+      type: object
+      required:
+        - displayName
+        - guardianContact
+      properties:
+        displayName:
+          $ref: '#/components/schemas/Name'
+        guardianContact:
+          type: string
+          maxLength: 200
+    LearnerCreation:
+      type: object
+      required:
+        - id
+        - displayName
+        - guardianContact
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          $ref: '#/components/schemas/Name'
+        guardianContact:
+          type: string
+          maxLength: 200
+        classId:
+          type: string
+          format: uuid
+    MemberRoleChange:
+      type: object
+      required:
+        - role
+      properties:
+        role:
+          type: string
+          enum:
+            - admin
+            - teacher
+    StaffList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffMember'
+    StaffMember:
+      type: object
+      required:
+        - id
+        - displayName
+        - role
+        - status
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        status:
+          $ref: '#/components/schemas/MemberStatus'
+    ClassMembers:
+      type: object
+      required:
+        - teachers
+        - learners
+      properties:
+        teachers:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffMember'
+        learners:
+          type: array
+          items:
+            $ref: '#/components/schemas/EnrolledLearner'
+    EnrolledLearner:
+      type: object
+      required:
+        - id
+        - displayName
+        - guardianContact
+        - startsOn
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        guardianContact:
+          type: string
+        startsOn:
+          type: string
+          format: date
+        endsOn:
+          type: string
+          format: date
+          description: Inclusive.
+    EnrolmentChange:
+      type: object
+      description: Needs fromClassId, toClassId or both.
+      required:
+        - learnerIds
+        - effectiveOn
+      properties:
+        learnerIds:
+          type: array
+          minItems: 1
+          maxItems: 500
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+        fromClassId:
+          type: string
+          format: uuid
+        toClassId:
+          type: string
+          format: uuid
+        effectiveOn:
+          type: string
+          format: date
+          description: The first date out of fromClassId and in toClassId.
+    PendingEnrolmentList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingEnrolment'
+    PendingEnrolment:
+      type: object
+      required:
+        - id
+        - learnerId
+        - displayName
+        - guardianContact
+        - className
+        - requestedAt
+        - isNewLearner
+        - hasDuplicateName
+      properties:
+        id:
+          type: string
+          format: uuid
+        learnerId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        guardianContact:
+          type: string
+        loginEmail:
+          type: string
+        className:
+          type: string
+        requestedAt:
+          type: string
+          format: date-time
+        isNewLearner:
+          type: boolean
+          description: Whether the learner has never been on a roster.
+        hasDuplicateName:
+          type: boolean
+          description: Whether another learner has this name, regardless of case and diacritics.
+    EnrolmentApproval:
+      type: object
+      properties:
+        existingLearnerId:
+          type: string
+          format: uuid
+          description: The learner who takes over the login and the requests. The requester's membership is deleted.
+    OfficeSummary:
+      type: object
+      required:
+        - classCount
+        - staffCount
+        - learnerCount
+        - hasRegisters
+        - pendingEnrolmentCount
+        - pendingReportCount
+        - pendingReportCountToday
+      properties:
+        classCount:
+          type: integer
+          description: Excludes archived classes.
+        staffCount:
+          type: integer
+          description: Includes invited staff.
+        learnerCount:
+          type: integer
+          description: Excludes those with only pending or declined enrolments.
+        hasRegisters:
+          type: boolean
+        pendingEnrolmentCount:
+          type: integer
+        oldestRequestedAt:
+          type: string
+          format: date-time
+          description: When the oldest pending enrolment was requested.
+        pendingReportCount:
+          type: integer
+        pendingReportCountToday:
+          type: integer
+          description: The pending absence reports that cover today.
+    MasjidSettings:
+      type: object
+      required:
+        - name
+        - timezone
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+        timezone:
+          type: string
+          maxLength: 100
+          description: An IANA time zone.
     Register:
       type: object
       required:

@@ -71,3 +71,19 @@ UNION ALL
 SELECT e.learner_id, e.class_id, coalesce(e.ends_on, 'infinity')
 FROM enrolments e
 WHERE e.status = 'approved';
+
+-- Reduces a name to what a search compares. NFKD separates accents, hamzas and vowel marks, which are
+-- dropped with tatweel, apostrophes and bidi controls. translate maps the letters that NFKD leaves.
+CREATE FUNCTION fold_name(name text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+    SELECT replace(replace(translate(
+        regexp_replace(
+            lower(normalize(name, NFKD) COLLATE "und-x-icu"),
+            '[\u0300-\u036F\u064B-\u065F\u0670\u0640''`\u2018\u2019\u02BE\u02BF\u200C-\u200F\u202A-\u202E\u2066-\u2069]', '', 'g'
+        ),
+        U&'øıđðł\0671\0629\06C1\06BE\0649\06CC\06A9', U&'oiddl\0627\0647\0647\0647\064A\064A\0643'
+    ), 'æ', 'ae'), 'ß', 'ss')
+$$;
+
+ALTER TABLE memberships ADD COLUMN search_name text NOT NULL GENERATED ALWAYS AS (fold_name(display_name)) STORED;
+CREATE INDEX ON memberships (masjid_id, display_name, id);
+CREATE INDEX enrolments_pending ON enrolments (masjid_id, requested_at) WHERE status = 'pending';

@@ -18,3 +18,99 @@ FROM classes c
 JOIN class_schedules s ON s.class_id = c.id
 WHERE c.id = ANY(sqlc.arg(class_ids)::uuid[])
 ORDER BY c.name, c.id, s.valid_from > sqlc.arg(today)::date, abs(s.valid_from - sqlc.arg(today)::date);
+
+-- name: GetClassSettings :one
+SELECT c.name, c.room, ARRAY(SELECT t.teacher_id FROM class_teachers t WHERE t.class_id = c.id)::uuid[] AS teacher_ids
+FROM classes c
+WHERE c.id = @id;
+
+-- name: ListCurrentAndFutureSchedules :many
+SELECT s.valid_from, s.weekdays, to_char(s.start_time, 'HH24:MI') AS start_time, s.duration_min
+FROM class_schedules s
+WHERE s.class_id = @class_id AND NOT EXISTS (
+    SELECT FROM class_schedules later
+    WHERE later.class_id = s.class_id AND later.valid_from > s.valid_from AND later.valid_from <= @today
+)
+ORDER BY s.valid_from;
+
+-- name: InsertClassIfMissing :execrows
+INSERT INTO classes (id, masjid_id, name, created_at) VALUES (@id, @masjid_id, @name, @now)
+ON CONFLICT (id) DO NOTHING;
+
+-- name: LockMasjidClass :one
+-- FOR UPDATE also blocks the insertion of rows that refer to the class.
+SELECT archived_on FROM classes WHERE id = @id AND masjid_id = @masjid_id FOR UPDATE;
+
+-- name: UpdateClass :exec
+UPDATE classes SET name = @name, room = @room WHERE id = @id;
+
+-- name: LockAssignableStaff :many
+SELECT id FROM memberships
+WHERE id = ANY(sqlc.arg(teacher_ids)::uuid[]) AND masjid_id = @masjid_id AND role <> 'learner' AND status <> 'removed'
+ORDER BY id
+FOR SHARE;
+
+-- name: ReplaceClassTeachers :many
+-- Returns the teachers who gained or lost the class.
+WITH deleted AS (
+    DELETE FROM class_teachers t
+    WHERE t.class_id = sqlc.arg(class_id)::uuid AND t.teacher_id <> ALL(sqlc.arg(teacher_ids)::uuid[])
+    RETURNING t.teacher_id
+), inserted AS (
+    INSERT INTO class_teachers (masjid_id, class_id, teacher_id)
+    SELECT sqlc.arg(masjid_id)::uuid, sqlc.arg(class_id)::uuid, unnest(sqlc.arg(teacher_ids)::uuid[])
+    ON CONFLICT DO NOTHING
+    RETURNING teacher_id
+)
+SELECT deleted.teacher_id FROM deleted UNION ALL SELECT inserted.teacher_id FROM inserted;
+
+-- name: SetClassSchedule :exec
+-- A back-dated schedule replaces those that have started since. Schedules after @today stay.
+WITH replaced AS (
+    DELETE FROM class_schedules s
+    WHERE s.class_id = @class_id AND s.valid_from > @valid_from AND s.valid_from <= sqlc.arg(today)::date
+)
+INSERT INTO class_schedules (class_id, valid_from, weekdays, start_time, duration_min)
+VALUES (@class_id, @valid_from, @weekdays, sqlc.arg(start_time)::text::time, @duration_min)
+ON CONFLICT (class_id, valid_from) DO UPDATE
+SET weekdays = excluded.weekdays, start_time = excluded.start_time, duration_min = excluded.duration_min;
+
+-- name: DeleteFutureSchedule :execrows
+DELETE FROM class_schedules s
+WHERE s.class_id = @class_id AND s.valid_from = @valid_from AND s.valid_from > sqlc.arg(today)::date
+    AND EXISTS (SELECT FROM class_schedules other WHERE other.class_id = s.class_id AND other.valid_from <> s.valid_from);
+
+-- name: ArchiveClass :exec
+UPDATE classes SET archived_on = sqlc.arg(today)::date WHERE id = @id AND archived_on IS NULL;
+
+-- name: SplitClassSchedule :exec
+-- Copies the schedule in force on @date, so that a schedule starts on that date.
+INSERT INTO class_schedules (class_id, valid_from, weekdays, start_time, duration_min)
+SELECT s.class_id, sqlc.arg(date)::date, s.weekdays, s.start_time, s.duration_min
+FROM class_schedules s
+WHERE s.class_id = @class_id AND s.valid_from <= sqlc.arg(date)::date
+ORDER BY s.valid_from DESC
+LIMIT 1
+ON CONFLICT DO NOTHING;
+
+-- name: RestoreClass :exec
+-- The schedules of the archived period lose their weekdays, so that it has no missing registers.
+WITH emptied AS (
+    UPDATE class_schedules s SET weekdays = '{}'
+    WHERE s.class_id = @id AND s.valid_from >= sqlc.arg(archived_on)::date AND s.valid_from < sqlc.arg(today)::date
+)
+UPDATE classes c SET archived_on = NULL WHERE c.id = @id;
+
+-- name: DeleteEmptyClass :execrows
+DELETE FROM classes c
+WHERE c.id = @id
+    AND NOT EXISTS (
+        SELECT FROM enrolments e
+        WHERE e.class_id = c.id AND e.status <> 'declined' AND coalesce(e.ends_on, 'infinity') >= sqlc.arg(today)::date
+    )
+    AND NOT EXISTS (SELECT FROM class_sessions s WHERE s.class_id = c.id)
+    AND NOT EXISTS (SELECT FROM absence_reports a WHERE a.masjid_id = c.masjid_id AND a.class_id = c.id)
+    AND NOT EXISTS (SELECT FROM homework h WHERE h.class_id = c.id)
+    AND NOT EXISTS (SELECT FROM quizzes q WHERE q.class_id = c.id)
+    AND NOT EXISTS (SELECT FROM resources r WHERE r.class_id = c.id)
+    AND NOT EXISTS (SELECT FROM notices n WHERE n.class_id = c.id);

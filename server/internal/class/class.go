@@ -1,4 +1,4 @@
-// Package class lists a caller's classes and their sessions.
+// Package class lists a caller's classes and their sessions, and lets an admin manage them.
 package class
 
 import (

@@ -1,3 +1,12 @@
 package router_test
 
-var officeAccessCases = map[string]accessCase{}
+import "hudur.app/server/internal/api"
+
+var officeAccessCases = map[string]accessCase{
+	"getOfficeSummary": {officePolicy, func(f accessFixture) accessRequest {
+		return accessRequest{owner: f.Admin, path: "/office/summary"}
+	}},
+	"updateMasjid": {officePolicy, func(f accessFixture) accessRequest {
+		return accessRequest{owner: f.Admin, path: "/office/masjid", body: api.MasjidSettings{Name: "Masjid Quba", Timezone: "Europe/Oslo"}}
+	}},
+}

@@ -1,0 +1,115 @@
+package member
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"hudur.app/server/internal/access"
+	"hudur.app/server/internal/api"
+	"hudur.app/server/internal/database"
+	"hudur.app/server/internal/database/query"
+	"hudur.app/server/internal/erasure"
+)
+
+var (
+	learnerRole = []api.Role{api.RoleLearner}
+	staffRole   = []api.Role{api.RoleAdmin, api.RoleTeacher}
+	anyRole     = slices.Concat(learnerRole, staffRole)
+)
+
+// ChangeMemberRole makes a staff member an admin or a teacher. They keep the classes that they teach.
+func (h Handler) ChangeMemberRole(ctx context.Context, request api.ChangeMemberRoleRequestObject) (api.ChangeMemberRoleResponseObject, error) {
+	err := h.changeMember(ctx, request.MemberID, staffRole, func(tx database.Tx) error {
+		if request.Body.Role == api.MemberRoleChangeRoleTeacher {
+			if err := erasure.RequireOtherAdmin(ctx, tx, access.GetCaller(ctx).MasjidID, request.MemberID); err != nil {
+				return err
+			}
+		}
+		return tx.UpdateMemberRole(ctx, query.UpdateMemberRoleParams{ID: request.MemberID, Role: string(request.Body.Role)})
+	})
+	return api.ChangeMemberRole204Response{}, err
+}
+
+// RemoveMember ends a member's access, enrolments and teaching.
+func (h Handler) RemoveMember(ctx context.Context, request api.RemoveMemberRequestObject) (api.RemoveMemberResponseObject, error) {
+	err := h.changeMember(ctx, request.MemberID, anyRole, func(tx database.Tx) error {
+		return erasure.RemoveMembership(ctx, tx, newErasureTarget(ctx, request.MemberID))
+	})
+	return api.RemoveMember204Response{}, err
+}
+
+// RestoreMember makes a removed learner active again.
+func (h Handler) RestoreMember(ctx context.Context, request api.RestoreMemberRequestObject) (api.RestoreMemberResponseObject, error) {
+	err := h.changeMember(ctx, request.MemberID, learnerRole, func(tx database.Tx) error {
+		return tx.RestoreMember(ctx, request.MemberID)
+	})
+	return api.RestoreMember204Response{}, err
+}
+
+// EraseMember removes a learner and deletes their personal data.
+func (h Handler) EraseMember(ctx context.Context, request api.EraseMemberRequestObject) (api.EraseMemberResponseObject, error) {
+	err := h.changeMember(ctx, request.MemberID, learnerRole, func(tx database.Tx) error {
+		return erasure.EraseMembership(ctx, tx, h.Jobs, newErasureTarget(ctx, request.MemberID))
+	})
+	return api.EraseMember204Response{}, err
+}
+
+// DetachMemberLogin leaves a learner with no login. The login keeps its other memberships.
+func (h Handler) DetachMemberLogin(ctx context.Context, request api.DetachMemberLoginRequestObject) (api.DetachMemberLoginResponseObject, error) {
+	err := h.changeMember(ctx, request.MemberID, learnerRole, func(tx database.Tx) error {
+		return tx.DetachMemberLogin(ctx, request.MemberID)
+	})
+	return api.DetachMemberLogin204Response{}, err
+}
+
+// changeMember runs an admin's applyChange in a transaction that locks memberID, whose role must be
+// one of allowedRoles, and publishes the change.
+func (h Handler) changeMember(ctx context.Context, memberID uuid.UUID, allowedRoles []api.Role, applyChange func(database.Tx) error) error {
+	caller := access.GetCaller(ctx)
+	if err := requireRecordAccess(caller); err != nil {
+		return err
+	}
+	var member query.LockMemberRow
+	err := h.runExclusively(ctx, func(tx database.Tx) (err error) {
+		if member, err = lockMember(ctx, tx, memberID); err != nil {
+			return err
+		}
+		if !slices.Contains(allowedRoles, api.Role(member.Role)) {
+			return api.NewRuleError("invalid_input", fmt.Sprintf("the member's role is %s, expected one of %v", member.Role, allowedRoles))
+		}
+		return applyChange(tx)
+	})
+	if err != nil {
+		return fmt.Errorf("change member: %w", err)
+	}
+	h.publishMemberChange(ctx, member.ClassIDs, memberID)
+	return nil
+}
+
+// runExclusively runs a transaction that first locks the masjid's admins. Its admins' changes to
+// members therefore take turns, and cannot deadlock on the rows that they lock afterwards.
+func (h Handler) runExclusively(ctx context.Context, run func(database.Tx) error) error {
+	return h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
+		if _, err := tx.LockActiveAdmins(ctx, access.GetCaller(ctx).MasjidID); err != nil {
+			return fmt.Errorf("lock active admins: %w", err)
+		}
+		return run(tx)
+	})
+}
+
+// lockMember fails with a 404 for a member who is erased or outside the caller's masjid.
+func lockMember(ctx context.Context, tx database.Tx, memberID uuid.UUID) (query.LockMemberRow, error) {
+	member, err := tx.LockMember(ctx, query.LockMemberParams{ID: memberID, MasjidID: access.GetCaller(ctx).MasjidID})
+	if err != nil {
+		return member, fmt.Errorf("lock member: %w", err)
+	}
+	return member, nil
+}
+
+func newErasureTarget(ctx context.Context, memberID uuid.UUID) erasure.Target {
+	caller := access.GetCaller(ctx)
+	return erasure.Target{MasjidID: caller.MasjidID, MembershipID: memberID, Now: caller.Now, Today: caller.Today}
+}

@@ -1,0 +1,99 @@
+package member
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"hudur.app/server/internal/access"
+	"hudur.app/server/internal/api"
+	"hudur.app/server/internal/database"
+	"hudur.app/server/internal/database/query"
+)
+
+// GetMember returns a member with their login and enrolments.
+func (h Handler) GetMember(ctx context.Context, request api.GetMemberRequestObject) (api.GetMemberResponseObject, error) {
+	caller := access.GetCaller(ctx)
+	if err := requireRecordAccess(caller); err != nil {
+		return nil, err
+	}
+	member, err := h.DB.GetMemberDetails(ctx, query.GetMemberDetailsParams{ID: request.MemberID, MasjidID: caller.MasjidID})
+	if err != nil {
+		return nil, fmt.Errorf("get member details: %w", err)
+	}
+	rows, err := h.DB.ListMemberEnrolments(ctx, request.MemberID)
+	if err != nil {
+		return nil, fmt.Errorf("list member enrolments: %w", err)
+	}
+	enrolments := make([]api.MemberEnrolment, len(rows))
+	for index, row := range rows {
+		enrolments[index] = api.MemberEnrolment{
+			ID:        row.ID,
+			ClassID:   row.ClassID,
+			ClassName: row.ClassName,
+			IsPending: row.Status == statusPending,
+			StartsOn:  api.NewDate(row.StartsOn),
+			EndsOn:    api.NewOptionalDate(row.EndsOn),
+		}
+	}
+	return api.GetMember200JSONResponse{
+		ID:              request.MemberID,
+		DisplayName:     member.DisplayName,
+		Role:            api.Role(member.Role),
+		Status:          api.MemberStatus(member.Status),
+		GuardianContact: member.GuardianContact,
+		LoginEmail:      member.LoginEmail,
+		HasOpenInvite:   member.HasOpenInvite,
+		Enrolments:      enrolments,
+		TaughtClassIds:  member.ClassIDs,
+	}, nil
+}
+
+// CreateLearner creates a learner with no login, and enrols them from today if a class is given.
+func (h Handler) CreateLearner(ctx context.Context, request api.CreateLearnerRequestObject) (api.CreateLearnerResponseObject, error) {
+	caller, body := access.GetCaller(ctx), request.Body
+	if err := caller.RequireAdmin(); err != nil {
+		return nil, err
+	}
+	displayName, err := api.TrimName("displayName", body.DisplayName)
+	if err != nil {
+		return nil, err
+	}
+	err = h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
+		insertedCount, err := tx.InsertLearnerIfMissing(ctx, query.InsertLearnerIfMissingParams{
+			ID: body.ID, MasjidID: caller.MasjidID, DisplayName: displayName, GuardianContact: strings.TrimSpace(body.GuardianContact), Now: caller.Now,
+		})
+		if err != nil {
+			return err
+		}
+		if insertedCount == 0 { // A retry finds its learner, and another masjid's id is a 404.
+			_, err = lockMember(ctx, tx, body.ID)
+			return err
+		}
+		if body.ClassID == nil {
+			return nil
+		}
+		return startEnrolments(ctx, tx, *body.ClassID, []uuid.UUID{body.ID}, caller.Today)
+	})
+	if err != nil {
+		return nil, fmt.Errorf("create learner: %w", err)
+	}
+	h.publishMemberChange(ctx, collectIDs(body.ClassID))
+	return api.CreateLearner204Response{}, nil
+}
+
+// UpdateMember sets a member's name and guardian contact.
+func (h Handler) UpdateMember(ctx context.Context, request api.UpdateMemberRequestObject) (api.UpdateMemberResponseObject, error) {
+	err := h.changeMember(ctx, request.MemberID, anyRole, func(tx database.Tx) error {
+		displayName, err := api.TrimName("displayName", request.Body.DisplayName)
+		if err != nil {
+			return err
+		}
+		return tx.UpdateMemberDetails(ctx, query.UpdateMemberDetailsParams{
+			ID: request.MemberID, DisplayName: displayName, GuardianContact: strings.TrimSpace(request.Body.GuardianContact),
+		})
+	})
+	return api.UpdateMember204Response{}, err
+}
