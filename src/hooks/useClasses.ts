@@ -1,8 +1,18 @@
-import { getClassesResource } from '../services/cache/resources';
-import type { SchoolClass } from '../services/generated';
-import { useMembership } from '../store/AccountContext';
 import type { QueryState } from '../types/query';
+import type { SchoolClass } from '../services/generated';
+import {
+  archiveClassMutation,
+  createClassMutation,
+  deleteClassMutation,
+  deleteClassScheduleMutation,
+  getClassSettingsOptions,
+  restoreClassMutation,
+  updateClassMutation,
+} from '../services/generated/@tanstack/react-query.gen';
+import { getClassesResource } from '../services/cache/resources';
 import { useCachedResource, useCachedValue } from './useCachedResource';
+import { useMembership } from '../store/AccountContext';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 /** Returns the membership's classes, archived ones included. */
 export function useClasses(): QueryState<SchoolClass[]> {
@@ -14,4 +24,23 @@ export function useClasses(): QueryState<SchoolClass[]> {
 export function useClass(classId: string | undefined): SchoolClass | undefined {
   const classes = useCachedValue(getClassesResource(useMembership().id));
   return classes?.items.find(({ id }) => id === classId);
+}
+
+/** Nothing stays cached, so that an editor never starts from old settings. */
+export function useClassSettings(classId: string) {
+  return useQuery({
+    ...getClassSettingsOptions({ path: { classId } }),
+    gcTime: 0,
+  });
+}
+
+export function useClassMutations() {
+  return {
+    createClass: useMutation(createClassMutation()).mutateAsync,
+    updateClass: useMutation(updateClassMutation()).mutateAsync,
+    archiveClass: useMutation(archiveClassMutation()).mutateAsync,
+    restoreClass: useMutation(restoreClassMutation()).mutateAsync,
+    deleteClass: useMutation(deleteClassMutation()).mutateAsync,
+    deleteSchedule: useMutation(deleteClassScheduleMutation()).mutateAsync,
+  };
 }

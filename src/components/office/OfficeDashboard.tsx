@@ -1,3 +1,36 @@
+import { DailyOverview } from './DailyOverview';
+import { PendingWork, countPendingWork } from './PendingWork';
+import { QuickActions } from './QuickActions';
+import { Section } from '../layout/Section';
+import { SectionQuery } from '../home/SectionQuery';
+import { SetupChecklist } from './SetupChecklist';
+import { SuspendedOffice, isSuspensionError } from './SuspendedOffice';
+import { useOfficeSummary } from '../../hooks/useOffice';
+import { useTranslation } from 'react-i18next';
+
 export function OfficeDashboard() {
-  return null;
+  const { t } = useTranslation();
+  const summaryQuery = useOfficeSummary();
+  const summary = summaryQuery.data;
+  if (isSuspensionError(summaryQuery.error)) {
+    return <SuspendedOffice />;
+  }
+  const isNewMasjid = summary?.hasRegisters === false;
+  return (
+    <>
+      {isNewMasjid ? (
+        <SetupChecklist summary={summary} />
+      ) : (
+        <DailyOverview learnerCount={summary?.learnerCount} />
+      )}
+      {!(isNewMasjid && countPendingWork(summary) === 0) && (
+        <Section title={t('office.waiting.title')}>
+          <SectionQuery query={summaryQuery}>
+            {data => <PendingWork summary={data} />}
+          </SectionQuery>
+        </Section>
+      )}
+      <QuickActions />
+    </>
+  );
 }

@@ -1,16 +1,17 @@
-import { useTranslation } from 'react-i18next';
-
-import { describeSchedule } from '../../components/classes/ClassRow';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { ClassActions } from '../../components/classes/ClassActions';
 import {
   QueryContent,
   UnavailablePage,
 } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
-import { useClasses } from '../../hooks/useClasses';
-import { useClassTabs } from '../../navigation/RoutesContext';
-import { useDates } from '../../store/DatesContext';
 import type { ScreenProps } from '../../types/navigation';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { describeSchedule } from '../../components/classes/ClassRow';
+import { useClassTabs } from '../../navigation/RoutesContext';
+import { useClasses } from '../../hooks/useClasses';
+import { useDates } from '../../store/DatesContext';
+import { useMembership } from '../../store/AccountContext';
+import { useTranslation } from 'react-i18next';
 
 export function ClassDetailScreen({
   route,
@@ -18,6 +19,7 @@ export function ClassDetailScreen({
 }: ScreenProps<'ClassDetail'>) {
   const { t } = useTranslation();
   const dates = useDates();
+  const isAdmin = useMembership().role === 'admin';
   const { classId } = route.params;
   const query = useClasses();
   const schoolClass = query.data?.find(({ id }) => id === classId);
@@ -28,7 +30,14 @@ export function ClassDetailScreen({
   return (
     <Screen
       title={schoolClass?.name ?? t('classes.title')}
-      subtitle={schoolClass && describeSchedule(dates, schoolClass)}
+      subtitle={
+        schoolClass?.isArchived
+          ? t('classes.archivedClass')
+          : schoolClass && describeSchedule(dates, schoolClass)
+      }
+      headerActions={
+        isAdmin && schoolClass && <ClassActions schoolClass={schoolClass} />
+      }
       headerAccessory={
         schoolClass &&
         selectedTab && (

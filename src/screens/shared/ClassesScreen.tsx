@@ -1,18 +1,38 @@
-import { useTranslation } from 'react-i18next';
-
 import { ClassRow } from '../../components/classes/ClassRow';
 import { GroupedList } from '../../components/layout/GroupedList';
+import { IconButton } from '../../components/common/IconButton';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
+import type { ScreenProps } from '../../types/navigation';
 import { useClasses } from '../../hooks/useClasses';
 import { useMembership } from '../../store/AccountContext';
+import { useTranslation } from 'react-i18next';
 
-export function ClassesScreen() {
+export function ClassesScreen({ navigation }: ScreenProps<'Classes'>) {
   const { t } = useTranslation();
   const { role } = useMembership();
   const query = useClasses();
+  const actionsByRole = {
+    admin: {
+      icon: 'plus',
+      label: t('classes.create'),
+      onPress: () => navigation.navigate('ClassEditor'),
+    },
+    teacher: undefined,
+    learner: {
+      icon: 'link-variant',
+      label: t('classes.join'),
+      onPress: () => navigation.navigate('Join'),
+    },
+  } as const;
+  const action = actionsByRole[role];
   return (
-    <Screen title={t('classes.title')}>
+    <Screen
+      title={t('classes.title')}
+      headerActions={
+        action && !!query.data?.length && <IconButton {...action} icon="plus" />
+      }
+    >
       <QueryContent query={query}>
         {classes => (
           <GroupedList
@@ -30,6 +50,7 @@ export function ClassesScreen() {
               icon: 'school-outline',
               title: t('classes.empty.title'),
               message: t(`classes.empty.${role}`),
+              action,
             }}
             onRefresh={query.refetch}
           />

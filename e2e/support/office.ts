@@ -1,0 +1,46 @@
+import { t } from 'i18next';
+
+import {
+  deleteClass,
+  eraseMember,
+  removeMember,
+} from '../../src/services/generated';
+import type { Phone } from './Phone';
+import { actAs, createSchool, type Member } from './server';
+
+/** Returns the admin of a masjid with no class, teacher or learner. */
+export async function createEmptyMasjid(): Promise<Member> {
+  const { admin, teacher, classId, learnerIds } = await createSchool(2);
+  for (const memberId of learnerIds) {
+    await eraseMember({ ...actAs(admin), path: { memberId } });
+  }
+  await removeMember({
+    ...actAs(admin),
+    path: { memberId: teacher.membershipId },
+  });
+  await deleteClass({ ...actAs(admin), path: { classId } });
+  return admin;
+}
+
+/** Taps the checkbox or radio button whose label contains `text`. */
+export async function tapChoice(phone: Phone, text: string): Promise<void> {
+  const { page } = phone;
+  await page
+    .getByRole('checkbox', { name: text })
+    .or(page.getByRole('radio', { name: text }))
+    .click();
+}
+
+export async function openMembers(phone: Phone): Promise<void> {
+  await phone.openFromMenu(t('office.title'));
+  await phone.tapButton(t('office.links.Members.title'));
+}
+
+export async function openMembersTab(
+  phone: Phone,
+  className: string,
+): Promise<void> {
+  await phone.openFromMenu(t('classes.title'));
+  await phone.tapButton(className);
+  await phone.tapTab(t('member.title'));
+}

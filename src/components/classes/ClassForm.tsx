@@ -1,0 +1,93 @@
+import type { ClassInput } from '../../services/generated';
+import { Columns } from '../layout/Columns';
+import { FormDateTimeField } from '../form/FormDateTimeField';
+import { FormScreen } from '../form/FormScreen';
+import { FormTextField } from '../form/FormTextField';
+import type { PropsWithChildren } from 'react';
+import { TeachersField } from './TeachersField';
+import { WeekdaysField } from './WeekdaysField';
+import { classFormSchema } from './classFormSchema';
+import { useForm } from 'react-hook-form';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useNavigation } from '@react-navigation/native';
+import { useToast } from '../../store/ToastContext';
+import { useTranslation } from 'react-i18next';
+import { valibotResolver } from '@hookform/resolvers/valibot';
+
+interface ClassFormProps {
+  mode: 'create' | 'edit';
+  initialValues: ClassInput;
+  saveClass: (input: ClassInput) => Promise<unknown>;
+}
+
+/** `children` follow the schedule's fields. */
+export function ClassForm({
+  mode,
+  initialValues,
+  saveClass,
+  children,
+}: PropsWithChildren<ClassFormProps>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { schedule } = initialValues;
+  const form = useForm({
+    resolver: valibotResolver(classFormSchema),
+    defaultValues: {
+      ...initialValues,
+      schedule: { ...schedule, durationMin: String(schedule.durationMin) },
+    },
+  });
+  const { control } = form;
+  const submission = useFormSubmission(form, async input => {
+    await saveClass(input);
+    showToast(t('common.saved'));
+    navigation.goBack();
+  });
+
+  return (
+    <FormScreen
+      title={t(`classes.form.${mode}.title`)}
+      submission={submission}
+      submitButton={{ label: t('common.save') }}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('classes.form.name')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('room')}
+      />
+      <FormTextField
+        control={control}
+        name="room"
+        label={t('classes.form.room')}
+      />
+      <WeekdaysField control={control} />
+      <Columns>
+        <FormDateTimeField
+          control={control}
+          name="schedule.startTime"
+          mode="time"
+          label={t('classes.form.startTime')}
+        />
+        <FormTextField
+          control={control}
+          name="schedule.durationMin"
+          label={t('classes.form.duration')}
+          inputMode="numeric"
+        />
+      </Columns>
+      <FormDateTimeField
+        control={control}
+        name="schedule.validFrom"
+        mode="date"
+        label={t(`classes.form.${mode}.validFrom`)}
+        hint={t(`classes.form.${mode}.validFromHint`)}
+      />
+      {children}
+      <TeachersField control={control} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,70 @@
+import { AppText } from '../common/AppText';
+import type { ClassFormControl } from './classFormSchema';
+import { FieldFrame } from '../common/FieldFrame';
+import { MIN_TARGET_SIZE, radius, spacing } from '../../constants/theme';
+import { PressableScale } from '../animations/PressableScale';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../store/ThemeContext';
+import { toggleValue } from '../../utils/selection';
+import { useController } from 'react-hook-form';
+import { useDates } from '../../store/DatesContext';
+import { useTranslation } from 'react-i18next';
+
+const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+export function WeekdaysField({ control }: { control: ClassFormControl }) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const styles = useStyles();
+  const { field, fieldState } = useController({
+    control,
+    name: 'schedule.weekdays',
+  });
+  return (
+    <FieldFrame
+      label={t('classes.form.days')}
+      error={fieldState.error?.message}
+    >
+      <View style={styles.options}>
+        {ISO_WEEKDAYS.map(weekday => {
+          const label = dates.formatWeekdays([weekday]);
+          const isChecked = field.value.includes(weekday);
+          return (
+            <PressableScale
+              key={weekday}
+              role="checkbox"
+              label={label}
+              aria-checked={isChecked}
+              onPress={() => field.onChange(toggleValue(field.value, weekday))}
+              style={[styles.option, isChecked && styles.checked]}
+            >
+              <AppText
+                variant="label"
+                align="center"
+                color={isChecked ? 'onFill' : 'text'}
+              >
+                {label}
+              </AppText>
+            </PressableScale>
+          );
+        })}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  option: {
+    flexGrow: 1,
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+  },
+  checked: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,28 @@
+import * as v from 'valibot';
+import type { ClassInput } from '../../services/generated';
+import type { Control } from 'react-hook-form';
+import { parseWholeNumber } from '../../utils/numbers';
+import {
+  vClassInput,
+  vClassSchedule,
+} from '../../services/generated/valibot.gen';
+
+/** `vClassInput` with the duration as typed text. */
+export const classFormSchema = v.object({
+  ...vClassInput.entries,
+  schedule: v.object({
+    ...vClassSchedule.entries,
+    durationMin: v.pipe(
+      v.string(),
+      v.nonEmpty(),
+      v.transform(parseWholeNumber),
+      vClassSchedule.entries.durationMin,
+    ),
+  }),
+});
+
+export type ClassFormControl = Control<
+  v.InferInput<typeof classFormSchema>,
+  unknown,
+  ClassInput
+>;

@@ -1,0 +1,68 @@
+import { AppText } from '../common/AppText';
+import { Columns } from '../layout/Columns';
+import { HeroCard } from '../home/HeroCard';
+import { HeroProgress } from './HeroProgress';
+import { StatTile } from '../common/StatTile';
+import { computeDailyTotals } from './dailyTotals';
+import { markAppearances } from '../../constants/markStatuses';
+import { useDates } from '../../store/DatesContext';
+import { useNavigation } from '@react-navigation/native';
+import { useSessions } from '../../hooks/useSessions';
+import { useTranslation } from 'react-i18next';
+
+const UNKNOWN_VALUE = '–';
+
+/** Today's registers and attendance across the masjid. */
+export function DailyOverview({
+  learnerCount,
+}: {
+  learnerCount: number | undefined;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { today } = useDates();
+  const sessions = useSessions().data;
+  const totals = sessions && computeDailyTotals(sessions, today);
+  const percent = totals?.attendancePercent;
+  const openRegisters = () => navigation.navigate('DailyRegisters');
+  return (
+    <>
+      <HeroCard>
+        {!!totals?.sessionCount && (
+          <HeroProgress
+            doneCount={totals.registerCount}
+            totalCount={totals.sessionCount}
+            label={t('office.registersReceived')}
+          />
+        )}
+        {totals?.sessionCount === 0 && (
+          <AppText color="onHeroMuted">{t('office.noRegistersDue')}</AppText>
+        )}
+      </HeroCard>
+      <Columns>
+        <StatTile
+          icon="account-group-outline"
+          label={t('member.groups.learners')}
+          value={learnerCount ?? UNKNOWN_VALUE}
+          onPress={() => navigation.navigate('Members')}
+        />
+        <StatTile
+          {...markAppearances.present}
+          label={t('office.hereToday')}
+          value={
+            percent === undefined
+              ? UNKNOWN_VALUE
+              : t('office.percent', { percent })
+          }
+          onPress={openRegisters}
+        />
+        <StatTile
+          {...markAppearances.absent}
+          label={t('office.absent')}
+          value={totals?.registerCount ? totals.absentCount : UNKNOWN_VALUE}
+          onPress={openRegisters}
+        />
+      </Columns>
+    </>
+  );
+}

@@ -1,0 +1,161 @@
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Columns } from '../layout/Columns';
+import { Icon, type IconName } from '../common/Icon';
+import { ListRow } from '../common/ListRow';
+import { OfflineNote } from '../form/SubmitButton';
+import type { PendingEnrolment } from '../../services/generated';
+import { StyleSheet, View } from 'react-native';
+import { TextButton } from '../common/TextButton';
+import { isolatePhoneNumbers } from './memberFormat';
+import { spacing } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
+import { useDates } from '../../store/DatesContext';
+import { useEnrolmentMutations } from '../../hooks/useEnrolments';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+export function PendingEnrolmentCard({
+  enrolment,
+}: {
+  enrolment: PendingEnrolment;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDates();
+  const {
+    id: enrolmentId,
+    displayName,
+    loginEmail,
+    guardianContact,
+  } = enrolment;
+  return (
+    <>
+      <ListRow
+        title={displayName}
+        subtitle={dates.formatInstant(enrolment.requestedAt)}
+        leading={<Avatar name={displayName} size={44} />}
+        pill={{ label: enrolment.className, icon: 'school-outline' }}
+      />
+      <View style={styles.body}>
+        <ContactLine icon="email-outline" text={loginEmail} />
+        <ContactLine
+          icon="phone-outline"
+          text={isolatePhoneNumbers(guardianContact)}
+        />
+        {enrolment.isNewLearner && enrolment.hasDuplicateName && (
+          <Banner
+            isInset
+            tone="warning"
+            icon="account-multiple-outline"
+            title={t('member.requests.duplicateName')}
+          />
+        )}
+        <DecisionButtons enrolment={enrolment} />
+        {enrolment.isNewLearner && !!loginEmail && (
+          <TextButton
+            label={t('member.existing.action')}
+            onPress={() =>
+              navigation.navigate('ExistingLearnerPicker', {
+                enrolmentId,
+                requesterId: enrolment.learnerId,
+                displayName,
+                loginEmail,
+              })
+            }
+            style={styles.existingLearner}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+function ContactLine({
+  icon,
+  text,
+}: {
+  icon: IconName;
+  text: string | undefined;
+}) {
+  return (
+    !!text && (
+      <View style={styles.contact}>
+        <Icon name={icon} color="textMuted" size={18} />
+        <AppText variant="caption" color="textMuted" selectable>
+          {text}
+        </AppText>
+      </View>
+    )
+  );
+}
+
+function DecisionButtons({ enrolment }: { enrolment: PendingEnrolment }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { approveEnrolment, declineEnrolment } = useEnrolmentMutations();
+  const approval = useAction();
+  const refusal = useAction();
+  const path = { enrolmentId: enrolment.id };
+
+  function approveRequest() {
+    approval.runAction({
+      sendRequest: () => approveEnrolment({ path, body: {} }),
+      successMessage: t('member.requests.approved'),
+    });
+  }
+
+  function declineRequest() {
+    refusal.runAction({
+      confirmation: {
+        icon: 'account-cancel-outline',
+        title: t('member.requests.declineTitle'),
+        message: t('member.requests.declineMessage', {
+          name: enrolment.displayName,
+          className: enrolment.className,
+        }),
+        confirmLabel: t('member.requests.decline'),
+        isDestructive: true,
+      },
+      sendRequest: () => declineEnrolment({ path }),
+      successMessage: t('member.requests.declined'),
+    });
+  }
+
+  return (
+    <View style={styles.decision}>
+      <OfflineNote />
+      <Columns>
+        <Button
+          isCompact
+          variant="dangerSecondary"
+          label={t('member.requests.decline')}
+          isBusy={refusal.isBusy}
+          isDisabled={!isOnline}
+          onPress={declineRequest}
+        />
+        <Button
+          isCompact
+          label={t('member.requests.approve')}
+          isBusy={approval.isBusy}
+          isDisabled={!isOnline}
+          onPress={approveRequest}
+        />
+      </Columns>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  contact: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  decision: { gap: spacing.sm, marginTop: spacing.xs },
+  existingLearner: { alignSelf: 'center', marginBottom: -spacing.sm },
+});

@@ -1,0 +1,19 @@
+import {
+  approveEnrolmentMutation,
+  changeEnrolmentsMutation,
+  declineEnrolmentMutation,
+  listPendingEnrolmentsOptions,
+} from '../services/generated/@tanstack/react-query.gen';
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+export function usePendingEnrolments() {
+  return useQuery(listPendingEnrolmentsOptions());
+}
+
+export function useEnrolmentMutations() {
+  return {
+    changeEnrolments: useMutation(changeEnrolmentsMutation()).mutateAsync,
+    approveEnrolment: useMutation(approveEnrolmentMutation()).mutateAsync,
+    declineEnrolment: useMutation(declineEnrolmentMutation()).mutateAsync,
+  };
+}

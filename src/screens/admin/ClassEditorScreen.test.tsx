@@ -1,0 +1,50 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakePlatform } from '../../../dev/fakes/fakePlatform';
+import { createRefusal } from '../../../dev/fakes/FakeServer';
+import {
+  launchSignedIn,
+  openFromMenu,
+  pressButton,
+} from '../../../dev/fakes/launchApp';
+import { users } from '../../../dev/fakes/seedData';
+import type { ClassCreation } from '../../services/generated';
+
+const CREATE_CLASS_ROUTE = 'POST /classes';
+
+/** Submits a new class to a server that fails, and returns that server. */
+async function submitNewClass(durationText: string) {
+  const platform = await createFakePlatform();
+  platform.server.setHandler(CREATE_CLASS_ROUTE, () =>
+    createRefusal(500, 'internal'),
+  );
+  await launchSignedIn(platform, users.admin);
+  await openFromMenu('Classes');
+  await pressButton('Create class');
+  fireEvent.changeText(screen.getByLabelText('Class name'), 'Seerah');
+  fireEvent.changeText(
+    screen.getByLabelText('Length in minutes'),
+    durationText,
+  );
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Sun' }));
+  await pressButton('Save');
+  return platform.server;
+}
+
+test('a retry sends the same class with the same id', async () => {
+  const server = await submitNewClass('45');
+
+  await pressButton('Try again');
+
+  const [first, second] =
+    server.listRequests<ClassCreation>(CREATE_CLASS_ROUTE);
+  expect(first?.body.settings.name).toBe('Seerah');
+  expect(second?.body).toEqual(first?.body);
+});
+
+test('a duration typed in Arabic-Indic digits is sent as a number', async () => {
+  const server = await submitNewClass('٤٥');
+
+  const [request] = server.listRequests<ClassCreation>(CREATE_CLASS_ROUTE);
+  expect(request?.body.settings.schedule.durationMin).toBe(45);
+});

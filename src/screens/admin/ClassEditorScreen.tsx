@@ -1,0 +1,59 @@
+import { ClassForm } from '../../components/classes/ClassForm';
+import { EditorPlaceholder } from '../../components/office/EditorPlaceholder';
+import { PlannedSchedules } from '../../components/classes/PlannedSchedules';
+import type { ScreenProps } from '../../types/navigation';
+import { useClassMutations, useClassSettings } from '../../hooks/useClasses';
+import { useDates } from '../../store/DatesContext';
+import { useNewRecordId } from '../../hooks/useNewRecordId';
+import { useTranslation } from 'react-i18next';
+
+export function ClassEditorScreen({ route }: ScreenProps<'ClassEditor'>) {
+  return route.params ? (
+    <ExistingClassEditor classId={route.params.classId} />
+  ) : (
+    <NewClassEditor />
+  );
+}
+
+function NewClassEditor() {
+  const id = useNewRecordId();
+  const { today } = useDates();
+  const { createClass } = useClassMutations();
+  const schedule = {
+    validFrom: today,
+    weekdays: [],
+    startTime: '10:00',
+    durationMin: 60,
+  };
+  return (
+    <ClassForm
+      mode="create"
+      initialValues={{ name: '', room: '', teacherIds: [], schedule }}
+      saveClass={settings => createClass({ body: { id, settings } })}
+    />
+  );
+}
+
+function ExistingClassEditor({ classId }: { classId: string }) {
+  const { t } = useTranslation();
+  const { today } = useDates();
+  const query = useClassSettings(classId);
+  const { updateClass } = useClassMutations();
+  const schedule = query.data?.schedules[0];
+  if (!query.data || !schedule) {
+    return (
+      <EditorPlaceholder title={t('classes.form.edit.title')} query={query} />
+    );
+  }
+  const { schedules, ...settings } = query.data;
+  const validFrom = schedule.validFrom > today ? schedule.validFrom : today;
+  return (
+    <ClassForm
+      mode="edit"
+      initialValues={{ ...settings, schedule: { ...schedule, validFrom } }}
+      saveClass={body => updateClass({ path: { classId }, body })}
+    >
+      <PlannedSchedules classId={classId} schedules={schedules} />
+    </ClassForm>
+  );
+}

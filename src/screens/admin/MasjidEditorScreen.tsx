@@ -1,0 +1,46 @@
+import { FormScreen } from '../../components/form/FormScreen';
+import { FormTextField } from '../../components/form/FormTextField';
+import type { ScreenProps } from '../../types/navigation';
+import { TimezoneField } from '../../components/office/TimezoneField';
+import { useForm } from 'react-hook-form';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useMembership } from '../../store/AccountContext';
+import { useToast } from '../../store/ToastContext';
+import { useTranslation } from 'react-i18next';
+import { useUpdateMasjid } from '../../hooks/useOffice';
+import { vMasjidSettings } from '../../services/generated/valibot.gen';
+import { valibotResolver } from '@hookform/resolvers/valibot';
+
+export function MasjidEditorScreen({
+  navigation,
+}: ScreenProps<'MasjidEditor'>) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { masjidName, timezone } = useMembership();
+  const updateMasjid = useUpdateMasjid();
+  const form = useForm({
+    resolver: valibotResolver(vMasjidSettings),
+    defaultValues: { name: masjidName, timezone },
+  });
+  const submission = useFormSubmission(form, async body => {
+    await updateMasjid({ body });
+    showToast(t('common.saved'));
+    navigation.goBack();
+  });
+  return (
+    <FormScreen
+      title={t('office.links.MasjidEditor.title')}
+      submission={submission}
+      submitButton={{ label: t('common.save') }}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('office.masjid.name')}
+        icon="mosque-outline"
+        autoCapitalize="words"
+      />
+      <TimezoneField control={form.control} />
+    </FormScreen>
+  );
+}

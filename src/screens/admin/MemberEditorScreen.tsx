@@ -1,0 +1,65 @@
+import { EditorPlaceholder } from '../../components/office/EditorPlaceholder';
+import { FormScreen } from '../../components/form/FormScreen';
+import { FormTextField } from '../../components/form/FormTextField';
+import type { MemberDetails } from '../../services/generated';
+import type { ScreenProps } from '../../types/navigation';
+import { useForm } from 'react-hook-form';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useMember, useMemberMutations } from '../../hooks/useMembers';
+import { useNavigation } from '@react-navigation/native';
+import { useToast } from '../../store/ToastContext';
+import { useTranslation } from 'react-i18next';
+import { vMemberInput } from '../../services/generated/valibot.gen';
+import { valibotResolver } from '@hookform/resolvers/valibot';
+
+export function MemberEditorScreen({ route }: ScreenProps<'MemberEditor'>) {
+  const { t } = useTranslation();
+  const query = useMember(route.params.memberId);
+  return query.data ? (
+    <MemberForm member={query.data} />
+  ) : (
+    <EditorPlaceholder title={t('member.form.title')} query={query} />
+  );
+}
+
+function MemberForm({ member }: { member: MemberDetails }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { updateMember } = useMemberMutations();
+  const { id: memberId, displayName, guardianContact } = member;
+  const form = useForm({
+    resolver: valibotResolver(vMemberInput),
+    defaultValues: { displayName, guardianContact },
+  });
+  const submission = useFormSubmission(form, async body => {
+    await updateMember({ path: { memberId }, body });
+    showToast(t('common.saved'));
+    navigation.goBack();
+  });
+  return (
+    <FormScreen
+      title={t('member.form.title')}
+      submission={submission}
+      submitButton={{ label: t('common.save') }}
+    >
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('member.form.name')}
+        icon="account-outline"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      {member.role === 'learner' && (
+        <FormTextField
+          control={form.control}
+          name="guardianContact"
+          label={t('member.form.guardianContact')}
+          hint={t('member.form.guardianContactHint')}
+          icon="phone-outline"
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,118 @@
+import * as v from 'valibot';
+import { FormScreen } from '../../components/form/FormScreen';
+import { FormSelectField } from '../../components/form/FormSelectField';
+import { FormTextField } from '../../components/form/FormTextField';
+import { RowGroup } from '../../components/common/Card';
+import type { ScreenProps } from '../../types/navigation';
+import { SwitchRow } from '../../components/common/SwitchRow';
+import { useClassOptions } from '../../components/classes/useClassOptions';
+import { useForm } from 'react-hook-form';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useMemberMutations } from '../../hooks/useMembers';
+import { useNewRecordId } from '../../hooks/useNewRecordId';
+import { usePlatform } from '../../store/ServicesContext';
+import { useState } from 'react';
+import { useToast } from '../../store/ToastContext';
+import { useTranslation } from 'react-i18next';
+import { vLearnerCreation } from '../../services/generated/valibot.gen';
+import { valibotResolver } from '@hookform/resolvers/valibot';
+
+const NO_CLASS = '';
+const formSchema = v.object({
+  ...vLearnerCreation.entries,
+  classId: v.string(),
+});
+
+export function NewLearnerScreen({
+  route,
+  navigation,
+}: ScreenProps<'NewLearner'>) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { device } = usePlatform();
+  const classOptions = useClassOptions();
+  const { createLearner } = useMemberMutations();
+  const [addsAnother, setAddsAnother] = useState(false);
+  const onlyClassId =
+    classOptions.length === 1 ? classOptions[0]?.value : undefined;
+  const form = useForm({
+    resolver: valibotResolver(formSchema),
+    defaultValues: {
+      id: useNewRecordId(),
+      displayName: '',
+      guardianContact: '',
+      classId: route.params?.classId ?? onlyClassId ?? NO_CLASS,
+    },
+  });
+  const submission = useFormSubmission(
+    form,
+    async ({ classId, ...learner }) => {
+      await createLearner({
+        body: {
+          ...learner,
+          classId: classId === NO_CLASS ? undefined : classId,
+        },
+      });
+      showToast(t('member.add.done', { name: learner.displayName }));
+      if (addsAnother) {
+        form.setFocus('displayName');
+        form.reset(
+          {
+            id: device.createUuid(),
+            displayName: '',
+            guardianContact: '',
+            classId,
+          },
+          { keepFieldsRef: true },
+        );
+      } else {
+        navigation.goBack();
+      }
+    },
+  );
+
+  return (
+    <FormScreen
+      title={t('member.add.one')}
+      submission={submission}
+      submitButton={{ label: t('common.save') }}
+    >
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('member.form.name')}
+        hint={t('member.add.nameHint')}
+        icon="account-outline"
+        autoFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('guardianContact')}
+      />
+      <FormTextField
+        control={form.control}
+        name="guardianContact"
+        label={t('member.form.guardianContact')}
+        hint={t('member.form.guardianContactHint')}
+        icon="phone-outline"
+      />
+      <FormSelectField
+        control={form.control}
+        name="classId"
+        label={t('member.form.class')}
+        options={[
+          ...classOptions,
+          { value: NO_CLASS, label: t('member.noClass') },
+        ]}
+      />
+      <RowGroup>
+        <SwitchRow
+          title={t('member.add.another')}
+          isChecked={addsAnother}
+          onPress={() => setAddsAnother(!addsAnother)}
+        />
+      </RowGroup>
+    </FormScreen>
+  );
+}

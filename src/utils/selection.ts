@@ -1,0 +1,9 @@
+/** Returns `values` without `value` if it is there, and otherwise with it. */
+export function toggleValue<Value>(
+  values: readonly Value[],
+  value: Value,
+): Value[] {
+  return values.includes(value)
+    ? values.filter(other => other !== value)
+    : [...values, value];
+}
