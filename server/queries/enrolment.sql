@@ -8,9 +8,9 @@ FOR NO KEY UPDATE;
 SELECT archived_on FROM classes WHERE id = @id AND masjid_id = @masjid_id FOR KEY SHARE;
 
 -- name: StartEnrolments :exec
--- Leaves each learner one open enrolment: it absorbs those that it overlaps or adjoins, and takes
+-- Leaves each learner one open enrolment: it is merged with those that it overlaps or adjoins, and takes
 -- the id of the learner's pending request.
-WITH absorbed AS (
+WITH merged AS (
     DELETE FROM enrolments e
     WHERE e.class_id = sqlc.arg(class_id)::uuid AND e.learner_id = ANY(sqlc.arg(learner_ids)::uuid[])
         AND e.status = 'approved' AND coalesce(e.ends_on, 'infinity') >= sqlc.arg(starts_on)::date - 1
@@ -19,7 +19,7 @@ WITH absorbed AS (
 INSERT INTO enrolments (id, masjid_id, class_id, learner_id, status, requested_at, starts_on)
 SELECT
     coalesce(pending.id, gen_random_uuid()), m.masjid_id, sqlc.arg(class_id)::uuid, m.id, 'approved', sqlc.arg(now)::timestamptz,
-    least(sqlc.arg(starts_on)::date, (SELECT min(a.starts_on) FROM absorbed a WHERE a.learner_id = m.id))
+    least(sqlc.arg(starts_on)::date, (SELECT min(merged.starts_on) FROM merged WHERE merged.learner_id = m.id))
 FROM memberships m
 LEFT JOIN enrolments pending ON pending.learner_id = m.id AND pending.class_id = sqlc.arg(class_id)::uuid AND pending.status = 'pending'
 WHERE m.id = ANY(sqlc.arg(learner_ids)::uuid[])
@@ -60,7 +60,7 @@ SELECT class_id, learner_id, status FROM enrolments WHERE id = @id AND masjid_id
 UPDATE enrolments SET status = 'declined' WHERE id = @id;
 
 -- name: TransferLoginAndRequests :exec
--- A request of @learner_id gives way to the requester's for the same class.
+-- A request of @requester_id replaces one of @learner_id for the same class.
 WITH deleted_requests AS (
     DELETE FROM enrolments d
     WHERE d.learner_id = @learner_id AND d.status = 'pending' AND d.class_id IN (

@@ -1,4 +1,6 @@
-import type { QueryState } from '../types/query';
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { getClassesResource } from '../services/cache/resources';
 import type { SchoolClass } from '../services/generated';
 import {
   archiveClassMutation,
@@ -9,10 +11,9 @@ import {
   restoreClassMutation,
   updateClassMutation,
 } from '../services/generated/@tanstack/react-query.gen';
-import { getClassesResource } from '../services/cache/resources';
-import { useCachedResource, useCachedValue } from './useCachedResource';
 import { useMembership } from '../store/AccountContext';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import type { QueryState } from '../types/query';
+import { useCachedResource, useCachedValue } from './useCachedResource';
 
 /** Returns the membership's classes, archived ones included. */
 export function useClasses(): QueryState<SchoolClass[]> {

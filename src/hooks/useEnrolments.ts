@@ -1,10 +1,11 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
 import {
   approveEnrolmentMutation,
   changeEnrolmentsMutation,
   declineEnrolmentMutation,
   listPendingEnrolmentsOptions,
 } from '../services/generated/@tanstack/react-query.gen';
-import { useMutation, useQuery } from '@tanstack/react-query';
 
 export function usePendingEnrolments() {
   return useQuery(listPendingEnrolmentsOptions());

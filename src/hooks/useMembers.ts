@@ -1,3 +1,6 @@
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
 import type { MemberGroup } from '../services/generated';
 import {
   changeMemberRoleMutation,
@@ -13,13 +16,7 @@ import {
   updateMemberMutation,
 } from '../services/generated/@tanstack/react-query.gen';
 import { cursorPaging, joinPages } from './paging';
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-} from '@tanstack/react-query';
 import { useAccountRefetch } from './useOffice';
-import { useEffect, useState } from 'react';
 
 const SEARCH_DELAY_MS = 200;
 
@@ -35,6 +32,7 @@ export function useMembers(group: MemberGroup, searchText: string) {
       query: { group, search: search || undefined },
     }),
     ...cursorPaging,
+    select: undefined,
     placeholderData: previousData => previousData,
   });
   return joinPages(query);

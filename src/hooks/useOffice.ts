@@ -1,8 +1,9 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
 import {
   getOfficeSummaryOptions,
   updateMasjidMutation,
 } from '../services/generated/@tanstack/react-query.gen';
-import { useMutation, useQuery } from '@tanstack/react-query';
 import { useServices } from '../store/ServicesContext';
 
 export function useOfficeSummary() {

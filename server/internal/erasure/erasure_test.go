@@ -158,5 +158,5 @@ func TestEraseMembership_KeepsAnExcusedMarkWithNoName(t *testing.T) {
 
 	entry := f.listEntries("2027-01-09")[1]
 	require.Empty(t, entry.DisplayName)
-	require.EqualValues(t, api.MarkStatusExcused, *entry.Status)
+	require.Equal(t, api.MarkStatusExcused, *entry.Status)
 }

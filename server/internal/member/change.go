@@ -90,7 +90,7 @@ func (h Handler) changeMember(ctx context.Context, memberID uuid.UUID, allowedRo
 }
 
 // runExclusively runs a transaction that first locks the masjid's admins. Its admins' changes to
-// members therefore take turns, and cannot deadlock on the rows that they lock afterwards.
+// members are therefore serialised, and cannot deadlock on the rows that they lock afterwards.
 func (h Handler) runExclusively(ctx context.Context, run func(database.Tx) error) error {
 	return h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
 		if _, err := tx.LockActiveAdmins(ctx, access.GetCaller(ctx).MasjidID); err != nil {

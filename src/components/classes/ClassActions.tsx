@@ -1,11 +1,12 @@
-import { ActionSheet, type SheetAction } from '../common/ActionSheet';
-import { IconButton } from '../common/IconButton';
-import type { SchoolClass } from '../../services/generated';
-import { useAction } from '../../hooks/useAction';
-import { useClassMutations } from '../../hooks/useClasses';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { useAction } from '../../hooks/useAction';
+import { useClassMutations } from '../../hooks/useClasses';
+import type { SchoolClass } from '../../services/generated';
+import { ActionSheet, type SheetAction } from '../common/ActionSheet';
+import { IconButton } from '../common/IconButton';
 
 /** An admin's buttons in the header of a class. */
 export function ClassActions({ schoolClass }: { schoolClass: SchoolClass }) {

@@ -1,18 +1,19 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import type { ClassInput } from '../../services/generated';
-import { Columns } from '../layout/Columns';
+import { useToast } from '../../store/ToastContext';
 import { FormDateTimeField } from '../form/FormDateTimeField';
 import { FormScreen } from '../form/FormScreen';
 import { FormTextField } from '../form/FormTextField';
-import type { PropsWithChildren } from 'react';
+import { Columns } from '../layout/Columns';
+import { classFormSchema } from './classFormSchema';
 import { TeachersField } from './TeachersField';
 import { WeekdaysField } from './WeekdaysField';
-import { classFormSchema } from './classFormSchema';
-import { useForm } from 'react-hook-form';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useNavigation } from '@react-navigation/native';
-import { useToast } from '../../store/ToastContext';
-import { useTranslation } from 'react-i18next';
-import { valibotResolver } from '@hookform/resolvers/valibot';
 
 interface ClassFormProps {
   mode: 'create' | 'edit';

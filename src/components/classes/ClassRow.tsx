@@ -1,15 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
 import type { DateFormatter } from '../../i18n/DateFormatter';
+import { joinDetails } from '../../i18n/formatText';
+import type { SchoolClass } from '../../services/generated';
+import { useMembership } from '../../store/AccountContext';
+import { useDates } from '../../store/DatesContext';
 import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
-import type { SchoolClass } from '../../services/generated';
-import { StyleSheet, View } from 'react-native';
-import { joinDetails } from '../../i18n/formatText';
-import { spacing } from '../../constants/theme';
-import { useDates } from '../../store/DatesContext';
-import { useMembership } from '../../store/AccountContext';
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 /** "Sat, Sun · 10:00 · Room 3". */
 export function describeSchedule(

@@ -1,12 +1,13 @@
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { Columns } from '../layout/Columns';
-import type { EnrolledLearner } from '../../services/generated';
-import { MIN_TARGET_SIZE, spacing } from '../../constants/theme';
-import { StyleSheet, View } from 'react-native';
-import { TextButton } from '../common/TextButton';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TARGET_SIZE, spacing } from '../../constants/theme';
+import type { EnrolledLearner } from '../../services/generated';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { TextButton } from '../common/TextButton';
+import { Columns } from '../layout/Columns';
 
 interface LearnersHeaderProps {
   learners: EnrolledLearner[];

@@ -1,28 +1,29 @@
-import { AddLearnersSheet } from '../office/AddLearnersSheet';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useClass } from '../../hooks/useClasses';
+import { useClassMembers } from '../../hooks/useMembers';
+import type { EnrolledLearner, StaffMember } from '../../services/generated';
+import { useMembership } from '../../store/AccountContext';
+import { useDates } from '../../store/DatesContext';
+import type { ClassTabProps } from '../../types/navigation';
+import { toggleValue } from '../../utils/selection';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
-import { ChoiceRow } from '../common/ChoiceRow';
-import type { ClassTabProps } from '../../types/navigation';
-import type { EnrolledLearner, StaffMember } from '../../services/generated';
-import { GroupedList } from '../layout/GroupedList';
-import { LearnersHeader, SelectionActions } from './LearnerSelection';
-import { ListRow } from '../common/ListRow';
-import { QueryContent } from '../layout/QueryContent';
 import { RowGroup } from '../common/Card';
+import { ChoiceRow } from '../common/ChoiceRow';
+import { ListRow } from '../common/ListRow';
+import { GroupedList } from '../layout/GroupedList';
+import { QueryContent } from '../layout/QueryContent';
 import { ScreenBody } from '../layout/Screen';
+import { AddLearnersSheet } from '../office/AddLearnersSheet';
 import {
   describePeriod,
   getStaffRowProps,
   isolatePhoneNumbers,
 } from '../office/memberFormat';
-import { toggleValue } from '../../utils/selection';
-import { useClass } from '../../hooks/useClasses';
-import { useClassMembers } from '../../hooks/useMembers';
-import { useDates } from '../../store/DatesContext';
-import { useMembership } from '../../store/AccountContext';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { LearnersHeader, SelectionActions } from './LearnerSelection';
 
 /** A class's teachers and learners. An admin can select learners, to move them or end their places. */
 export function MembersTab({ classId }: ClassTabProps) {

@@ -1,14 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAction } from '../../hooks/useAction';
+import { useClassMutations } from '../../hooks/useClasses';
+import { joinDetails } from '../../i18n/formatText';
 import type { ClassSchedule } from '../../services/generated';
+import { useDates } from '../../store/DatesContext';
+import { RowGroup } from '../common/Card';
 import { IconBox } from '../common/IconBox';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
-import { RowGroup } from '../common/Card';
 import { Section } from '../layout/Section';
-import { joinDetails } from '../../i18n/formatText';
-import { useAction } from '../../hooks/useAction';
-import { useClassMutations } from '../../hooks/useClasses';
-import { useDates } from '../../store/DatesContext';
-import { useTranslation } from 'react-i18next';
 
 /** Lists a class's schedules when a change is planned. One that has not started can be deleted. */
 export function PlannedSchedules({

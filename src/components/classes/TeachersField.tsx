@@ -1,13 +1,14 @@
-import { ChoiceRow } from '../common/ChoiceRow';
-import type { ClassFormControl } from './classFormSchema';
-import { RowGroup } from '../common/Card';
-import { Section } from '../layout/Section';
-import { SectionQuery } from '../home/SectionQuery';
-import { getStaffRowProps } from '../office/memberFormat';
-import { toggleValue } from '../../utils/selection';
 import { useController } from 'react-hook-form';
-import { useStaff } from '../../hooks/useMembers';
 import { useTranslation } from 'react-i18next';
+
+import { useStaff } from '../../hooks/useMembers';
+import { toggleValue } from '../../utils/selection';
+import { RowGroup } from '../common/Card';
+import { ChoiceRow } from '../common/ChoiceRow';
+import { SectionQuery } from '../home/SectionQuery';
+import { Section } from '../layout/Section';
+import { getStaffRowProps } from '../office/memberFormat';
+import type { ClassFormControl } from './classFormSchema';
 
 export function TeachersField({ control }: { control: ClassFormControl }) {
   const { t } = useTranslation();

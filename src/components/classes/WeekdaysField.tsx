@@ -1,14 +1,15 @@
-import { AppText } from '../common/AppText';
-import type { ClassFormControl } from './classFormSchema';
-import { FieldFrame } from '../common/FieldFrame';
-import { MIN_TARGET_SIZE, radius, spacing } from '../../constants/theme';
-import { PressableScale } from '../animations/PressableScale';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { MIN_TARGET_SIZE, radius, spacing } from '../../constants/theme';
+import { useDates } from '../../store/DatesContext';
 import { createThemedStyles } from '../../store/ThemeContext';
 import { toggleValue } from '../../utils/selection';
-import { useController } from 'react-hook-form';
-import { useDates } from '../../store/DatesContext';
-import { useTranslation } from 'react-i18next';
+import { PressableScale } from '../animations/PressableScale';
+import { AppText } from '../common/AppText';
+import { FieldFrame } from '../common/FieldFrame';
+import type { ClassFormControl } from './classFormSchema';
 
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 

@@ -1,11 +1,12 @@
-import * as v from 'valibot';
-import type { ClassInput } from '../../services/generated';
 import type { Control } from 'react-hook-form';
-import { parseWholeNumber } from '../../utils/numbers';
+import * as v from 'valibot';
+
+import type { ClassInput } from '../../services/generated';
 import {
   vClassInput,
   vClassSchedule,
 } from '../../services/generated/valibot.gen';
+import { parseWholeNumber } from '../../utils/numbers';
 
 /** `vClassInput` with the duration as typed text. */
 export const classFormSchema = v.object({

@@ -1,6 +1,7 @@
-import { ActionSheet, type SheetAction } from '../common/ActionSheet';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, type SheetAction } from '../common/ActionSheet';
 
 /** The ways to add learners, to `classId` if it is given. */
 export function AddLearnersSheet({

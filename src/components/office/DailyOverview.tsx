@@ -1,14 +1,15 @@
-import { AppText } from '../common/AppText';
-import { Columns } from '../layout/Columns';
-import { HeroCard } from '../home/HeroCard';
-import { HeroProgress } from './HeroProgress';
-import { StatTile } from '../common/StatTile';
-import { computeDailyTotals } from './dailyTotals';
-import { markAppearances } from '../../constants/markStatuses';
-import { useDates } from '../../store/DatesContext';
 import { useNavigation } from '@react-navigation/native';
-import { useSessions } from '../../hooks/useSessions';
 import { useTranslation } from 'react-i18next';
+
+import { markAppearances } from '../../constants/markStatuses';
+import { useSessions } from '../../hooks/useSessions';
+import { useDates } from '../../store/DatesContext';
+import { AppText } from '../common/AppText';
+import { StatTile } from '../common/StatTile';
+import { HeroCard } from '../home/HeroCard';
+import { Columns } from '../layout/Columns';
+import { computeDailyTotals } from './dailyTotals';
+import { HeroProgress } from './HeroProgress';
 
 const UNKNOWN_VALUE = '–';
 

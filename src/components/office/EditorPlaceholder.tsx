@@ -1,5 +1,5 @@
-import { QueryContent } from '../layout/QueryContent';
 import type { QueryState } from '../../types/query';
+import { QueryContent } from '../layout/QueryContent';
 import { Screen } from '../layout/Screen';
 
 /** The loading and error states of an editor whose record has not arrived. */

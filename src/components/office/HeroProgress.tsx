@@ -1,8 +1,9 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
-import { useTranslation } from 'react-i18next';
 
 interface HeroProgressProps {
   doneCount: number;

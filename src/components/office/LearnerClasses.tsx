@@ -1,14 +1,15 @@
-import { ActionSheet } from '../common/ActionSheet';
-import { IconBox } from '../common/IconBox';
-import { ListRow } from '../common/ListRow';
-import type { MemberDetails, MemberEnrolment } from '../../services/generated';
-import { RowGroup } from '../common/Card';
-import { Section } from '../layout/Section';
-import { describePeriod } from './memberFormat';
-import { useDates } from '../../store/DatesContext';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import type { MemberDetails, MemberEnrolment } from '../../services/generated';
+import { useDates } from '../../store/DatesContext';
+import { ActionSheet } from '../common/ActionSheet';
+import { RowGroup } from '../common/Card';
+import { IconBox } from '../common/IconBox';
+import { ListRow } from '../common/ListRow';
+import { Section } from '../layout/Section';
+import { describePeriod } from './memberFormat';
 
 export function LearnerClasses({ member }: { member: MemberDetails }) {
   const { t } = useTranslation();

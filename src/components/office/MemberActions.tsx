@@ -1,12 +1,13 @@
-import { Button } from '../common/Button';
-import type { MemberDetails } from '../../services/generated';
-import { OfflineNote } from '../form/SubmitButton';
-import { Section } from '../layout/Section';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
 import { useAction } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMemberMutations } from '../../hooks/useMembers';
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import type { MemberDetails } from '../../services/generated';
+import { Button } from '../common/Button';
+import { OfflineNote } from '../form/SubmitButton';
+import { Section } from '../layout/Section';
 
 const appearances = {
   promote: { icon: 'shield-account-outline', isDestructive: false },

@@ -1,10 +1,11 @@
-import { IconBox } from '../common/IconBox';
-import { ListRow } from '../common/ListRow';
-import type { MemberDetails } from '../../services/generated';
-import { RowGroup } from '../common/Card';
-import { isolatePhoneNumbers } from './memberFormat';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
+import type { MemberDetails } from '../../services/generated';
+import { RowGroup } from '../common/Card';
+import { IconBox } from '../common/IconBox';
+import { ListRow } from '../common/ListRow';
+import { isolatePhoneNumbers } from './memberFormat';
 
 export function MemberFacts({ member }: { member: MemberDetails }) {
   const { t } = useTranslation();

@@ -1,12 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useLayout';
+import type { MemberDetails } from '../../services/generated';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { HeroBackground } from '../common/HeroBackground';
-import type { MemberDetails } from '../../services/generated';
 import { Pill } from '../common/Pill';
-import { StyleSheet, View } from 'react-native';
-import { radius, spacing } from '../../constants/theme';
-import { useIsLargeText } from '../../hooks/useLayout';
-import { useTranslation } from 'react-i18next';
 
 export function MemberHero({ member }: { member: MemberDetails }) {
   const { t } = useTranslation();

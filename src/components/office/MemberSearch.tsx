@@ -1,12 +1,13 @@
-import { GroupedList } from '../layout/GroupedList';
-import type { MemberGroup, MemberSummary } from '../../services/generated';
-import { QueryContent } from '../layout/QueryContent';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TextField, type TextFieldProps } from '../common/TextField';
+
 import { spacing } from '../../constants/theme';
 import { useMembers } from '../../hooks/useMembers';
-import { useTranslation } from 'react-i18next';
+import type { MemberGroup, MemberSummary } from '../../services/generated';
+import { TextField, type TextFieldProps } from '../common/TextField';
+import { GroupedList } from '../layout/GroupedList';
+import { QueryContent } from '../layout/QueryContent';
 
 const MAX_SEARCH_LENGTH = 200;
 

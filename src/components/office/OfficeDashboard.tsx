@@ -1,12 +1,13 @@
-import { DailyOverview } from './DailyOverview';
-import { PendingWork, countPendingWork } from './PendingWork';
-import { QuickActions } from './QuickActions';
-import { Section } from '../layout/Section';
-import { SectionQuery } from '../home/SectionQuery';
-import { SetupChecklist } from './SetupChecklist';
-import { SuspendedOffice, isSuspensionError } from './SuspendedOffice';
-import { useOfficeSummary } from '../../hooks/useOffice';
 import { useTranslation } from 'react-i18next';
+
+import { useOfficeSummary } from '../../hooks/useOffice';
+import { SectionQuery } from '../home/SectionQuery';
+import { Section } from '../layout/Section';
+import { DailyOverview } from './DailyOverview';
+import { countPendingWork, PendingWork } from './PendingWork';
+import { QuickActions } from './QuickActions';
+import { SetupChecklist } from './SetupChecklist';
+import { isSuspensionError, SuspendedOffice } from './SuspendedOffice';
 
 export function OfficeDashboard() {
   const { t } = useTranslation();

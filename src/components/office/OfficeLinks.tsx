@@ -1,9 +1,10 @@
-import { IconBox } from '../common/IconBox';
-import { ListRow } from '../common/ListRow';
-import { RowGroup } from '../common/Card';
-import type { Tone } from '../../constants/theme';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+
+import type { Tone } from '../../constants/theme';
+import { RowGroup } from '../common/Card';
+import { IconBox } from '../common/IconBox';
+import { ListRow } from '../common/ListRow';
 
 const icons = {
   Members: 'account-group-outline',

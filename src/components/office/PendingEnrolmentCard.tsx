@@ -1,22 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
+import { useEnrolmentMutations } from '../../hooks/useEnrolments';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { PendingEnrolment } from '../../services/generated';
+import { useDates } from '../../store/DatesContext';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
-import { Columns } from '../layout/Columns';
 import { Icon, type IconName } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
-import { OfflineNote } from '../form/SubmitButton';
-import type { PendingEnrolment } from '../../services/generated';
-import { StyleSheet, View } from 'react-native';
 import { TextButton } from '../common/TextButton';
+import { OfflineNote } from '../form/SubmitButton';
+import { Columns } from '../layout/Columns';
 import { isolatePhoneNumbers } from './memberFormat';
-import { spacing } from '../../constants/theme';
-import { useAction } from '../../hooks/useAction';
-import { useDates } from '../../store/DatesContext';
-import { useEnrolmentMutations } from '../../hooks/useEnrolments';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 export function PendingEnrolmentCard({
   enrolment,
@@ -85,7 +86,12 @@ function ContactLine({
     !!text && (
       <View style={styles.contact}>
         <Icon name={icon} color="textMuted" size={18} />
-        <AppText variant="caption" color="textMuted" selectable>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          selectable
+          style={styles.contactText}
+        >
           {text}
         </AppText>
       </View>
@@ -156,6 +162,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
   },
   contact: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  contactText: { flex: 1 },
   decision: { gap: spacing.sm, marginTop: spacing.xs },
   existingLearner: { alignSelf: 'center', marginBottom: -spacing.sm },
 });

@@ -1,15 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { markAppearances } from '../../constants/markStatuses';
+import { useOfficeSummary } from '../../hooks/useOffice';
+import type { OfficeSummary } from '../../services/generated';
+import { useDates } from '../../store/DatesContext';
+import { getLocalDate } from '../../utils/dates';
+import { RowGroup } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
-import type { OfficeSummary } from '../../services/generated';
 import { Pill } from '../common/Pill';
-import { RowGroup } from '../common/Card';
-import { getLocalDate } from '../../utils/dates';
-import { markAppearances } from '../../constants/markStatuses';
-import { useDates } from '../../store/DatesContext';
-import { useNavigation } from '@react-navigation/native';
-import { useOfficeSummary } from '../../hooks/useOffice';
-import { useTranslation } from 'react-i18next';
 
 export function countPendingWork(summary: OfficeSummary): number {
   return summary.pendingEnrolmentCount + summary.pendingReportCount;

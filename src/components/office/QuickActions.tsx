@@ -1,13 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useLayout';
+import { PressableScale } from '../animations/PressableScale';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconBox } from '../common/IconBox';
-import { PressableScale } from '../animations/PressableScale';
 import { Section } from '../layout/Section';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../constants/theme';
-import { useIsLargeText } from '../../hooks/useLayout';
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 const actions = [
   {

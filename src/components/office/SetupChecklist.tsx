@@ -1,14 +1,15 @@
-import { AddLearnersSheet } from './AddLearnersSheet';
-import { HeroCard } from '../home/HeroCard';
-import { HeroProgress } from './HeroProgress';
-import { IconBox } from '../common/IconBox';
-import { ListRow } from '../common/ListRow';
-import type { OfficeSummary } from '../../services/generated';
-import { RowGroup } from '../common/Card';
-import { Section } from '../layout/Section';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import type { OfficeSummary } from '../../services/generated';
+import { RowGroup } from '../common/Card';
+import { IconBox } from '../common/IconBox';
+import { ListRow } from '../common/ListRow';
+import { HeroCard } from '../home/HeroCard';
+import { Section } from '../layout/Section';
+import { AddLearnersSheet } from './AddLearnersSheet';
+import { HeroProgress } from './HeroProgress';
 
 /** The steps from a new masjid to its first register. */
 export function SetupChecklist({ summary }: { summary: OfficeSummary }) {

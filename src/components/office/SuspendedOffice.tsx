@@ -1,7 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { getRefusal } from '../../services/apiErrors';
 import { Banner } from '../common/Banner';
 import { OfficeLinks } from './OfficeLinks';
-import { getRefusal } from '../../services/apiErrors';
-import { useTranslation } from 'react-i18next';
 
 export function isSuspensionError(error: unknown): boolean {
   return getRefusal(error)?.code === 'masjid_suspended';

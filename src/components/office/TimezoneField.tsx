@@ -1,15 +1,16 @@
-import { ChoiceRow } from '../common/ChoiceRow';
+import { useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
 import type { MasjidSettings } from '../../services/generated';
-import { PickerField } from '../common/PickerField';
+import { useNow } from '../../store/DatesContext';
+import { getLocalTime } from '../../utils/dates';
 import { RowGroup } from '../common/Card';
+import { ChoiceRow } from '../common/ChoiceRow';
+import { PickerField } from '../common/PickerField';
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
-import { getLocalTime } from '../../utils/dates';
 import { getTimezoneCity, searchTimezones } from './timezones';
-import { useNow } from '../../store/DatesContext';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 const MAX_RESULT_COUNT = 12;
 

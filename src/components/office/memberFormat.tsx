@@ -1,13 +1,14 @@
-import { Avatar } from '../common/Avatar';
+import type { TFunction } from 'i18next';
+
 import type { DateFormatter } from '../../i18n/DateFormatter';
-import type { ListRowProps } from '../common/ListRow';
+import { joinDetails } from '../../i18n/formatText';
 import type {
   MemberEnrolment,
   MemberSummary,
   StaffMember,
 } from '../../services/generated';
-import type { TFunction } from 'i18next';
-import { joinDetails } from '../../i18n/formatText';
+import { Avatar } from '../common/Avatar';
+import type { ListRowProps } from '../common/ListRow';
 
 const PHONE_NUMBER = /\+?\d[\d ()-]*\d/g;
 

@@ -8,8 +8,12 @@ export function getTimezoneCity(timezone: string): string {
 /** Returns the IANA names with a word that starts with `search`, without legacy aliases. */
 export function searchTimezones(search: string): string[] {
   const wordPrefix = ` ${search.trim().toLowerCase()}`;
-  const timezones = moment.tz.countries().flatMap(country => moment.tz.zonesForCountry(country));
+  const timezones = moment.tz
+    .countries()
+    .flatMap(country => moment.tz.zonesForCountry(country));
   return [...new Set(timezones)]
-    .filter(timezone => ` ${timezone.toLowerCase().replace(/[/_]/g, ' ')}`.includes(wordPrefix))
+    .filter(timezone =>
+      ` ${timezone.toLowerCase().replace(/[/_]/g, ' ')}`.includes(wordPrefix),
+    )
     .sort();
 }

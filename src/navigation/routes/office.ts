@@ -1,3 +1,6 @@
+import { MembersTab } from '../../components/classes/MembersTab';
+import { OfficeBadge } from '../../components/office/PendingWork';
+import { STAFF_ROLES } from '../../constants/roles';
 import { ClassEditorScreen } from '../../screens/admin/ClassEditorScreen';
 import { EnrolmentEditorScreen } from '../../screens/admin/EnrolmentEditorScreen';
 import { ExistingLearnerPickerScreen } from '../../screens/admin/ExistingLearnerPickerScreen';
@@ -6,13 +9,10 @@ import { MasjidEditorScreen } from '../../screens/admin/MasjidEditorScreen';
 import { MemberDetailScreen } from '../../screens/admin/MemberDetailScreen';
 import { MemberEditorScreen } from '../../screens/admin/MemberEditorScreen';
 import { MembersScreen } from '../../screens/admin/MembersScreen';
-import { MembersTab } from '../../components/classes/MembersTab';
 import { NewLearnerScreen } from '../../screens/admin/NewLearnerScreen';
-import { OfficeBadge } from '../../components/office/PendingWork';
 import { OfficeScreen } from '../../screens/admin/OfficeScreen';
 import { PendingEnrolmentsScreen } from '../../screens/admin/PendingEnrolmentsScreen';
 import type { RouteGroup } from '../../types/navigation';
-import { STAFF_ROLES } from '../../constants/roles';
 
 export type OfficeParams = {
   Office: undefined;

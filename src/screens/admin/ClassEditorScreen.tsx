@@ -1,11 +1,12 @@
-import { ClassForm } from '../../components/classes/ClassForm';
-import { EditorPlaceholder } from '../../components/office/EditorPlaceholder';
-import { PlannedSchedules } from '../../components/classes/PlannedSchedules';
-import type { ScreenProps } from '../../types/navigation';
-import { useClassMutations, useClassSettings } from '../../hooks/useClasses';
-import { useDates } from '../../store/DatesContext';
-import { useNewRecordId } from '../../hooks/useNewRecordId';
 import { useTranslation } from 'react-i18next';
+
+import { ClassForm } from '../../components/classes/ClassForm';
+import { PlannedSchedules } from '../../components/classes/PlannedSchedules';
+import { EditorPlaceholder } from '../../components/office/EditorPlaceholder';
+import { useClassMutations, useClassSettings } from '../../hooks/useClasses';
+import { useNewRecordId } from '../../hooks/useNewRecordId';
+import { useDates } from '../../store/DatesContext';
+import type { ScreenProps } from '../../types/navigation';
 
 export function ClassEditorScreen({ route }: ScreenProps<'ClassEditor'>) {
   return route.params ? (

@@ -1,23 +1,24 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import type { EnrolmentChange } from '../../services/generated';
+
+import { useClassOptions } from '../../components/classes/useClassOptions';
+import { RowGroup } from '../../components/common/Card';
+import { IconBox } from '../../components/common/IconBox';
+import { ListRow } from '../../components/common/ListRow';
 import { FormDateTimeField } from '../../components/form/FormDateTimeField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormSelectField } from '../../components/form/FormSelectField';
-import { IconBox } from '../../components/common/IconBox';
-import { ListRow } from '../../components/common/ListRow';
-import { RowGroup } from '../../components/common/Card';
-import type { ScreenProps } from '../../types/navigation';
-import { joinDetails } from '../../i18n/formatText';
 import { useClass } from '../../hooks/useClasses';
-import { useClassOptions } from '../../components/classes/useClassOptions';
-import { useDates } from '../../store/DatesContext';
 import { useEnrolmentMutations } from '../../hooks/useEnrolments';
-import { useForm } from 'react-hook-form';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useToast } from '../../store/ToastContext';
-import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/formatText';
+import type { EnrolmentChange } from '../../services/generated';
 import { vEnrolmentChange } from '../../services/generated/valibot.gen';
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useDates } from '../../store/DatesContext';
+import { useToast } from '../../store/ToastContext';
+import type { ScreenProps } from '../../types/navigation';
 
 const MAX_LISTED_NAME_COUNT = 8;
 const schemaWithClass = v.required(vEnrolmentChange, ['toClassId']);

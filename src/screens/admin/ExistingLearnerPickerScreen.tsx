@@ -1,17 +1,18 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
 import { ListRow } from '../../components/common/ListRow';
+import { Screen } from '../../components/layout/Screen';
+import { getMemberRowProps } from '../../components/office/memberFormat';
 import {
   MemberList,
   MemberSearchField,
 } from '../../components/office/MemberSearch';
-import type { MemberSummary } from '../../services/generated';
-import { Screen } from '../../components/layout/Screen';
-import type { ScreenProps } from '../../types/navigation';
-import { getGivenName } from '../../utils/text';
-import { getMemberRowProps } from '../../components/office/memberFormat';
 import { useAction } from '../../hooks/useAction';
 import { useEnrolmentMutations } from '../../hooks/useEnrolments';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { MemberSummary } from '../../services/generated';
+import type { ScreenProps } from '../../types/navigation';
+import { getGivenName } from '../../utils/text';
 
 /** Approves a place request on behalf of a learner whom the masjid already has. */
 export function ExistingLearnerPickerScreen({

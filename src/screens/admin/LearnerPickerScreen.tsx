@@ -1,26 +1,27 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
 import { ChoiceRow } from '../../components/common/ChoiceRow';
 import { ErrorBanner } from '../../components/common/ErrorBanner';
 import { FormDateTimeField } from '../../components/form/FormDateTimeField';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { Screen } from '../../components/layout/Screen';
+import { getMemberRowProps } from '../../components/office/memberFormat';
 import {
   MemberList,
   MemberSearchField,
 } from '../../components/office/MemberSearch';
-import { Screen } from '../../components/layout/Screen';
-import type { ScreenProps } from '../../types/navigation';
-import { SubmitButton } from '../../components/form/SubmitButton';
-import { getMemberRowProps } from '../../components/office/memberFormat';
-import { toggleValue } from '../../utils/selection';
 import { useClass } from '../../hooks/useClasses';
-import { useController, useForm } from 'react-hook-form';
-import { useDates } from '../../store/DatesContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useEnrolmentMutations } from '../../hooks/useEnrolments';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useState } from 'react';
-import { useToast } from '../../store/ToastContext';
-import { useTranslation } from 'react-i18next';
 import { vEnrolmentChange } from '../../services/generated/valibot.gen';
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useDates } from '../../store/DatesContext';
+import { useToast } from '../../store/ToastContext';
+import type { ScreenProps } from '../../types/navigation';
+import { toggleValue } from '../../utils/selection';
 
 /** Enrols several of the masjid's learners in one class. */
 export function LearnerPickerScreen({

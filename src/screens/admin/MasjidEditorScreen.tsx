@@ -1,15 +1,16 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
-import type { ScreenProps } from '../../types/navigation';
 import { TimezoneField } from '../../components/office/TimezoneField';
-import { useForm } from 'react-hook-form';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useMembership } from '../../store/AccountContext';
-import { useToast } from '../../store/ToastContext';
-import { useTranslation } from 'react-i18next';
 import { useUpdateMasjid } from '../../hooks/useOffice';
 import { vMasjidSettings } from '../../services/generated/valibot.gen';
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useMembership } from '../../store/AccountContext';
+import { useToast } from '../../store/ToastContext';
+import type { ScreenProps } from '../../types/navigation';
 
 export function MasjidEditorScreen({
   navigation,

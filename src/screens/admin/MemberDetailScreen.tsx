@@ -1,20 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
 import { ClassRow } from '../../components/classes/ClassRow';
-import { IconButton } from '../../components/common/IconButton';
-import { LearnerClasses } from '../../components/office/LearnerClasses';
-import { MemberActions } from '../../components/office/MemberActions';
-import type { MemberDetails } from '../../services/generated';
-import { MemberFacts } from '../../components/office/MemberFacts';
-import { MemberHero } from '../../components/office/MemberHero';
-import { QueryContent } from '../../components/layout/QueryContent';
 import { RowGroup } from '../../components/common/Card';
+import { IconButton } from '../../components/common/IconButton';
+import { SkeletonBlock, SkeletonRows } from '../../components/common/Skeleton';
+import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
-import type { ScreenProps } from '../../types/navigation';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Section } from '../../components/layout/Section';
-import { SkeletonBlock, SkeletonRows } from '../../components/common/Skeleton';
+import { LearnerClasses } from '../../components/office/LearnerClasses';
+import { MemberActions } from '../../components/office/MemberActions';
+import { MemberFacts } from '../../components/office/MemberFacts';
+import { MemberHero } from '../../components/office/MemberHero';
 import { useClasses } from '../../hooks/useClasses';
 import { useMember } from '../../hooks/useMembers';
-import { useTranslation } from 'react-i18next';
+import type { MemberDetails } from '../../services/generated';
+import type { ScreenProps } from '../../types/navigation';
 
 export function MemberDetailScreen({
   route,

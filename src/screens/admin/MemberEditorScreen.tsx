@@ -1,16 +1,17 @@
-import { EditorPlaceholder } from '../../components/office/EditorPlaceholder';
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
-import type { MemberDetails } from '../../services/generated';
-import type { ScreenProps } from '../../types/navigation';
-import { useForm } from 'react-hook-form';
+import { EditorPlaceholder } from '../../components/office/EditorPlaceholder';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useMember, useMemberMutations } from '../../hooks/useMembers';
-import { useNavigation } from '@react-navigation/native';
-import { useToast } from '../../store/ToastContext';
-import { useTranslation } from 'react-i18next';
+import type { MemberDetails } from '../../services/generated';
 import { vMemberInput } from '../../services/generated/valibot.gen';
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useToast } from '../../store/ToastContext';
+import type { ScreenProps } from '../../types/navigation';
 
 export function MemberEditorScreen({ route }: ScreenProps<'MemberEditor'>) {
   const { t } = useTranslation();

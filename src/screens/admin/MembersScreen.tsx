@@ -1,19 +1,20 @@
+import type { TFunction } from 'i18next';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
 import { Button } from '../../components/common/Button';
 import { ListRow } from '../../components/common/ListRow';
-import type { MemberGroup, MemberSummary } from '../../services/generated';
+import type { PillProps } from '../../components/common/Pill';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { Screen } from '../../components/layout/Screen';
+import { getMemberRowProps } from '../../components/office/memberFormat';
 import {
   MemberList,
   MemberSearchField,
 } from '../../components/office/MemberSearch';
-import type { PillProps } from '../../components/common/Pill';
-import { Screen } from '../../components/layout/Screen';
-import type { ScreenProps } from '../../types/navigation';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
-import type { TFunction } from 'i18next';
-import { getMemberRowProps } from '../../components/office/memberFormat';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { MemberGroup, MemberSummary } from '../../services/generated';
 import { vMemberGroup } from '../../services/generated/valibot.gen';
+import type { ScreenProps } from '../../types/navigation';
 
 export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
   const { t } = useTranslation();

@@ -1,21 +1,22 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
+
+import { useClassOptions } from '../../components/classes/useClassOptions';
+import { RowGroup } from '../../components/common/Card';
+import { SwitchRow } from '../../components/common/SwitchRow';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormSelectField } from '../../components/form/FormSelectField';
 import { FormTextField } from '../../components/form/FormTextField';
-import { RowGroup } from '../../components/common/Card';
-import type { ScreenProps } from '../../types/navigation';
-import { SwitchRow } from '../../components/common/SwitchRow';
-import { useClassOptions } from '../../components/classes/useClassOptions';
-import { useForm } from 'react-hook-form';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useMemberMutations } from '../../hooks/useMembers';
 import { useNewRecordId } from '../../hooks/useNewRecordId';
-import { usePlatform } from '../../store/ServicesContext';
-import { useState } from 'react';
-import { useToast } from '../../store/ToastContext';
-import { useTranslation } from 'react-i18next';
 import { vLearnerCreation } from '../../services/generated/valibot.gen';
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { usePlatform } from '../../store/ServicesContext';
+import { useToast } from '../../store/ToastContext';
+import type { ScreenProps } from '../../types/navigation';
 
 const NO_CLASS = '';
 const formSchema = v.object({

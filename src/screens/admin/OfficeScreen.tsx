@@ -1,15 +1,16 @@
-import { OfficeLinks } from '../../components/office/OfficeLinks';
-import { PendingWork } from '../../components/office/PendingWork';
+import { useTranslation } from 'react-i18next';
+
+import { SectionQuery } from '../../components/home/SectionQuery';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Section } from '../../components/layout/Section';
-import { SectionQuery } from '../../components/home/SectionQuery';
+import { OfficeLinks } from '../../components/office/OfficeLinks';
+import { PendingWork } from '../../components/office/PendingWork';
 import {
-  SuspendedOffice,
   isSuspensionError,
+  SuspendedOffice,
 } from '../../components/office/SuspendedOffice';
 import { useOfficeSummary } from '../../hooks/useOffice';
-import { useTranslation } from 'react-i18next';
 
 export function OfficeScreen() {
   const { t } = useTranslation();

@@ -1,10 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
 import { GroupedList } from '../../components/layout/GroupedList';
-import { PendingEnrolmentCard } from '../../components/office/PendingEnrolmentCard';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
-import type { ScreenProps } from '../../types/navigation';
+import { PendingEnrolmentCard } from '../../components/office/PendingEnrolmentCard';
 import { usePendingEnrolments } from '../../hooks/useEnrolments';
-import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../types/navigation';
 
 export function PendingEnrolmentsScreen({
   navigation,

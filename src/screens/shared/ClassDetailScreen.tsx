@@ -1,17 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
 import { ClassActions } from '../../components/classes/ClassActions';
+import { describeSchedule } from '../../components/classes/ClassRow';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
 import {
   QueryContent,
   UnavailablePage,
 } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
-import type { ScreenProps } from '../../types/navigation';
-import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { describeSchedule } from '../../components/classes/ClassRow';
-import { useClassTabs } from '../../navigation/RoutesContext';
 import { useClasses } from '../../hooks/useClasses';
-import { useDates } from '../../store/DatesContext';
+import { useClassTabs } from '../../navigation/RoutesContext';
 import { useMembership } from '../../store/AccountContext';
-import { useTranslation } from 'react-i18next';
+import { useDates } from '../../store/DatesContext';
+import type { ScreenProps } from '../../types/navigation';
 
 export function ClassDetailScreen({
   route,

@@ -1,12 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
 import { ClassRow } from '../../components/classes/ClassRow';
-import { GroupedList } from '../../components/layout/GroupedList';
 import { IconButton } from '../../components/common/IconButton';
+import { GroupedList } from '../../components/layout/GroupedList';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
-import type { ScreenProps } from '../../types/navigation';
 import { useClasses } from '../../hooks/useClasses';
 import { useMembership } from '../../store/AccountContext';
-import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../types/navigation';
 
 export function ClassesScreen({ navigation }: ScreenProps<'Classes'>) {
   const { t } = useTranslation();
