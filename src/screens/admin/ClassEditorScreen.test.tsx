@@ -2,13 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../../dev/fakes/fakePlatform';
 import { createRefusal } from '../../../dev/fakes/FakeServer';
-import {
-  launchSignedIn,
-  openFromMenu,
-  pressButton,
-} from '../../../dev/fakes/launchApp';
+import { launchSignedIn, pressButton } from '../../../dev/fakes/launchApp';
 import { users } from '../../../dev/fakes/seedData';
-import type { ClassCreation } from '../../services/generated';
+import type { ClassCreation, OfficeSummary } from '../../services/generated';
 
 const CREATE_CLASS_ROUTE = 'POST /classes';
 
@@ -18,9 +14,17 @@ async function submitNewClass(durationText: string) {
   platform.server.setHandler(CREATE_CLASS_ROUTE, () =>
     createRefusal(500, 'internal'),
   );
+  platform.server.setHandler<OfficeSummary>('GET /office/summary', () => ({
+    classCount: 0,
+    staffCount: 1,
+    learnerCount: 0,
+    hasRegisters: false,
+    pendingEnrolmentCount: 0,
+    pendingReportCount: 0,
+    pendingReportCountToday: 0,
+  }));
   await launchSignedIn(platform, users.admin);
-  await openFromMenu('Classes');
-  await pressButton('Create class');
+  await pressButton('Create a class');
   fireEvent.changeText(screen.getByLabelText('Class name'), 'Seerah');
   fireEvent.changeText(
     screen.getByLabelText('Length in minutes'),
