@@ -59,6 +59,13 @@ export function ClassRow({ schoolClass }: { schoolClass: SchoolClass }) {
               label={teacherName}
             />
           ))}
+        {role === 'admin' && !isArchived && teacherNames.length === 0 && (
+          <Pill
+            tone="warning"
+            icon="account-alert-outline"
+            label={t('classes.noTeacher')}
+          />
+        )}
       </View>
     </ListRow>
   );

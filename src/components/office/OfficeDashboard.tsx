@@ -1,3 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOfficeSummary } from '../../hooks/useOffice';
+import { SectionQuery } from '../home/SectionQuery';
+import { Section } from '../layout/Section';
+import { DailyOverview } from './DailyOverview';
+import { countPendingWork, PendingWork } from './PendingWork';
+import { QuickActions } from './QuickActions';
+import { SetupChecklist } from './SetupChecklist';
+import { isSuspensionError, SuspendedOffice } from './SuspendedOffice';
+
 export function OfficeDashboard() {
-  return null;
+  const { t } = useTranslation();
+  const summaryQuery = useOfficeSummary();
+  const summary = summaryQuery.data;
+  if (isSuspensionError(summaryQuery.error)) {
+    return <SuspendedOffice />;
+  }
+  const isNewMasjid = summary?.hasRegisters === false;
+  return (
+    <>
+      {isNewMasjid ? (
+        <SetupChecklist summary={summary} />
+      ) : (
+        <DailyOverview learnerCount={summary?.learnerCount} />
+      )}
+      {!(isNewMasjid && countPendingWork(summary) === 0) && (
+        <Section title={t('office.waiting.title')}>
+          <SectionQuery query={summaryQuery}>
+            {data => <PendingWork summary={data} />}
+          </SectionQuery>
+        </Section>
+      )}
+      <QuickActions />
+    </>
+  );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ClassActions } from '../../components/classes/ClassActions';
 import { describeSchedule } from '../../components/classes/ClassRow';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import {
@@ -9,6 +10,7 @@ import {
 import { Screen } from '../../components/layout/Screen';
 import { useClasses } from '../../hooks/useClasses';
 import { useClassTabs } from '../../navigation/RoutesContext';
+import { useMembership } from '../../store/AccountContext';
 import { useDates } from '../../store/DatesContext';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -18,6 +20,7 @@ export function ClassDetailScreen({
 }: ScreenProps<'ClassDetail'>) {
   const { t } = useTranslation();
   const dates = useDates();
+  const isAdmin = useMembership().role === 'admin';
   const { classId } = route.params;
   const query = useClasses();
   const schoolClass = query.data?.find(({ id }) => id === classId);
@@ -28,7 +31,14 @@ export function ClassDetailScreen({
   return (
     <Screen
       title={schoolClass?.name ?? t('classes.title')}
-      subtitle={schoolClass && describeSchedule(dates, schoolClass)}
+      subtitle={
+        schoolClass?.isArchived
+          ? t('classes.archivedClass')
+          : schoolClass && describeSchedule(dates, schoolClass)
+      }
+      headerActions={
+        isAdmin && schoolClass && <ClassActions schoolClass={schoolClass} />
+      }
       headerAccessory={
         schoolClass &&
         selectedTab && (
