@@ -1,3 +1,7 @@
 package router_test
 
-var verseAccessCases = map[string]accessCase{}
+var verseAccessCases = map[string]accessCase{
+	"getDailyVerse": {ownScopePolicy, func(f accessFixture) accessRequest {
+		return accessRequest{owner: f.Learner, path: "/verse/today"}
+	}},
+}

@@ -1,0 +1,1 @@
+DROP TABLE verse_entries, verse_editions;
