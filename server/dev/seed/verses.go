@@ -85,7 +85,7 @@ func readRotationTexts() ([]verse.Entry, error) {
 
 // generateSampleTone returns a mono, 16-bit WAV file of a quiet tone that fades in and out.
 func generateSampleTone() []byte {
-	const sampleRate, durationSeconds, frequencyHz, amplitude = 8000, 8, 220, 4000
+	const sampleRate, durationSeconds, frequencyHz, amplitude = 8000, 20, 220, 4000
 	samples := make([]int16, sampleRate*durationSeconds)
 	for index := range samples {
 		seconds := float64(index) / sampleRate

@@ -55,7 +55,8 @@ func (e Edition) validate(entries []Entry) error {
 	if strings.TrimSpace(e.Credit.Name) == "" {
 		return errors.New("--credit is empty")
 	}
-	if link, err := url.Parse(e.Credit.URL); e.Credit.URL != "" && (err != nil || link.Scheme != "https" || link.Host == "") {
+	needsURL := e.Kind == KindText || e.Credit.URL != ""
+	if link, err := url.Parse(e.Credit.URL); needsURL && (err != nil || link.Scheme != "https" || link.Host == "") {
 		return fmt.Errorf("--url %q is not an https URL", e.Credit.URL)
 	}
 	missing := listMissingReferences(entries)

@@ -26,7 +26,7 @@ var (
 	}
 )
 
-// ParseTanzil parses lines of sura|aya|text. Lines that start with # are the notice.
+// ParseTanzil parses lines of sura|aya|text. Other lines that start with # are the notice.
 func ParseTanzil(text string, kind Kind) (Source, error) {
 	parser := newEntryParser(kind)
 	var noticeLines []string
@@ -36,7 +36,7 @@ func ParseTanzil(text string, kind Kind) (Source, error) {
 		switch {
 		case strings.TrimSpace(line) == "":
 			continue
-		case strings.HasPrefix(line, "#"):
+		case len(fields) < 3 && strings.HasPrefix(line, "#"):
 			noticeLines = append(noticeLines, line)
 		case len(fields) < 3:
 			return Source{}, fmt.Errorf("line %d: expected sura|aya|text", index+1)
@@ -85,7 +85,7 @@ func readQuranEncNotice(reader *csv.Reader) (string, error) {
 	for {
 		record, err := reader.Read()
 		if err != nil {
-			return "", fmt.Errorf("expected the header %s: %w", strings.Join(quranEncHeader, ","), err)
+			return "", fmt.Errorf("expected the header %s, as in QuranEnc's unedited download: %w", strings.Join(quranEncHeader, ","), err)
 		}
 		if slices.Equal(record, quranEncHeader) {
 			return strings.Join(noticeLines, "\n"), nil
