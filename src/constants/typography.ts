@@ -4,6 +4,7 @@ import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { NotoSansArabic_400Regular } from '@expo-google-fonts/noto-sans-arabic/400Regular';
 import { NotoSansArabic_600SemiBold } from '@expo-google-fonts/noto-sans-arabic/600SemiBold';
 import { NotoSansArabic_800ExtraBold } from '@expo-google-fonts/noto-sans-arabic/800ExtraBold';
+import { ScheherazadeNew_400Regular } from '@expo-google-fonts/scheherazade-new/400Regular';
 
 export const fontSources = {
   Inter_400Regular,
@@ -12,6 +13,7 @@ export const fontSources = {
   NotoSansArabic_400Regular,
   NotoSansArabic_600SemiBold,
   NotoSansArabic_800ExtraBold,
+  ScheherazadeNew_400Regular,
 };
 
 type FontWeight = 'regular' | 'semibold' | 'heavy';
@@ -48,3 +50,12 @@ export const textVariants = {
 } satisfies Record<string, { fontSize: number; weight: FontWeight }>;
 
 export type TextVariant = keyof typeof textVariants;
+
+/** Qur'anic text stacks marks above and below its letters, so its lines are tall. */
+export function getVerseFontStyle(fontSize: number) {
+  return {
+    fontFamily: 'ScheherazadeNew_400Regular' satisfies keyof typeof fontSources,
+    fontSize,
+    lineHeight: Math.round(fontSize * 2.05),
+  };
+}
