@@ -11,6 +11,7 @@ case "$(uname)" in
   *) hermesc=node_modules/hermes-compiler/hermesc/linux64-bin/hermesc ;;
 esac
 
+node --test --test-reporter=spec scripts/manifests.test.mjs
 expo-modules-autolinking verify
 
 for platform in android ios; do

@@ -13,7 +13,13 @@ import { ServicesContext } from './store/ServicesContext';
 import { ThemeProvider } from './store/ThemeContext';
 import { ToastProvider } from './store/ToastContext';
 
-export function App({ platform }: { platform: Platform }) {
+interface AppProps {
+  platform: Platform;
+  /** Called when the first screen, or the startup error, has rendered. */
+  onReady?: () => void;
+}
+
+export function App({ platform, onReady }: AppProps) {
   const [startup, setStartup] = useState<'pending' | 'failed' | Services>(
     'pending',
   );
@@ -27,8 +33,10 @@ export function App({ platform }: { platform: Platform }) {
           setStartup('failed');
         },
       );
+    } else {
+      onReady?.();
     }
-  }, [platform, startup]);
+  }, [platform, startup, onReady]);
 
   if (startup === 'pending') {
     return null;

@@ -1,4 +1,5 @@
 <resources>
-  <color name="splashscreen_background">#FFFFFF</color>
-  <color name="colorPrimary">#023c69</color>
+  <color name="splashscreen_background">#4338CA</color>
+  <color name="windowBackground">#F5F3FF</color>
+  <color name="colorPrimary">#4F46E5</color>
 </resources>

@@ -1,0 +1,16 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { createFakePlatform } from '../dev/fakes/fakePlatform';
+import { advanceTime } from '../dev/fakes/launchApp';
+import { App } from './App';
+
+test('onReady waits for the first screen', async () => {
+  const onReady = jest.fn();
+  render(<App platform={await createFakePlatform()} onReady={onReady} />);
+  expect(onReady).not.toHaveBeenCalled();
+
+  await advanceTime();
+
+  expect(screen.getByText('Welcome back')).toBeOnTheScreen();
+  expect(onReady).toHaveBeenCalledTimes(1);
+});
