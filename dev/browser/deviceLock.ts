@@ -5,4 +5,6 @@ export const browserDeviceLock: DeviceLock = {
   isAvailable: () => Promise.resolve(!localStorage.getItem('device.hasNoLock')),
   authenticate: ({ message }) =>
     new Promise(resolve => setTimeout(() => resolve(window.confirm(message)))),
+  getUptimeMs: () => performance.now(),
+  setSnapshotHidden: () => undefined,
 };

@@ -1,3 +1,4 @@
+import appConfig from '../../app.json';
 import type { AppState, Platform } from '../../src/platform';
 import type { KeyValueStorage } from '../../src/platform/storage';
 import { createObservable, type Observable } from '../../src/utils/observable';
@@ -60,6 +61,8 @@ export function createBrowserPlatform(apiBaseUrl: string): Platform {
       listLanguageCodes: () =>
         navigator.languages.map(tag => new Intl.Locale(tag).language),
       createUuid: () => crypto.randomUUID(),
+      getAppVersion: () => appConfig.expo.version,
+      setAppearance: () => undefined,
     },
     haptics: { playSelection: () => undefined, playSuccess: () => undefined },
     dateTimePicker: { presentation: 'inline', Picker: BrowserDateTimePicker },

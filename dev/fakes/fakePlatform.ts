@@ -52,6 +52,8 @@ export async function createFakePlatform() {
       getId: () => Promise.resolve('fake-device'),
       listLanguageCodes: () => ['en'],
       createUuid: randomUUID,
+      getAppVersion: () => '1.2.3 (45)',
+      setAppearance: jest.fn(),
     },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     dateTimePicker: { presentation: 'dialog', Picker: FakeDateTimePicker },

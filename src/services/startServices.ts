@@ -8,6 +8,7 @@ import {
 } from '../i18n/languages';
 import type { Platform } from '../platform';
 import type { SqlDatabase } from '../platform/storage';
+import { AppLock } from './AppLock';
 import { AuthService } from './AuthService';
 import { ResponseCache } from './cache/ResponseCache';
 import { migrateDatabase } from './database/migrations';
@@ -24,6 +25,7 @@ export interface Services {
   cache: ResponseCache;
   clock: ServerClock;
   auth: AuthService;
+  appLock: AppLock;
   language: Preference<LanguageCode>;
   appearance: Preference<(typeof APPEARANCES)[number]>;
 }
@@ -53,6 +55,7 @@ export async function startServices(platform: Platform): Promise<Services> {
   migrateDatabase(database);
   const cache = new ResponseCache(database);
   const auth = await AuthService.load(platform, cache, clock);
+  const appLock = await AppLock.load(platform, auth.state);
   return {
     platform,
     deviceId,
@@ -60,6 +63,7 @@ export async function startServices(platform: Platform): Promise<Services> {
     cache,
     clock,
     auth,
+    appLock,
     language,
     appearance,
   };

@@ -1,14 +1,16 @@
-import { createContext, type PropsWithChildren, use } from 'react';
+import { createContext, type PropsWithChildren, use, useEffect } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { type Theme, themes } from '../constants/theme';
 import { useObservable } from '../hooks/useObservable';
-import { useServices } from './ServicesContext';
+import { usePlatform, useServices } from './ServicesContext';
 
 const ThemeContext = createContext<Theme>(themes.light);
 
 export function ThemeProvider({ children }: PropsWithChildren) {
+  const { device } = usePlatform();
   const appearance = useObservable(useServices().appearance);
+  useEffect(() => device.setAppearance(appearance), [device, appearance]);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = themes[appearance === 'system' ? systemScheme : appearance];
   return <ThemeContext value={theme}>{children}</ThemeContext>;

@@ -8,6 +8,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { Toast, type ToastProps } from '../components/common/Toast';
 import { createRequiredContext } from './createRequiredContext';
+import { useServices } from './ServicesContext';
 
 const durationsMs = { success: 2_500, danger: 5_000 };
 
@@ -19,11 +20,17 @@ const [ToastContext, useToast] =
 export { useToast };
 
 export function ToastProvider({ children }: PropsWithChildren) {
+  const { appLock } = useServices();
   const [toast, setToast] = useState<ToastProps>();
-  const showToast = useCallback<ShowToast>((message, tone = 'success') => {
-    setToast({ message, tone });
-    AccessibilityInfo.announceForAccessibility(message);
-  }, []);
+  const showToast = useCallback<ShowToast>(
+    (message, tone = 'success') => {
+      setToast({ message, tone });
+      if (appLock.status.get() !== 'locked') {
+        AccessibilityInfo.announceForAccessibility(message);
+      }
+    },
+    [appLock],
+  );
 
   useEffect(() => {
     const timer =

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLockStatus } from '../../hooks/useAppLock';
 import type { DateTimePickerProps } from '../../platform/dateTimePicker';
 import { usePlatform } from '../../store/ServicesContext';
 import { useTheme } from '../../store/ThemeContext';
@@ -24,6 +25,7 @@ export function DateTimeDialog({
   const { t, i18n } = useTranslation();
   const { isDark } = useTheme();
   const { presentation, Picker } = usePlatform().dateTimePicker;
+  const isLocked = useLockStatus() === 'locked';
   const [value, setValue] = useState(props.value);
   const pickerProps = {
     ...props,
@@ -39,7 +41,8 @@ export function DateTimeDialog({
   }
 
   if (presentation === 'dialog') {
-    return <Picker {...pickerProps} onChange={confirmValue} />;
+    // The phone draws this dialog above the lock's cover.
+    return !isLocked && <Picker {...pickerProps} onChange={confirmValue} />;
   }
   return (
     <Sheet title={props.label} onClose={onClose}>

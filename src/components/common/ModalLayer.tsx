@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import {
+  BackHandler,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -7,8 +8,10 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLockStatus } from '../../hooks/useAppLock';
 import { useDirection } from '../../hooks/useLayout';
 import { useTheme } from '../../store/ThemeContext';
+import { LockCover } from '../lock/LockCover';
 
 interface ModalLayerProps {
   /** The accessibility label. */
@@ -29,30 +32,36 @@ export function ModalLayer({
   const insets = useSafeAreaInsets();
   // A Modal does not inherit the root view's direction.
   const direction = useDirection();
+  const isLocked = useLockStatus() === 'locked';
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
+      aria-label={isLocked ? undefined : label}
+      onRequestClose={isLocked ? () => BackHandler.exitApp() : onClose}
     >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onClose}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-      />
-      <KeyboardAvoidingView
-        behavior="padding"
-        onAccessibilityEscape={onClose}
-        style={[
-          styles.layer,
-          { direction, justifyContent: position, paddingTop: insets.top },
-        ]}
-      >
-        {children}
-      </KeyboardAvoidingView>
+      <LockCover>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: colors.backdrop },
+          ]}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.layer,
+            { direction, justifyContent: position, paddingTop: insets.top },
+          ]}
+        >
+          {children}
+        </KeyboardAvoidingView>
+      </LockCover>
     </Modal>
   );
 }

@@ -1,6 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { getUniqueId } from 'react-native-device-info';
+import { Appearance } from 'react-native';
+import {
+  getBuildNumber,
+  getUniqueId,
+  getVersion,
+} from 'react-native-device-info';
 import { trigger } from 'react-native-haptic-feedback';
 
 import type { Device, Haptics } from '../device';
@@ -10,6 +15,11 @@ export const device: Device = {
   listLanguageCodes: () =>
     getLocales().flatMap(locale => locale.languageCode ?? []),
   createUuid: randomUUID,
+  getAppVersion: () => `${getVersion()} (${getBuildNumber()})`,
+  setAppearance: appearance =>
+    Appearance.setColorScheme(
+      appearance === 'system' ? 'unspecified' : appearance,
+    ),
 };
 
 export const haptics: Haptics = {

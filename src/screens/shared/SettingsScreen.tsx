@@ -11,6 +11,7 @@ import { OptionSheet } from '../../components/common/OptionSheet';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { NotificationSettings } from '../../components/notification/NotificationSettings';
+import { AppLockRow } from '../../components/settings/AppLockRow';
 import {
   LanguageSheet,
   useLanguageName,
@@ -19,8 +20,9 @@ import { useConfirmedSignOut } from '../../hooks/useAuthentication';
 import { useObservable } from '../../hooks/useObservable';
 import { APPEARANCES } from '../../services/startServices';
 import { useServices } from '../../store/ServicesContext';
+import type { ScreenProps } from '../../types/navigation';
 
-export function SettingsScreen() {
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const services = useServices();
   const languageName = useLanguageName();
@@ -48,6 +50,15 @@ export function SettingsScreen() {
           />
         </RowGroup>
         <NotificationSettings />
+        <RowGroup>
+          <AppLockRow />
+          <ListRow
+            title={t('settings.about.title')}
+            subtitle={t('settings.about.summary')}
+            leading={<IconBox icon="information-outline" tone="info" />}
+            onPress={() => navigation.navigate('About')}
+          />
+        </RowGroup>
         <Button
           variant="secondary"
           icon="logout"
