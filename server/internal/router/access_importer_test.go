@@ -1,3 +1,29 @@
 package router_test
 
-var importerAccessCases = map[string]accessCase{}
+import (
+	"github.com/google/uuid"
+
+	"hudur.app/server/internal/api"
+	"hudur.app/server/internal/testserver"
+)
+
+var importerAccessCases = map[string]accessCase{
+	"readImportFile": {officePolicy, func(f accessFixture) accessRequest {
+		return accessRequest{owner: f.Admin, path: "/imports/file", body: testserver.NewUploadBody("learners.csv", []byte("Søren Ærø"))}
+	}},
+	"readImportText": {officePolicy, func(f accessFixture) accessRequest {
+		return accessRequest{owner: f.Admin, path: "/imports/text", body: api.ReadImportTextJSONBody{Text: "Søren Ærø"}}
+	}},
+	"previewImport": {officePolicy, func(f accessFixture) accessRequest {
+		draft := newImportDraft(f.Learner.DisplayName)
+		return accessRequest{owner: f.Admin, path: "/imports/preview", body: draft, secrets: []string{f.Learner.ID.String()}}
+	}},
+	"confirmImport": {officePolicy, func(f accessFixture) accessRequest {
+		return accessRequest{owner: f.Admin, path: "/imports", body: newImportDraft("Søren Ærø")}
+	}},
+}
+
+func newImportDraft(learnerName string) api.ImportDraft {
+	columns := []api.ImportColumn{{Field: api.ImportFieldName, Cells: []string{learnerName}}}
+	return api.ImportDraft{ID: uuid.New(), Sheets: []api.ImportSheet{{RowNumbers: []int{1}, HiddenRowNumbers: []int{}, Columns: columns}}}
+}
