@@ -1,3 +1,4 @@
+import { createDownloadError } from '../../src/platform/downloadError';
 import type { Files, LocalFile } from '../../src/platform/files';
 
 /** Opens the browser's file chooser. Resolves to no files if the user cancels. */
@@ -18,7 +19,7 @@ function describeBlob(blob: Blob, name: string): LocalFile {
   return {
     uri: URL.createObjectURL(blob),
     name,
-    type: blob.type,
+    type: blob.type || 'application/octet-stream',
     size: blob.size,
   };
 }
@@ -35,7 +36,7 @@ export const browserFiles: Files = {
   async downloadFile({ url, headers, name }) {
     const response = await fetch(url, { headers });
     if (response.status !== 200) {
-      throw new Error(`Download failed with status ${response.status}`);
+      throw createDownloadError(response.status, await response.text());
     }
     return describeBlob(await response.blob(), name);
   },

@@ -19,8 +19,6 @@ export async function buildUploadOptions(
   return {
     body: { file: part },
     bodySerializer: () => formData,
-    // Without this header axios falls back to a URL-encoded type, which Android refuses for FormData.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }: AxiosProgressEvent) =>
       onProgress?.(progress),
