@@ -670,6 +670,7 @@ components:
       description: A table without its empty rows and columns.
       required:
         - name
+        - isSkipped
         - rowNumbers
         - hiddenRowNumbers
         - columns
@@ -680,6 +681,8 @@ components:
         name:
           type: string
           description: Empty unless the source is a workbook.
+        isSkipped:
+          type: boolean
         rowNumbers:
           type: array
           description: The number of each row in the source, ascending.
@@ -833,6 +836,7 @@ components:
             $ref: '#/components/schemas/ImportClass'
         rows:
           type: array
+          description: Without the rows of a skipped sheet or class.
           items:
             $ref: '#/components/schemas/ImportRow'
         summary:
@@ -915,7 +919,6 @@ components:
         - merged
         - existing
         - skipped
-        - classSkipped
         - undecided
     ImportProblem:
       type: string

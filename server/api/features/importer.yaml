@@ -93,14 +93,27 @@ components:
     ImportSheet:
       type: object
       description: A table without its empty rows and columns.
-      required: [name, rowNumbers, hiddenRowNumbers, columns, firstRowIndex, className, fillsClassDown]
+      required:
+        [
+          name,
+          isSkipped,
+          rowNumbers,
+          hiddenRowNumbers,
+          columns,
+          firstRowIndex,
+          className,
+          fillsClassDown,
+        ]
       properties:
-        name: { type: string, description: Empty unless the source is a workbook. }
+        name:
+          { type: string, description: Empty unless the source is a workbook. }
+        isSkipped: { type: boolean }
         rowNumbers:
           type: array
           description: The number of each row in the source, ascending.
           items: { type: integer }
-        hiddenRowNumbers: { type: array, description: Ascending., items: { type: integer } }
+        hiddenRowNumbers:
+          { type: array, description: Ascending., items: { type: integer } }
         columns:
           type: array
           description: A draft may omit the ignored ones.
@@ -110,14 +123,27 @@ components:
           type: integer
           minimum: 0
           description: The index of the first learner. Earlier rows are titles and headings.
-        className: { type: string, description: The class of every row if no column is a class. }
-        fillsClassDown: { type: boolean, description: Whether an empty class cell repeats the one above. }
+        className:
+          {
+            type: string,
+            description: The class of every row if no column is a class.,
+          }
+        fillsClassDown:
+          {
+            type: boolean,
+            description: Whether an empty class cell repeats the one above.,
+          }
     ImportColumn:
       type: object
       required: [field, cells]
       properties:
         field: { $ref: '#/components/schemas/ImportField' }
-        cells: { type: array, description: One for each of rowNumbers., items: { type: string } }
+        cells:
+          {
+            type: array,
+            description: One for each of rowNumbers.,
+            items: { type: string },
+          }
     ImportField:
       type: string
       enum: [name, firstName, lastName, class, contact, ignored]
@@ -125,7 +151,12 @@ components:
       type: object
       required: [id, sheets]
       properties:
-        id: { type: string, format: uuid, description: The ids of the new records derive from it. }
+        id:
+          {
+            type: string,
+            format: uuid,
+            description: The ids of the new records derive from it.,
+          }
         sheets:
           type: array
           maxItems: 100
@@ -133,12 +164,14 @@ components:
         classDecisions:
           type: object
           description: By the key of an ImportClass.
-          additionalProperties: { $ref: '#/components/schemas/ImportClassDecision' }
+          additionalProperties:
+            { $ref: '#/components/schemas/ImportClassDecision' }
           x-go-type-skip-optional-pointer: true
         rowDecisions:
           type: object
           description: By the key of an ImportRow.
-          additionalProperties: { $ref: '#/components/schemas/ImportRowDecision' }
+          additionalProperties:
+            { $ref: '#/components/schemas/ImportRowDecision' }
           x-go-type-skip-optional-pointer: true
         duplicatePolicy: { $ref: '#/components/schemas/ImportDuplicatePolicy' }
         schedule: { $ref: '#/components/schemas/ImportSchedule' }
@@ -185,6 +218,7 @@ components:
           items: { $ref: '#/components/schemas/ImportClass' }
         rows:
           type: array
+          description: Without the rows of a skipped sheet or class.
           items: { $ref: '#/components/schemas/ImportRow' }
         summary: { $ref: '#/components/schemas/ImportSummary' }
     ImportClass:
@@ -203,7 +237,8 @@ components:
       properties:
         key: { type: string }
         position: { $ref: '#/components/schemas/ImportPosition' }
-        name: { type: string, description: Empty if the row cannot be imported. }
+        name:
+          { type: string, description: Empty if the row cannot be imported. }
         classNames: { type: array, items: { type: string } }
         guardianContact: { type: string }
         outcome: { $ref: '#/components/schemas/ImportOutcome' }
@@ -216,19 +251,33 @@ components:
           description: Up to five learners of the same name.
           items: { $ref: '#/components/schemas/ImportCandidate' }
           x-go-type-skip-optional-pointer: true
-        matchId: { type: string, format: uuid, description: The candidate of a merged or existing row. }
+        matchId:
+          {
+            type: string,
+            format: uuid,
+            description: The candidate of a merged or existing row.,
+          }
     ImportPosition:
       type: object
       required: [sheetName, rowNumber]
       properties:
-        sheetName: { type: string, description: Empty if the draft has one sheet. }
+        sheetName:
+          { type: string, description: Empty if the draft has one sheet. }
         rowNumber: { type: integer }
     ImportOutcome:
       type: string
-      enum: [added, merged, existing, skipped, classSkipped, undecided]
+      enum: [added, merged, existing, skipped, undecided]
     ImportProblem:
       type: string
-      enum: [missingName, unreadableName, notALearner, unreadableClass, unreadableContact, hiddenRow]
+      enum:
+        [
+          missingName,
+          unreadableName,
+          notALearner,
+          unreadableClass,
+          unreadableContact,
+          hiddenRow,
+        ]
     ImportCandidate:
       type: object
       description: A learner of the masjid, or, with a position, one that an earlier row adds.
@@ -240,11 +289,20 @@ components:
         position: { $ref: '#/components/schemas/ImportPosition' }
     ImportSummary:
       type: object
-      required: [newLearnerCount, newEnrolmentCount, newClassCount, duplicateRowCount, skippedRowCount, undecidedRowCount]
+      required:
+        [
+          newLearnerCount,
+          newEnrolmentCount,
+          newClassCount,
+          duplicateRowCount,
+          skippedRowCount,
+          undecidedRowCount,
+        ]
       properties:
         newLearnerCount: { type: integer }
         newEnrolmentCount: { type: integer }
         newClassCount: { type: integer }
-        duplicateRowCount: { type: integer, description: The merged and existing rows. }
+        duplicateRowCount:
+          { type: integer, description: The merged and existing rows. }
         skippedRowCount: { type: integer }
         undecidedRowCount: { type: integer }

@@ -30,6 +30,16 @@ func detectLayout(sheet *api.ImportSheet, isCommaSeparated bool) {
 	}
 }
 
+// skipNoteSheets skips a sheet with neither a header nor contacts, such as "Read me", if another has a header.
+func skipNoteSheets(sheets []api.ImportSheet) {
+	hasHeader := func(sheet api.ImportSheet) bool { return sheet.FirstRowIndex > 0 }
+	if slices.ContainsFunc(sheets, hasHeader) {
+		for index, sheet := range sheets {
+			sheets[index].IsSkipped = !hasHeader(sheet) && findColumn(&sheet, api.ImportFieldContact) == nil
+		}
+	}
+}
+
 func assignFieldsByHeading(sheet *api.ImportSheet, isCommaSeparated bool) {
 	previousField := api.ImportFieldIgnored
 	for index, column := range sheet.Columns {

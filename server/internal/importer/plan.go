@@ -31,6 +31,8 @@ type plan struct {
 	rows          []api.ImportRow
 	newLearners   []*learner
 	newEnrolments []enrolment
+	// skippedClassRowCount counts the rows that are omitted from rows because their class is skipped.
+	skippedClassRowCount int
 }
 
 // deriveID gives a new record the same id on every attempt at one draft. A plan disregards stored
@@ -48,9 +50,9 @@ func buildPlan(draft api.ImportDraft, stored storedRecords) (*plan, error) {
 	if err != nil {
 		return nil, err
 	}
-	p := &plan{draft: draft, namespace: deriveID(stored.masjidID, draft.ID.String()), rows: rows}
+	p := &plan{draft: draft, namespace: deriveID(stored.masjidID, draft.ID.String()), rows: []api.ImportRow{}}
 	p.classes = newClassResolver(p.namespace, draft.ClassDecisions, stored.classes)
-	p.indexStoredLearners(stored.learners)
+	p.indexStoredLearners(stored.learners, rows)
 	for index := range rows {
 		if err := p.planRow(&rows[index]); err != nil {
 			return nil, err
@@ -59,9 +61,9 @@ func buildPlan(draft api.ImportDraft, stored storedRecords) (*plan, error) {
 	return p, nil
 }
 
-func (p *plan) indexStoredLearners(stored []query.ListImportLearnersRow) {
+func (p *plan) indexStoredLearners(stored []query.ListImportLearnersRow, rows []api.ImportRow) {
 	derivedIDs := map[uuid.UUID]bool{}
-	for _, row := range p.rows {
+	for _, row := range rows {
 		derivedIDs[p.deriveLearnerID(&row)] = true
 	}
 	p.learnersByName = map[string][]*learner{}
@@ -90,6 +92,7 @@ func (p *plan) planRow(row *api.ImportRow) error {
 	row.Candidates = p.describeCandidates(candidates)
 	if p.isRowSkipped(row) {
 		row.Outcome = api.ImportOutcomeSkipped
+		p.rows = append(p.rows, *row)
 		return nil
 	}
 	classIDs, isClassSkipped, err := p.classes.resolveCells(row.ClassNames)
@@ -97,7 +100,7 @@ func (p *plan) planRow(row *api.ImportRow) error {
 		return err
 	}
 	if isClassSkipped {
-		row.Outcome = api.ImportOutcomeClassSkipped
+		p.skippedClassRowCount++
 		return nil
 	}
 	outcome, match := p.matchRow(row, classIDs, candidates)
@@ -107,6 +110,7 @@ func (p *plan) planRow(row *api.ImportRow) error {
 	} else if outcome == api.ImportOutcomeAdded {
 		p.addLearner(row, classIDs)
 	}
+	p.rows = append(p.rows, *row)
 	return nil
 }
 
@@ -184,7 +188,7 @@ func (p *plan) buildSummary() api.ImportSummary {
 		NewEnrolmentCount: len(p.newEnrolments),
 		NewClassCount:     len(p.classes.newNames),
 		DuplicateRowCount: rowCounts[api.ImportOutcomeMerged] + rowCounts[api.ImportOutcomeExisting],
-		SkippedRowCount:   rowCounts[api.ImportOutcomeSkipped] + rowCounts[api.ImportOutcomeClassSkipped],
+		SkippedRowCount:   rowCounts[api.ImportOutcomeSkipped] + p.skippedClassRowCount,
 		UndecidedRowCount: rowCounts[api.ImportOutcomeUndecided],
 	}
 }

@@ -22,6 +22,9 @@ func listRows(sheets []api.ImportSheet) ([]api.ImportRow, error) {
 	}
 	rows := []api.ImportRow{}
 	for sheetIndex, sheet := range sheets {
+		if sheet.IsSkipped {
+			continue
+		}
 		for _, row := range listSheetRows(&sheet) {
 			row.Key = fmt.Sprintf("%d:%d", sheetIndex, row.Position.RowNumber)
 			if len(sheets) > 1 {

@@ -2,11 +2,15 @@ package importer
 
 import (
 	"slices"
+	"strings"
 
 	"hudur.app/server/internal/api"
 )
 
-const maxTableRowCount = maxRowCount + maxHeaderRowCount
+const (
+	maxTableRowCount = maxRowCount + maxHeaderRowCount
+	dividerRunes     = "-–—=_*~`.:+ "
+)
 
 // table is the non-empty rows of a text or of one worksheet.
 type table struct {
@@ -22,7 +26,7 @@ type tableRow struct {
 	cells    []string
 }
 
-// appendRow cleans the cells of row, and drops a row that has no text.
+// appendRow cleans the cells of row, and drops a row that is empty or a divider, such as "-----".
 func (t *table) appendRow(row tableRow) error {
 	if len(row.cells) > maxColumnCount {
 		return errTooManyColumns
@@ -30,7 +34,7 @@ func (t *table) appendRow(row tableRow) error {
 	for index, cell := range row.cells {
 		row.cells[index] = cleanCell(cell)
 	}
-	if !slices.ContainsFunc(row.cells, hasText) {
+	if strings.Trim(strings.Join(row.cells, ""), dividerRunes) == "" {
 		return nil
 	}
 	if len(t.rows) == maxTableRowCount {
@@ -80,6 +84,7 @@ func buildSheets(tables []table) ([]api.ImportSheet, error) {
 	if len(sheets) == 0 {
 		return nil, errNoRows
 	}
+	skipNoteSheets(sheets)
 	return sheets, nil
 }
 

@@ -46,6 +46,7 @@ func listCleanVariants() map[string]string {
 		"Turkish header":      "ADI SOYADI;SINIFI;VELİ TELEFONU\n" + cleanRows,
 		"form header":         "What is your child’s full name?;Which class?;Parent/Guardian\n" + cleanRows,
 		"unknown name column": "Who;Class;E-mail\n" + cleanRows,
+		"divider rows":        "```\n" + cleanHeader + "---;---;---\n" + cleanRows + "```",
 		"no header":           cleanRows,
 	}
 }

@@ -39,6 +39,15 @@ func TestReadWorkbook_OffersEachVisibleSheetNameAsTheClass(t *testing.T) {
 	require.Equal(t, []string{"Omar Ali|Hifz|0001", "Lejla Begić|Seerah|parent@example.org"}, actual)
 }
 
+func TestReadWorkbook_SkipsASheetOfNotes(t *testing.T) {
+	t.Parallel()
+	f, workbook := newImportFixture(t), excelize.NewFile()
+	addSheet(t, workbook, "Read me", []any{"Ask the office before editing"})
+	addSheet(t, workbook, "Hifz", []any{"Name"}, []any{"Omar Ali"})
+
+	require.Equal(t, []string{"Omar Ali|Hifz|"}, f.previewLearners(f.readFile(encodeWorkbook(workbook))))
+}
+
 func TestReadWorkbook_DefaultSheetNameIsNoClass(t *testing.T) {
 	t.Parallel()
 	f := newImportFixture(t)

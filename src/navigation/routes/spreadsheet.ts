@@ -1,3 +1,5 @@
+import { ExportScreen } from '../../screens/admin/ExportScreen';
+import { ImportLearnersScreen } from '../../screens/admin/ImportLearnersScreen';
 import type { RouteGroup } from '../../types/navigation';
 
 export type SpreadsheetParams = {
@@ -5,4 +7,17 @@ export type SpreadsheetParams = {
   Export: undefined;
 };
 
-export const spreadsheetRoutes: RouteGroup[] = [];
+export const spreadsheetRoutes: RouteGroup[] = [
+  {
+    roles: ['admin'],
+    screens: { ImportLearners: ImportLearnersScreen, Export: ExportScreen },
+    drawerItems: [
+      {
+        screen: 'ImportLearners',
+        icon: 'table-arrow-up',
+        labelKey: 'importer.title',
+      },
+      { screen: 'Export', icon: 'tray-arrow-down', labelKey: 'exporter.title' },
+    ],
+  },
+];

@@ -1,0 +1,62 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useClasses } from '../../hooks/useClasses';
+import { GroupedList } from '../layout/GroupedList';
+import { QueryContent } from '../layout/QueryContent';
+import { ClassDecisionRow } from './ClassDecisionRow';
+import { ScheduleCard } from './ScheduleCard';
+import { StepBody, type StepProps } from './StepBody';
+
+export function ClassesStep({ editor, onBack, onNext }: StepProps) {
+  const { t } = useTranslation();
+  const { draft, updateDraft, preview, scheduleForm } = editor;
+  const storedClasses = useClasses().data ?? [];
+  const hasNewClasses = !!preview.data?.summary.newClassCount;
+  const weekdays = useWatch({
+    control: scheduleForm.control,
+    name: 'weekdays',
+  });
+
+  return (
+    <StepBody
+      onBack={onBack}
+      onNext={onNext}
+      nextButton={{
+        isDisabled: !preview.data,
+        isBusy: preview.isPlaceholderData,
+      }}
+      blockedReason={
+        hasNewClasses &&
+        weekdays.length === 0 &&
+        t('importer.schedule.weekdaysRequired')
+      }
+    >
+      <QueryContent query={preview}>
+        {({ classes }) => (
+          <GroupedList
+            sections={[{ title: t('importer.classes.title'), items: classes }]}
+            getKey={({ key }) => key}
+            renderItem={importClass => (
+              <ClassDecisionRow
+                importClass={importClass}
+                storedClasses={storedClasses}
+                onDecide={decision =>
+                  updateDraft({
+                    classDecisions: {
+                      ...draft.classDecisions,
+                      [importClass.key]: decision,
+                    },
+                  })
+                }
+              />
+            )}
+            footer={
+              hasNewClasses && <ScheduleCard control={scheduleForm.control} />
+            }
+          />
+        )}
+      </QueryContent>
+    </StepBody>
+  );
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ImportField, ImportSheet } from '../../services/generated';
+import { AppText } from '../common/AppText';
+import { ScrollBody } from '../layout/ScrollBody';
+import { SheetLayout } from './SheetLayout';
+import { StepBody, type StepProps } from './StepBody';
+
+const NAME_FIELDS: ImportField[] = ['name', 'firstName', 'lastName'];
+
+function hasNameColumn({ isSkipped, columns }: ImportSheet): boolean {
+  return !isSkipped && columns.some(({ field }) => NAME_FIELDS.includes(field));
+}
+
+export function ColumnsStep({ editor, ...navigation }: StepProps) {
+  const { t } = useTranslation();
+  const { sheets } = editor.draft;
+
+  function updateSheet(target: ImportSheet, changes: Partial<ImportSheet>) {
+    editor.updateDraft({
+      sheets: sheets.map(sheet =>
+        sheet === target ? { ...sheet, ...changes } : sheet,
+      ),
+    });
+  }
+
+  return (
+    <StepBody
+      {...navigation}
+      blockedReason={
+        !sheets.some(hasNameColumn) && t('importer.columns.nameRequired')
+      }
+    >
+      <ScrollBody>
+        <AppText color="textMuted">{t('importer.columns.intro')}</AppText>
+        {sheets.map(sheet => (
+          <SheetLayout
+            key={sheet.name}
+            sheet={sheet}
+            canSkip={sheets.length > 1}
+            onChange={changes => updateSheet(sheet, changes)}
+          />
+        ))}
+      </ScrollBody>
+    </StepBody>
+  );
+}

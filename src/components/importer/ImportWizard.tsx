@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useImportEditor } from '../../hooks/useImport';
+import type { ImportSheet, ImportSummary } from '../../services/generated';
+import { StepIndicator } from '../common/StepIndicator';
+import { Screen } from '../layout/Screen';
+import { ClassesStep } from './ClassesStep';
+import { ColumnsStep } from './ColumnsStep';
+import { ReviewStep } from './ReviewStep';
+
+const steps = [
+  { name: 'columns', Step: ColumnsStep },
+  { name: 'classes', Step: ClassesStep },
+  { name: 'review', Step: ReviewStep },
+] as const;
+
+interface ImportWizardProps {
+  sheets: ImportSheet[];
+  onCancel: () => void;
+  onImported: (summary: ImportSummary) => void;
+}
+
+export function ImportWizard({
+  sheets,
+  onCancel,
+  onImported,
+}: ImportWizardProps) {
+  const { t } = useTranslation();
+  const [stepIndex, setStepIndex] = useState(0);
+  const editor = useImportEditor(sheets, stepIndex > 0);
+  const { Step } = steps[stepIndex]!;
+  const confirmImport = () =>
+    editor.confirmation.mutate(undefined, { onSuccess: onImported });
+
+  return (
+    <Screen
+      hasCloseButton
+      title={t('importer.title')}
+      headerAccessory={
+        <StepIndicator
+          labels={steps.map(({ name }) => t(`importer.${name}.step`))}
+          currentIndex={stepIndex}
+        />
+      }
+    >
+      <Step
+        editor={editor}
+        onBack={stepIndex === 0 ? onCancel : () => setStepIndex(stepIndex - 1)}
+        onNext={
+          stepIndex === steps.length - 1
+            ? confirmImport
+            : () => setStepIndex(stepIndex + 1)
+        }
+      />
+    </Screen>
+  );
+}

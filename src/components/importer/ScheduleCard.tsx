@@ -1,0 +1,54 @@
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ImportSchedule } from '../../services/generated';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { FormDateTimeField } from '../form/FormDateTimeField';
+import { FormSelectField } from '../form/FormSelectField';
+import { Columns } from '../layout/Columns';
+import { Section } from '../layout/Section';
+import { WeekdayChips } from './WeekdayChips';
+
+const DURATIONS_MIN = [30, 45, 60, 75, 90, 120, 150, 180, 240];
+
+/** The one schedule of all the classes that an import creates. */
+export function ScheduleCard({
+  control,
+}: {
+  control: Control<ImportSchedule>;
+}) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'weekdays' });
+  return (
+    <Section title={t('importer.schedule.title')}>
+      <Card>
+        <WeekdayChips
+          label={t('importer.schedule.weekdays')}
+          value={field.value}
+          onChange={field.onChange}
+        />
+        <Columns>
+          <FormDateTimeField
+            control={control}
+            name="startTime"
+            mode="time"
+            label={t('importer.schedule.startTime')}
+          />
+          <FormSelectField
+            control={control}
+            name="durationMin"
+            label={t('importer.schedule.duration')}
+            options={DURATIONS_MIN.map(minutes => ({
+              value: minutes,
+              label: t('importer.schedule.minutes', { minutes }),
+            }))}
+          />
+        </Columns>
+        <AppText variant="caption" color="textMuted">
+          {t('importer.schedule.hint')}
+        </AppText>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,62 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ImportEditor } from '../../hooks/useImport';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { Button, type ButtonProps } from '../common/Button';
+import { IconNote } from '../common/IconNote';
+import { OfflineNote } from '../form/SubmitButton';
+import { Columns } from '../layout/Columns';
+import { ScreenBody } from '../layout/Screen';
+
+export interface StepProps {
+  editor: ImportEditor;
+  onBack: () => void;
+  onNext: () => void;
+}
+
+interface StepBodyProps extends Omit<StepProps, 'editor'> {
+  nextButton?: Partial<ButtonProps>;
+  /** Disables the next button, and says why. */
+  blockedReason?: string | false;
+}
+
+export function StepBody({
+  onBack,
+  onNext,
+  nextButton,
+  blockedReason,
+  children,
+}: PropsWithChildren<StepBodyProps>) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <ScreenBody
+      actionBar={
+        <>
+          <OfflineNote />
+          {isOnline && !!blockedReason && (
+            <IconNote icon="information-outline" text={blockedReason} />
+          )}
+          <Columns>
+            <Button
+              variant="secondary"
+              label={t('common.back')}
+              onPress={onBack}
+            />
+            <Button
+              label={t('common.next')}
+              onPress={onNext}
+              {...nextButton}
+              isDisabled={
+                nextButton?.isDisabled || !!blockedReason || !isOnline
+              }
+            />
+          </Columns>
+        </>
+      }
+    >
+      {children}
+    </ScreenBody>
+  );
+}
