@@ -2,6 +2,8 @@ import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import type { LocalFile } from '../platform/files';
+import { isTransientError } from '../services/apiErrors';
 import {
   confirmImport,
   type ImportDraft,
@@ -11,8 +13,6 @@ import {
   readImportFile,
   readImportText,
 } from '../services/generated';
-import type { LocalFile } from '../platform/files';
-import { isTransientError } from '../services/apiErrors';
 import { buildUploadOptions } from '../services/uploads';
 import { usePlatform } from '../store/ServicesContext';
 import { useNewRecordId } from './useNewRecordId';

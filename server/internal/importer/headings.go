@@ -33,7 +33,7 @@ var (
 	// These words also occur inside names, so they count only as a whole cell.
 	learnerHeading = compileCell(`learners?|students?|pupils?|child|children|elev|elever|barn|schüler*|kind|leerling*|élèves?|enfant`,
 		`öğrenci|ad|adı|učenik|arday*|الطالب|الطالبة|الطلاب|التلميذ|طالب علم`)
-	totalLabel = compileCell(`(grand |sub)?(total|totalt|totaal|sum|summe|gesamt|i alt|antal|toplam|ukupno|wadarta|المجموع|الإجمالي)( .*)?`)
+	totalLabel = compileCell(`(grand |sub)?total( .*)?`, `(totalt|totaal|sum|summe|gesamt|i alt|antal|toplam|ukupno|wadarta|المجموع|الإجمالي)( .*\d.*)?`)
 )
 
 func compileWords(alternatives ...string) *regexp.Regexp {

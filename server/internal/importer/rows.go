@@ -12,6 +12,9 @@ import (
 // errorValuePattern matches a formula's error in any language, such as #N/A or #NAVN?, and ####.
 var errorValuePattern = regexp.MustCompile(`^#(#+|\pL+/\pL+|[\pL/0]+[!?]|NV|YOK)$`)
 
+// listMarkerPattern matches the number or bullet of a list that was pasted from a message.
+var listMarkerPattern = regexp.MustCompile(`^(\p{Nd}+[.)-]|[-*•]) `)
+
 // listRows applies each sheet's layout to its cells. The rows have no outcome yet.
 func listRows(sheets []api.ImportSheet) ([]api.ImportRow, error) {
 	if slices.ContainsFunc(sheets, isMalformedSheet) {
@@ -94,7 +97,7 @@ func readRow(cells fieldCells, nameHeading string) api.ImportRow {
 		row.Problems = append(row.Problems, api.ImportProblemMissingName)
 	case isTooLong(row.Name) || slices.ContainsFunc(strings.Fields(row.Name), isUnreadable):
 		row.Name, row.Problems = "", append(row.Problems, api.ImportProblemUnreadableName)
-	case strings.EqualFold(row.Name, nameHeading) || totalLabel.MatchString(foldHeading(row.Name)):
+	case strings.EqualFold(row.Name, nameHeading) || strings.HasSuffix(row.Name, ":") || totalLabel.MatchString(foldHeading(row.Name)):
 		row.Problems = append(row.Problems, api.ImportProblemNotALearner)
 	}
 
@@ -114,7 +117,8 @@ func readRow(cells fieldCells, nameHeading string) api.ImportRow {
 // joinName restores the comma between several name columns, as in "Khan, Aisha".
 func joinName(cells fieldCells) string {
 	name := strings.Join(cells[api.ImportFieldName], ", ")
-	return collapseSpaces(strings.Join(slices.Concat(cells[api.ImportFieldFirstName], []string{name}, cells[api.ImportFieldLastName]), " "))
+	parts := slices.Concat(cells[api.ImportFieldFirstName], []string{name}, cells[api.ImportFieldLastName])
+	return listMarkerPattern.ReplaceAllString(collapseSpaces(strings.Join(parts, " ")), "")
 }
 
 // isUnreadable reports whether text is an error value, is too long, or has lost a letter to an earlier decoding.

@@ -72,6 +72,7 @@ func TestReadText_Layouts(t *testing.T) {
 		"a comma under one heading is text":     {[]string{"Name", "Khan, Aisha", "Omar Ali"}, []string{"Khan, Aisha||", "Omar Ali||"}},
 		"a class name is not a heading":         {[]string{"Salah ad-Din,Class A", "Omar Ali,Class B"}, []string{"Salah ad-Din|Class A|", "Omar Ali|Class B|"}},
 		"a number and a date are not a contact": {[]string{"1\tOmar\tAli\t2018-03-04"}, []string{"Omar Ali||"}},
+		"a list loses its numbers and bullets":  {[]string{"1. Omar Ali", "• Hana Noor"}, []string{"Omar Ali||", "Hana Noor||"}},
 		"one empty class is not filled down":    {[]string{"Name,Class", "Omar,Hifz", "Hana,"}, []string{"Omar|Hifz|", "Hana||"}},
 	} {
 		t.Run(name, func(t *testing.T) {
@@ -105,6 +106,7 @@ func TestPreview_ReportsProblemsByRow(t *testing.T) {
 		"S\uFFFDren;Hifz;":       {api.ImportProblemUnreadableName, api.ImportOutcomeSkipped},
 		strings.Repeat("ø", 201): {api.ImportProblemUnreadableName, api.ImportOutcomeSkipped},
 		"Total: 4;;":             {api.ImportProblemNotALearner, api.ImportOutcomeSkipped},
+		"Girls:":                 {api.ImportProblemNotALearner, api.ImportOutcomeSkipped},
 		"NAME;Class;":            {api.ImportProblemNotALearner, api.ImportOutcomeSkipped},
 		"Omar;#N/A;":             {api.ImportProblemUnreadableClass, api.ImportOutcomeAdded},
 		"Omar;Hifz;#N/A":         {api.ImportProblemUnreadableContact, api.ImportOutcomeAdded},

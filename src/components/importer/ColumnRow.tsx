@@ -5,8 +5,6 @@ import { vImportField } from '../../services/generated/valibot.gen';
 import { joinCells } from './importText';
 import { OptionRow } from './OptionRow';
 
-const SAMPLE_COUNT = 2;
-
 const tonesByField = {
   name: 'primary',
   firstName: 'primary',
@@ -18,19 +16,22 @@ const tonesByField = {
 
 interface ColumnRowProps {
   heading: string;
-  cells: string[];
+  sample: string | undefined;
   field: ImportField;
   onSelect: (field: ImportField) => void;
 }
 
-export function ColumnRow({ heading, cells, field, onSelect }: ColumnRowProps) {
+export function ColumnRow({
+  heading,
+  sample,
+  field,
+  onSelect,
+}: ColumnRowProps) {
   const { t } = useTranslation();
   return (
     <OptionRow
       title={heading}
-      subtitle={joinCells(
-        [...new Set(cells)].filter(Boolean).slice(0, SAMPLE_COUNT),
-      )}
+      subtitle={joinCells([sample])}
       pill={{ label: t(`importer.fields.${field}`), tone: tonesByField[field] }}
       options={vImportField.options.map(value => ({
         value,

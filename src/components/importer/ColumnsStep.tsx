@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import type { ImportField, ImportSheet } from '../../services/generated';
 import { AppText } from '../common/AppText';
-import { ScrollBody } from '../layout/ScrollBody';
 import { SheetLayout } from './SheetLayout';
 import { StepBody, type StepProps } from './StepBody';
 
@@ -31,17 +32,29 @@ export function ColumnsStep({ editor, ...navigation }: StepProps) {
         !sheets.some(hasNameColumn) && t('importer.columns.nameRequired')
       }
     >
-      <ScrollBody>
-        <AppText color="textMuted">{t('importer.columns.intro')}</AppText>
-        {sheets.map(sheet => (
+      <FlatList
+        data={sheets}
+        keyExtractor={({ name }) => name}
+        renderItem={({ item: sheet }) => (
           <SheetLayout
-            key={sheet.name}
             sheet={sheet}
             canSkip={sheets.length > 1}
             onChange={changes => updateSheet(sheet, changes)}
           />
-        ))}
-      </ScrollBody>
+        )}
+        ListHeaderComponent={
+          <AppText color="textMuted">{t('importer.columns.intro')}</AppText>
+        }
+        initialNumToRender={3}
+        windowSize={5}
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
     </StepBody>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg, gap: spacing.md },
+});

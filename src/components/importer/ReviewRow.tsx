@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { Icon } from '../common/Icon';
 import type { ImportRow, ImportRowDecision } from '../../services/generated';
 import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { formatPosition, joinCells } from './importText';
 import { OptionRow } from './OptionRow';

@@ -59,7 +59,7 @@ export function SheetLayout({
                 column.cells[firstRowIndex - 1] ||
                 t('importer.columns.unnamed', { number: index + 1 })
               }
-              cells={column.cells.slice(firstRowIndex)}
+              sample={column.cells.slice(firstRowIndex).find(Boolean)}
               field={column.field}
               onSelect={field => setField(column, field)}
             />

@@ -65,6 +65,13 @@ describe('pickDocument', () => {
     );
   });
 
+  test('does not copy a file that is too large for any upload', async () => {
+    jest.mocked(pick).mockResolvedValueOnce([{ size: 2e9 }] as never);
+
+    expect(await files.pickDocument()).toMatchObject({ size: 2e9 });
+    expect(keepLocalCopy).not.toHaveBeenCalled();
+  });
+
   test('resolves to undefined on cancel', async () => {
     jest.mocked(pick).mockRejectedValueOnce({ code: 'OPERATION_CANCELED' });
 

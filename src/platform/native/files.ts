@@ -18,6 +18,8 @@ import { createTemporaryFile } from './temporaryFiles';
 const CONNECTION_TIMEOUT_MS = 15_000;
 /** The server may take 30 s to write an export before it sends the first byte. */
 const READ_TIMEOUT_MS = 45_000;
+/** No upload accepts a larger file, so its caller needs only the size. */
+const MAX_COPY_BYTES = 50 * 1024 * 1024;
 
 /**
  * The picker's URI cannot be uploaded: access to it is temporary, and Android's networking takes the
@@ -68,11 +70,16 @@ async function saveResponse(
 export const files: Files = {
   async pickDocument() {
     try {
-      const [{ uri, name, type }] = await pick();
-      return await createTemporaryFile(
-        { name: name ?? 'file', type: type ?? 'application/octet-stream' },
-        path => copyPickedFile(uri, path),
-      );
+      const [{ uri, name, type, size }] = await pick();
+      const file = {
+        uri,
+        name: name ?? 'file',
+        type: type ?? 'application/octet-stream',
+        size: size ?? 0,
+      };
+      return file.size > MAX_COPY_BYTES
+        ? file
+        : await createTemporaryFile(file, path => copyPickedFile(uri, path));
     } catch (error) {
       if (
         isErrorWithCode(error) &&
