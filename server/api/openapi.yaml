@@ -821,8 +821,8 @@ components:
           $ref: '#/components/schemas/TimeOfDay'
         durationMin:
           type: integer
-          minimum: 5
-          maximum: 720
+          minimum: 1
+          maximum: 1440
     ImportPreview:
       type: object
       required:

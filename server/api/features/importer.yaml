@@ -208,7 +208,7 @@ components:
           uniqueItems: true
           items: { type: integer, minimum: 1, maximum: 7 }
         startTime: { $ref: '#/components/schemas/TimeOfDay' }
-        durationMin: { type: integer, minimum: 5, maximum: 720 }
+        durationMin: { type: integer, minimum: 1, maximum: 1440 }
     ImportPreview:
       type: object
       required: [classes, rows, summary]

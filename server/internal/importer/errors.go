@@ -14,6 +14,7 @@ const (
 	maxColumnCount   = 100
 	maxSheetCount    = 100
 	maxClassCount    = 200
+	maxRowClassCount = 20
 	// maxTextLength bounds a name, a class name and a guardian contact, in code points.
 	maxTextLength = 200
 )

@@ -101,7 +101,8 @@ func readRow(cells fieldCells, nameHeading string) api.ImportRow {
 		row.Problems = append(row.Problems, api.ImportProblemNotALearner)
 	}
 
-	if classCells := cells[api.ImportFieldClass]; slices.ContainsFunc(classCells, isUnreadable) {
+	classCells := cells[api.ImportFieldClass]
+	if slices.ContainsFunc(classCells, isUnreadable) || strings.Count(strings.Join(classCells, ";"), ";") >= maxRowClassCount {
 		row.Problems = append(row.Problems, api.ImportProblemUnreadableClass)
 	} else {
 		row.ClassNames = append(row.ClassNames, classCells...)

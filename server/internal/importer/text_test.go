@@ -109,8 +109,9 @@ func TestPreview_ReportsProblemsByRow(t *testing.T) {
 		"Girls:":                 {api.ImportProblemNotALearner, api.ImportOutcomeSkipped},
 		"NAME;Class;":            {api.ImportProblemNotALearner, api.ImportOutcomeSkipped},
 		"Omar;#N/A;":             {api.ImportProblemUnreadableClass, api.ImportOutcomeAdded},
-		"Omar;Hifz;#N/A":         {api.ImportProblemUnreadableContact, api.ImportOutcomeAdded},
-		"Omar;Hifz;4.48E+11":     {api.ImportProblemUnreadableContact, api.ImportOutcomeAdded},
+		`Omar;"` + strings.Repeat("A;", 21) + `"`: {api.ImportProblemUnreadableClass, api.ImportOutcomeAdded},
+		"Omar;Hifz;#N/A":     {api.ImportProblemUnreadableContact, api.ImportOutcomeAdded},
+		"Omar;Hifz;4.48E+11": {api.ImportProblemUnreadableContact, api.ImportOutcomeAdded},
 	} {
 		row := f.previewDraft(f.pasteLines("Name;Class;Phone", "", line)).Rows[0]
 

@@ -60,6 +60,7 @@ func readVisibleTables(ctx context.Context, workbook *excelize.File) ([]table, e
 		return nil, errTooManySheets
 	}
 	var tables []table
+	remainingRowCount := maxRowCount + len(sheetNames)*maxHeaderRowCount
 	for _, sheetName := range sheetNames {
 		isVisible, err := workbook.GetSheetVisible(sheetName)
 		if err != nil {
@@ -71,6 +72,9 @@ func readVisibleTables(ctx context.Context, workbook *excelize.File) ([]table, e
 		source, err := readWorksheet(ctx, workbook, sheetName)
 		if err != nil {
 			return nil, err
+		}
+		if remainingRowCount -= len(source.rows); remainingRowCount < 0 {
+			return nil, errTooManyRows
 		}
 		tables = append(tables, source)
 	}

@@ -1,12 +1,13 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import type { ImportEditor } from '../../hooks/useImport';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Button, type ButtonProps } from '../common/Button';
 import { IconNote } from '../common/IconNote';
 import { OfflineNote } from '../form/SubmitButton';
-import { Columns } from '../layout/Columns';
 import { ScreenBody } from '../layout/Screen';
 
 export interface StepProps {
@@ -38,21 +39,23 @@ export function StepBody({
           {isOnline && !!blockedReason && (
             <IconNote icon="information-outline" text={blockedReason} />
           )}
-          <Columns>
+          <View style={styles.buttons}>
             <Button
               variant="secondary"
               label={t('common.back')}
               onPress={onBack}
+              style={styles.button}
             />
             <Button
               label={t('common.next')}
               onPress={onNext}
+              style={styles.button}
               {...nextButton}
               isDisabled={
                 nextButton?.isDisabled || !!blockedReason || !isOnline
               }
             />
-          </Columns>
+          </View>
         </>
       }
     >
@@ -60,3 +63,9 @@ export function StepBody({
     </ScreenBody>
   );
 }
+
+// `Columns` would stack the buttons under large text, and leave little room for the list.
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  button: { flexGrow: 1, minWidth: '40%' },
+});
