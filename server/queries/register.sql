@@ -34,6 +34,9 @@ INSERT INTO class_sessions (masjid_id, class_id, date, register_taken_at, taken_
 VALUES (@masjid_id, @class_id, @date, @now, @taken_by)
 ON CONFLICT (class_id, date) DO UPDATE SET taken_by = excluded.taken_by WHERE false;
 
+-- name: DeleteClassSession :exec
+DELETE FROM class_sessions WHERE class_id = @class_id AND date = @date;
+
 -- name: MergeMarks :exec
 -- @marks is a JSON array of the API's Mark. docs/register.md states the rules.
 WITH incoming AS (

@@ -14,6 +14,13 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Register' }
         default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteRegister
+      tags: [register]
+      summary: Deletes a register with its marks and history. Admins only. Idempotent.
+      responses:
+        '204': { description: The register is no longer taken. }
+        default: { $ref: '#/components/responses/Failure' }
   /classes/{classId}/sessions/{date}/marks:
     parameters:
       - $ref: '#/components/parameters/ClassId'

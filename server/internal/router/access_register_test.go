@@ -6,6 +6,9 @@ var registerAccessCases = map[string]accessCase{
 	"getRegister": {hiddenRecordPolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Teacher, path: f.getClassPath("/sessions/2027-01-09")}
 	}},
+	"deleteRegister": {hiddenRecordPolicy, func(f accessFixture) accessRequest {
+		return accessRequest{owner: f.Admin, path: f.getClassPath("/sessions/2027-01-09")}
+	}},
 	"saveMarks": {hiddenRecordPolicy, func(f accessFixture) accessRequest {
 		upload := api.MarkUpload{DeviceID: "phone", Marks: []api.Mark{{LearnerID: f.Learner.ID, Status: api.MarkStatusAbsent}}}
 		return accessRequest{owner: f.Teacher, path: f.getClassPath("/sessions/2027-01-09/marks"), body: upload}

@@ -1,0 +1,68 @@
+package absence
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"strings"
+	"time"
+
+	"hudur.app/server/internal/access"
+	"hudur.app/server/internal/api"
+	"hudur.app/server/internal/database/query"
+	"hudur.app/server/internal/schedule"
+)
+
+// CreateAbsenceReport files a learner's own report as pending, or records an admin's as approved.
+func (h Handler) CreateAbsenceReport(ctx context.Context, request api.CreateAbsenceReportRequestObject) (api.CreateAbsenceReportResponseObject, error) {
+	caller, body := access.GetCaller(ctx), request.Body
+	learner, err := h.loadLearner(ctx, caller, body.LearnerID)
+	if err != nil {
+		return nil, err
+	}
+	if body.ClassID != nil && !slices.ContainsFunc(learner.classes, func(class api.AttendanceClass) bool { return class.ID == *body.ClassID }) {
+		return nil, api.ErrNotFound
+	}
+	if caller.Role == api.RoleTeacher || !caller.CanSeeMasjidContent() {
+		return nil, api.ErrForbidden
+	}
+	dates := schedule.DateRange{From: body.FromDate.Time, To: body.ToDate.Time}
+	if err := validateReportDates(body.Kind, dates, caller.Today); err != nil {
+		return nil, err
+	}
+	status := api.ReportStatusPending
+	if caller.Role == api.RoleAdmin {
+		status = api.ReportStatusApproved
+	}
+	err = h.DB.InsertAbsenceReport(ctx, query.InsertAbsenceReportParams{
+		ID:        body.ID,
+		MasjidID:  caller.MasjidID,
+		LearnerID: learner.ID,
+		ClassID:   body.ClassID,
+		FromDate:  dates.From,
+		ToDate:    dates.To,
+		Kind:      string(body.Kind),
+		Reason:    strings.TrimSpace(body.Reason),
+		Status:    string(status),
+		Now:       caller.Now,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("insert absence report: %w", err)
+	}
+	report, err := h.loadReport(ctx, caller, body.ID)
+	if err != nil {
+		return nil, err
+	}
+	h.publishReportChange(ctx, caller, report)
+	return api.CreateAbsenceReport201JSONResponse(report), nil
+}
+
+func validateReportDates(kind api.AbsenceReportKind, dates schedule.DateRange, today time.Time) error {
+	if kind == api.AbsenceReportKindNotice && dates.From.Before(today) {
+		return api.NewFieldError("fromDate", "absence_notice_in_past", "fromDate of a notice is before today in the masjid's time zone")
+	}
+	if kind == api.AbsenceReportKindExplanation && dates.To.After(today) {
+		return api.NewFieldError("toDate", "absence_explanation_in_future", "toDate of an explanation is after today in the masjid's time zone")
+	}
+	return dates.Validate("toDate")
+}

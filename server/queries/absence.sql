@@ -1,0 +1,151 @@
+-- name: ListAbsenceOverviewEntries :many
+-- recent_statuses is newest first.
+SELECT
+    learner.id, learner.display_name, learner.guardian_contact, enrolled.class_names,
+    counts.present_count, counts.absent_count, counts.late_count, counts.excused_count,
+    ARRAY(
+        SELECT m.status FROM effective_marks m
+        WHERE m.learner_id = learner.id AND m.class_id = ANY(sqlc.arg(class_ids)::uuid[])
+        ORDER BY m.date DESC, m.class_id
+        LIMIT 8
+    )::text[] AS recent_statuses,
+    (
+        SELECT count(*) FROM marks m
+        WHERE m.learner_id = learner.id AND m.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND m.date > (
+            SELECT coalesce(max(other.date), '-infinity') FROM effective_marks other
+            WHERE other.learner_id = learner.id AND other.class_id = ANY(sqlc.arg(class_ids)::uuid[])
+                AND other.status <> 'absent'
+        )
+    )::int AS consecutive_absence_count
+FROM (
+    SELECT mc.membership_id, array_agg(DISTINCT c.name ORDER BY c.name)::text[] AS class_names
+    FROM membership_classes mc
+    JOIN classes c ON c.id = mc.class_id
+    WHERE mc.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND mc.ends_on >= sqlc.arg(today)::date
+    GROUP BY mc.membership_id
+) enrolled
+JOIN memberships learner ON learner.id = enrolled.membership_id AND learner.role = 'learner'
+CROSS JOIN LATERAL (
+    SELECT
+        count(*) FILTER (WHERE m.status = 'present')::int AS present_count,
+        count(*) FILTER (WHERE m.status = 'absent')::int AS absent_count,
+        count(*) FILTER (WHERE m.status = 'late')::int AS late_count,
+        count(*) FILTER (WHERE m.status = 'excused')::int AS excused_count
+    FROM effective_marks m
+    WHERE m.learner_id = learner.id AND m.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND m.date >= sqlc.arg(from_date)::date
+) counts
+ORDER BY counts.absent_count DESC, learner.display_name, learner.id;
+
+-- name: ListAttendanceDays :many
+SELECT
+    m.date,
+    count(*) FILTER (WHERE m.status = 'present')::int AS present_count,
+    count(*) FILTER (WHERE m.status = 'absent')::int AS absent_count,
+    count(*) FILTER (WHERE m.status = 'late')::int AS late_count,
+    count(*) FILTER (WHERE m.status = 'excused')::int AS excused_count
+FROM effective_marks m
+WHERE m.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND m.date >= @from_date
+GROUP BY m.date
+ORDER BY m.date;
+
+-- name: ListAbsenceFollowUps :many
+-- The stored_status condition selects the marks_absences index.
+SELECT
+    learner.id, learner.display_name, learner.guardian_contact,
+    count(*)::int AS absence_count, (count(*) OVER ())::int AS flagged_count
+FROM effective_marks m
+JOIN memberships learner ON learner.id = m.learner_id
+WHERE m.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND m.date >= @from_date
+    AND m.stored_status = 'absent' AND m.status = 'absent'
+    AND m.learner_id IN (
+        SELECT mc.membership_id FROM membership_classes mc
+        WHERE mc.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND mc.ends_on >= sqlc.arg(today)::date
+    )
+GROUP BY learner.id
+HAVING count(*) >= sqlc.arg(flag_threshold)::int
+ORDER BY absence_count DESC, learner.display_name, learner.id
+LIMIT 3;
+
+-- name: ListUnexplainedAbsences :many
+SELECT learner.id, learner.display_name, learner.guardian_contact, array_agg(c.name ORDER BY c.name)::text[] AS class_names
+FROM effective_marks m
+JOIN memberships learner ON learner.id = m.learner_id
+JOIN classes c ON c.id = m.class_id
+WHERE m.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND m.date = @date AND m.status = 'absent' AND NOT EXISTS (
+    SELECT FROM report_coverage r
+    WHERE r.learner_id = m.learner_id AND r.class_id = m.class_id AND m.date BETWEEN r.from_date AND r.to_date
+)
+GROUP BY learner.id
+ORDER BY learner.display_name = '', learner.display_name, learner.id;
+
+-- name: GetAttendanceLearner :one
+SELECT display_name, guardian_contact, id FROM memberships WHERE id = @id AND masjid_id = @masjid_id AND role = 'learner';
+
+-- name: ListAttendanceClasses :many
+SELECT c.id, c.name FROM classes c
+WHERE c.id IN (
+    SELECT mc.class_id FROM membership_classes mc WHERE mc.membership_id = @learner_id AND mc.ends_on >= sqlc.arg(today)::date
+)
+ORDER BY c.name, c.id;
+
+-- name: CountAttendanceMarks :one
+-- A learner's own marks include those of classes that they have left.
+SELECT
+    count(*) FILTER (WHERE m.status = 'present')::int AS present_count,
+    count(*) FILTER (WHERE m.status = 'absent')::int AS absent_count,
+    count(*) FILTER (WHERE m.status = 'late')::int AS late_count,
+    count(*) FILTER (WHERE m.status = 'excused')::int AS excused_count,
+    count(*) FILTER (WHERE m.status = 'absent' AND m.date >= @recent_from_date)::int AS recent_absence_count
+FROM effective_marks m
+WHERE m.learner_id = @learner_id AND (m.learner_id = @caller_id OR m.class_id = ANY(sqlc.arg(class_ids)::uuid[]));
+
+-- name: ListAttendanceMarks :many
+-- Of several covering reports, the order prefers approved, then pending, then rejected.
+SELECT DISTINCT ON (m.date, c.name, m.class_id)
+    m.class_id, c.name AS class_name, m.date, m.status, r.report_id, r.status AS report_status
+FROM effective_marks m
+JOIN classes c ON c.id = m.class_id
+LEFT JOIN report_coverage r ON r.learner_id = m.learner_id AND r.class_id = m.class_id AND m.date BETWEEN r.from_date AND r.to_date
+WHERE m.learner_id = @learner_id AND (m.learner_id = @caller_id OR m.class_id = ANY(sqlc.arg(class_ids)::uuid[]))
+    AND m.date >= @from_date AND m.date <= @to_date
+ORDER BY m.date DESC, c.name, m.class_id, r.status;
+
+-- name: ListAbsenceReports :many
+-- The one definition of who may see a report. Each NULL filter matches every report.
+SELECT
+    r.id, r.learner_id, learner.display_name AS learner_name, r.class_id, c.name AS class_name,
+    r.kind, r.from_date, r.to_date, r.status, r.reason, r.reviewer_note, r.created_at
+FROM absence_reports r
+JOIN memberships learner ON learner.id = r.learner_id
+LEFT JOIN classes c ON c.id = r.class_id
+WHERE r.masjid_id = @masjid_id
+    AND (sqlc.arg(caller_role)::text = 'admin' OR r.learner_id = @caller_id OR sqlc.arg(caller_role)::text = 'teacher' AND EXISTS (
+        SELECT FROM report_coverage rc
+        JOIN membership_classes mc ON mc.membership_id = rc.learner_id AND mc.class_id = rc.class_id
+        WHERE rc.report_id = r.id AND rc.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND mc.ends_on >= sqlc.arg(today)::date
+    ))
+    AND r.id = coalesce(sqlc.narg(report_id)::uuid, r.id)
+    AND r.learner_id = coalesce(sqlc.narg(learner_id)::uuid, r.learner_id)
+    AND coalesce((r.status = 'pending') = sqlc.narg(is_pending)::boolean, true)
+    AND (r.created_at, r.id) < (sqlc.arg(cursor_time)::timestamptz, sqlc.arg(cursor_id)::uuid)
+ORDER BY r.created_at DESC, r.id DESC
+LIMIT sqlc.arg(row_limit)::int;
+
+-- name: ListReportRosterPeriods :many
+-- least() replaces an open enrolment's 'infinity', which time.Time cannot hold.
+SELECT p.class_id, p.starts_on, least(p.ends_on, r.to_date)::date AS ends_on
+FROM report_coverage r
+JOIN roster_periods p ON p.class_id = r.class_id AND p.starts_on <= r.to_date AND p.ends_on >= r.from_date
+WHERE r.report_id = @report_id AND p.learner_id = @learner_id
+    AND (p.learner_id = @caller_id OR p.class_id = ANY(sqlc.arg(class_ids)::uuid[]));
+
+-- name: InsertAbsenceReport :exec
+INSERT INTO absence_reports (id, masjid_id, learner_id, class_id, from_date, to_date, kind, reason, status, created_at)
+VALUES (@id, @masjid_id, @learner_id, @class_id, @from_date, @to_date, @kind, @reason, @status, @now)
+ON CONFLICT (id) DO NOTHING;
+
+-- name: UpdateAbsenceDecision :exec
+UPDATE absence_reports SET status = @status, reviewer_note = @reviewer_note WHERE id = @id;
+
+-- name: DeletePendingAbsenceReport :execrows
+DELETE FROM absence_reports WHERE id = @id AND status = 'pending';

@@ -1,0 +1,47 @@
+-- name: ListCalendarHomework :many
+SELECT c.name AS class_name, h.due_at, h.id, h.title
+FROM homework h
+JOIN classes c ON c.id = h.class_id
+WHERE h.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND h.due_at >= @range_start AND h.due_at < @range_end
+ORDER BY h.due_at, h.id;
+
+-- name: ListCalendarEvents :many
+SELECT details, ends_at, id, starts_at, title FROM events
+WHERE masjid_id = @masjid_id AND ends_at >= @range_start AND starts_at < @range_end
+ORDER BY starts_at, id;
+
+-- name: GetCalendarEvent :one
+SELECT details, ends_at, id, starts_at, title FROM events WHERE id = @id AND masjid_id = @masjid_id;
+
+-- name: InsertCalendarEvent :exec
+INSERT INTO events (id, masjid_id, title, details, starts_at, ends_at)
+VALUES (@id, @masjid_id, @title, @details, @starts_at, @ends_at)
+ON CONFLICT (id) DO NOTHING;
+
+-- name: UpdateCalendarEvent :exec
+UPDATE events SET title = @title, details = @details, starts_at = @starts_at, ends_at = @ends_at WHERE id = @id;
+
+-- name: DeleteCalendarEvent :exec
+DELETE FROM events WHERE id = @id;
+
+-- name: ListCancellations :many
+SELECT x.id, x.class_id, c.name AS class_name, x.from_date, x.to_date, x.reason
+FROM cancellations x
+LEFT JOIN classes c ON c.id = x.class_id
+WHERE x.masjid_id = @masjid_id AND (x.to_date, x.id) < (sqlc.arg(cursor_date)::date, sqlc.arg(cursor_id)::uuid)
+ORDER BY x.to_date DESC, x.id DESC
+LIMIT sqlc.arg(row_limit)::int;
+
+-- name: GetCancellation :one
+SELECT x.id, x.class_id, c.name AS class_name, x.from_date, x.to_date, x.reason
+FROM cancellations x
+LEFT JOIN classes c ON c.id = x.class_id
+WHERE x.id = @id AND x.masjid_id = @masjid_id;
+
+-- name: InsertCancellation :exec
+INSERT INTO cancellations (id, masjid_id, class_id, from_date, to_date, reason)
+VALUES (@id, @masjid_id, @class_id, @from_date, @to_date, @reason)
+ON CONFLICT (id) DO NOTHING;
+
+-- name: DeleteCancellation :exec
+DELETE FROM cancellations WHERE id = @id;
