@@ -26,7 +26,7 @@ CREATE TABLE marks (
     FOREIGN KEY (class_id, date, masjid_id) REFERENCES class_sessions (class_id, date, masjid_id) ON DELETE CASCADE,
     FOREIGN KEY (learner_id, masjid_id) REFERENCES memberships (id, masjid_id) ON DELETE CASCADE
 );
-CREATE INDEX ON marks (learner_id, date);
+CREATE INDEX ON marks (learner_id, date) INCLUDE (class_id, status);
 CREATE INDEX marks_absences ON marks (class_id, learner_id, date) WHERE status = 'absent';
 
 -- Every explicit mark received. The primary key makes a retry a no-op.

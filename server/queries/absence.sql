@@ -37,33 +37,38 @@ CROSS JOIN LATERAL (
 ORDER BY counts.absent_count DESC, learner.display_name, learner.id;
 
 -- name: ListAttendanceDays :many
+-- OFFSET 0 computes each status once, and not once for each FILTER.
 SELECT
     m.date,
     count(*) FILTER (WHERE m.status = 'present')::int AS present_count,
     count(*) FILTER (WHERE m.status = 'absent')::int AS absent_count,
     count(*) FILTER (WHERE m.status = 'late')::int AS late_count,
     count(*) FILTER (WHERE m.status = 'excused')::int AS excused_count
-FROM effective_marks m
-WHERE m.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND m.date >= @from_date
+FROM (
+    SELECT e.date, e.status FROM effective_marks e
+    WHERE e.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND e.date >= sqlc.arg(from_date)::date
+    OFFSET 0
+) m
 GROUP BY m.date
 ORDER BY m.date;
 
 -- name: ListAbsenceFollowUps :many
 -- The stored_status condition selects the marks_absences index.
-SELECT
-    learner.id, learner.display_name, learner.guardian_contact,
-    count(*)::int AS absence_count, (count(*) OVER ())::int AS flagged_count
-FROM effective_marks m
-JOIN memberships learner ON learner.id = m.learner_id
-WHERE m.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND m.date >= @from_date
-    AND m.stored_status = 'absent' AND m.status = 'absent'
-    AND m.learner_id IN (
-        SELECT mc.membership_id FROM membership_classes mc
-        WHERE mc.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND mc.ends_on >= sqlc.arg(today)::date
-    )
-GROUP BY learner.id
-HAVING count(*) >= sqlc.arg(flag_threshold)::int
-ORDER BY absence_count DESC, learner.display_name, learner.id
+SELECT learner.id, learner.display_name, learner.guardian_contact, flagged.absence_count, (count(*) OVER ())::int AS flagged_count
+FROM (
+    SELECT m.learner_id, count(*)::int AS absence_count
+    FROM effective_marks m
+    WHERE m.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND m.date >= sqlc.arg(from_date)::date
+        AND m.stored_status = 'absent' AND m.status = 'absent'
+    GROUP BY m.learner_id
+    HAVING count(*) >= sqlc.arg(flag_threshold)::int
+) flagged
+JOIN memberships learner ON learner.id = flagged.learner_id
+WHERE (
+    SELECT bool_or(mc.class_id = ANY(sqlc.arg(class_ids)::uuid[])) FROM membership_classes mc
+    WHERE mc.membership_id = flagged.learner_id AND mc.ends_on >= sqlc.arg(today)::date
+)
+ORDER BY flagged.absence_count DESC, learner.display_name, learner.id
 LIMIT 3;
 
 -- name: ListUnexplainedAbsences :many

@@ -15,6 +15,7 @@ WHERE c.id = ANY(sqlc.arg(class_ids)::uuid[]) AND x.to_date >= @from_date AND x.
 ORDER BY x.class_id NULLS LAST, x.from_date, x.id;
 
 -- name: ListRegisterSummaries :many
+-- OFFSET 0 computes each status once, and not once for each FILTER.
 SELECT
     s.class_id, s.date, s.register_taken_at, teacher.display_name AS taken_by,
     counts.present_count, counts.absent_count, counts.late_count, counts.excused_count
@@ -26,7 +27,6 @@ CROSS JOIN LATERAL (
         count(*) FILTER (WHERE m.status = 'absent')::int AS absent_count,
         count(*) FILTER (WHERE m.status = 'late')::int AS late_count,
         count(*) FILTER (WHERE m.status = 'excused')::int AS excused_count
-    FROM effective_marks m
-    WHERE m.class_id = s.class_id AND m.date = s.date
+    FROM (SELECT e.status FROM effective_marks e WHERE e.class_id = s.class_id AND e.date = s.date OFFSET 0) m
 ) counts
 WHERE s.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND s.date >= @from_date AND s.date <= @to_date;

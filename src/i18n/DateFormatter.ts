@@ -88,6 +88,14 @@ export class DateFormatter {
     ]);
   }
 
+  /** "13:30–15:00" within one day, and otherwise "Today, 16:00 – Mon 11 Jan, 14:00". */
+  formatPeriod(start: Instant, end: Instant): string {
+    return getLocalDate(start, this.timezone) ===
+      getLocalDate(end, this.timezone)
+      ? this.formatTimeRange(start, end)
+      : `${this.formatInstant(start)} – ${this.formatInstant(end)}`;
+  }
+
   /** "Sat, Sun" or "Every day", from ISO weekdays. */
   formatWeekdays(weekdays: readonly number[]): string {
     const names = moment.localeData(this.language).weekdaysShort();

@@ -198,7 +198,15 @@ components:
         counts: { $ref: '#/components/schemas/StatusCounts' }
     AbsenceOverviewEntry:
       type: object
-      required: [learner, classNames, counts, isFlagged, consecutiveAbsenceCount, recentStatuses]
+      required:
+        [
+          learner,
+          classNames,
+          counts,
+          isFlagged,
+          consecutiveAbsenceCount,
+          recentStatuses,
+        ]
       properties:
         learner: { $ref: '#/components/schemas/AttendanceLearner' }
         classNames: { type: array, items: { type: string } }
@@ -291,7 +299,8 @@ components:
     AbsenceReport:
       type: object
       description: A teacher receives neither reason nor reviewerNote.
-      required: [id, learnerId, learnerName, kind, fromDate, toDate, status, createdAt]
+      required:
+        [id, learnerId, learnerName, kind, fromDate, toDate, status, createdAt]
       properties:
         id: { type: string, format: uuid }
         learnerId: { type: string, format: uuid }

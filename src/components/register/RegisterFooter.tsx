@@ -6,10 +6,12 @@ import { useDraft } from '../../hooks/useRegisterEditor';
 import { formatStaffName, joinDetails } from '../../i18n/formatText';
 import type { Register } from '../../services/generated';
 import type { RegisterKey } from '../../services/register/registerKey';
+import { useMembership } from '../../store/AccountContext';
 import { useConfirm } from '../../store/ConfirmContext';
 import { useDates } from '../../store/DatesContext';
 import { AppText } from '../common/AppText';
 import { TextButton } from '../common/TextButton';
+import { DeleteRegisterButton } from './DeleteRegisterButton';
 
 interface RegisterFooterProps {
   registerKey: RegisterKey;
@@ -25,6 +27,7 @@ export function RegisterFooter({
   const { t } = useTranslation();
   const dates = useDates();
   const requestConfirmation = useConfirm();
+  const isAdmin = useMembership().role === 'admin';
   const hasDraft = useDraft(registerKey, marks => marks.size > 0);
 
   async function confirmDiscard() {
@@ -59,8 +62,13 @@ export function RegisterFooter({
           onPress={() => void confirmDiscard()}
         />
       )}
+      {isAdmin && register.registerTakenAt !== null && !hasDraft && (
+        <DeleteRegisterButton registerKey={registerKey} />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ footer: { padding: spacing.md } });
+const styles = StyleSheet.create({
+  footer: { padding: spacing.md, gap: spacing.sm },
+});

@@ -1,0 +1,58 @@
+import { fillPickerField } from './support/absences';
+import { expect, test } from './support/fixtures';
+import { signInAndPrefetch } from './support/register';
+
+test('the admin adds, edits and deletes an event', async ({
+  phone,
+  school,
+}) => {
+  await phone.signIn(school.admin);
+  await phone.openFromMenu('Calendar');
+  await phone.tapButton('Add or cancel');
+  await phone.tapButton('Add event');
+  await phone.getField('Title').fill('Open day');
+  await phone.tapButton('Save');
+  await expect(phone.getText('18:00–19:00')).toBeVisible();
+
+  await phone.tapButton('Edit event');
+  await fillPickerField(phone, 'Ends', '20:30');
+  await phone.tapButton('Save');
+  await expect(phone.getText('18:00–20:30')).toBeVisible();
+
+  await phone.tapButton('Back');
+  await phone.tapButton('Open day');
+  await phone.tapButton('Delete');
+  await phone.tapDialogButton('Delete');
+  await expect(phone.getButton('Qur’an 2')).toBeVisible();
+  await expect(phone.getButton('Open day')).toBeHidden();
+});
+
+test('a cancellation’s reason shows in the calendar and on Home', async ({
+  phone,
+  school,
+}) => {
+  await phone.signIn(school.admin);
+  await phone.openFromMenu('Calendar');
+  await phone.tapButton('Add or cancel');
+  await phone.tapButton('Cancel classes');
+  await phone.getField('Reason').fill('Heavy snow');
+
+  await phone.tapButton('Save cancellation');
+  await phone.tapButton('Not now');
+
+  await expect(phone.getText('10:00–11:00 · Heavy snow')).toBeVisible();
+  await phone.openFromMenu('Home');
+  await expect(phone.getText('10:00 · Heavy snow')).toBeVisible();
+});
+
+test('offline, the calendar shows the cached sessions', async ({
+  phone,
+  school,
+}) => {
+  await signInAndPrefetch(phone, school.teacher);
+  await phone.setOnline(false);
+
+  await phone.openFromMenu('Calendar');
+
+  await expect(phone.getButton('Qur’an 2, 10:00–11:00')).toBeVisible();
+});

@@ -1,0 +1,60 @@
+import type { TFunction } from 'i18next';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { computeAttendanceRate } from '../../services/attendance';
+import type { StatusCounts } from '../../services/generated';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Pill } from '../common/Pill';
+
+interface AttendanceCardProps {
+  label: string;
+  counts: StatusCounts;
+  flagLabel?: string;
+}
+
+/** The attendance rate of `counts`, over a chart or totals. */
+export function AttendanceCard({
+  label,
+  counts,
+  flagLabel,
+  children,
+}: PropsWithChildren<AttendanceCardProps>) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <View style={styles.header}>
+        <View accessible style={styles.rate}>
+          <AppText variant="caption" color="textMuted">
+            {label}
+          </AppText>
+          <AppText variant="display">
+            {formatRate(t, computeAttendanceRate(counts))}
+          </AppText>
+        </View>
+        {!!flagLabel && <Pill icon="flag" tone="danger" label={flagLabel} />}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+export function formatRate(t: TFunction, rate: number | undefined): string {
+  return rate === undefined
+    ? '–'
+    : t('absence.percent', { value: Math.round(100 * rate) });
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  rate: { flexShrink: 1 },
+});

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { AbsenceReportForm } from '../../components/absence/AbsenceReportForm';
+import { QueryContent } from '../../components/layout/QueryContent';
+import { Screen } from '../../components/layout/Screen';
+import { useLearnerAttendance } from '../../hooks/useAbsences';
+import { formatLearnerName } from '../../i18n/formatText';
+import type { ScreenProps } from '../../types/navigation';
+
+export function RecordAbsenceScreen({
+  route,
+  navigation,
+}: ScreenProps<'AbsenceReportEditor'>) {
+  const { t } = useTranslation();
+  const query = useLearnerAttendance(route.params.learnerId);
+  return query.data ? (
+    <AbsenceReportForm
+      {...route.params}
+      learnerName={formatLearnerName(query.data.learner.displayName)}
+      classes={query.data.classes}
+      onSent={reportId => navigation.replace('AbsenceReport', { reportId })}
+    />
+  ) : (
+    <Screen title={t('absence.form.record')} hasCloseButton>
+      <QueryContent query={query}>{() => null}</QueryContent>
+    </Screen>
+  );
+}

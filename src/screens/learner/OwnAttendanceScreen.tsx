@@ -1,0 +1,6 @@
+import { AttendancePage } from '../../components/absence/AttendancePage';
+import { useMembership } from '../../store/AccountContext';
+
+export function OwnAttendanceScreen() {
+  return <AttendancePage learnerId={useMembership().id} />;
+}

@@ -1,0 +1,20 @@
+import { AbsenceReportForm } from '../../components/absence/AbsenceReportForm';
+import { useClasses } from '../../hooks/useClasses';
+import { useMembership } from '../../store/AccountContext';
+import type { ScreenProps } from '../../types/navigation';
+
+export function ReportAbsenceScreen({
+  route,
+  navigation,
+}: ScreenProps<'AbsenceReportEditor'>) {
+  const { displayName } = useMembership();
+  const classes = useClasses().data ?? [];
+  return (
+    <AbsenceReportForm
+      {...route.params}
+      learnerName={displayName}
+      classes={classes}
+      onSent={reportId => navigation.replace('AbsenceReport', { reportId })}
+    />
+  );
+}
