@@ -1,6 +1,6 @@
 import { listAbsenceReports } from '../src/services/generated';
 import { addDays } from '../src/utils/dates';
-import { fileAbsenceNotice, fillPickerField } from './support/absences';
+import { createApprovedNotice, fillPickerField } from './support/absences';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import {
@@ -58,7 +58,7 @@ test('acceptance 8: a cached approval pre-marks the register offline', async ({
   phone,
   school,
 }) => {
-  await fileAbsenceNotice(school, school.admin, getNextMonday());
+  await createApprovedNotice(school, getNextMonday());
   await signInAndPrefetch(phone, school.teacher);
   await phone.setOnline(false);
   await phone.restartApp();
@@ -127,16 +127,18 @@ test('Explain files an explanation for that absence’s class and date', async (
     ]);
 });
 
-test('the admin reverses an approval, with a note', async ({
+test('the admin reverses a report that they recorded, with a note', async ({
   phone,
   school,
 }) => {
-  await fileAbsenceNotice(school, school.admin, getToday());
   await phone.signIn(school.admin);
   await phone.openFromMenu('Absences');
   await phone.tapButton('Reports');
   await phone.tapTab('Reviewed');
+  await phone.tapButton('Record an absence');
   await phone.tapButton('Adam Nielsen');
+  await phone.getField('Reason').fill('Fever');
+  await phone.tapButton('Save as approved');
 
   await phone.getField('Note (optional)').fill('Wrong learner');
   await phone.tapButton('Reject instead');
@@ -154,7 +156,7 @@ test('a teacher calls a flagged learner’s guardian in two taps from Home', asy
   await phone.signIn(demo.teacher);
 
   await phone.tapButton('Contact the guardian of Omar Rahman');
-  await phone.tapButton('Call +4500000042');
+  await phone.page.getByRole('button', { name: /^Call .*Father$/ }).click();
 
   await expect
     .poll(() =>

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import { addDays } from '../../src/utils/dates';
-import { fileAbsenceNotice, fillPickerField } from '../support/absences';
+import { createApprovedNotice, fillPickerField } from '../support/absences';
 import { expect, test } from '../support/fixtures';
 import { getToday } from '../support/server';
 
@@ -62,22 +62,6 @@ test('the admin checks registers and reviews reports', async ({
   await phone.signIn(demo.admin);
   await phone.openFromMenu(t('absence.title'));
   await capture('absences-overview-admin');
-  await phone.tapButton(t('absence.daily.title'));
-  await capture('daily-registers');
-  await phone.tapButton(t('calendar.previous.day'));
-  await phone.tapButton('Qur’an 2');
-  await phone.tapButton(t('register.delete.action'));
-  await capture('daily-registers-delete');
-  await phone.tapDialogButton(t('common.delete'));
-  await expect(phone.getButton(t('calendar.previous.day'))).toBeVisible();
-  await fillPickerField(
-    phone,
-    t('register.anotherDate'),
-    addDays(getToday(), -120),
-  );
-  await capture('daily-registers-empty');
-  await phone.tapButton(t('common.back'));
-
   await phone.tapButton(t('absence.reports.shortTitle'));
   await capture('absence-reports');
   await phone.tapButton('Aisha Khan');
@@ -91,10 +75,26 @@ test('the admin checks registers and reviews reports', async ({
   await capture('absence-learner-picker');
   await phone.tapButton('Hana Hodžić');
   await capture('absence-form-admin');
+  await phone.tapButton(t('common.close'));
+  await phone.tapButton(t('common.back'));
+
+  await phone.tapButton(t('absence.daily.title'));
+  await capture('daily-registers');
+  await fillPickerField(
+    phone,
+    t('register.anotherDate'),
+    addDays(getToday(), -120),
+  );
+  await capture('daily-registers-empty');
+  await fillPickerField(phone, t('register.anotherDate'), getToday());
+  await phone.tapButton(t('calendar.previous.day'));
+  await phone.tapButton('Qur’an 2');
+  await phone.tapButton(t('register.delete.action'));
+  await capture('daily-registers-delete');
 });
 
 test('absence screens with no data', async ({ phone, school, capture }) => {
-  await fileAbsenceNotice(school, school.admin, getToday());
+  await createApprovedNotice(school, getToday());
   await phone.signIn(school.admin);
   await phone.openFromMenu(t('absence.title'));
   await capture('absences-overview-no-marks');

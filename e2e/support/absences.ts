@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createAbsenceReport } from '../../src/services/generated';
 import type { Phone } from './Phone';
-import { actAs, type Member, type School } from './server';
+import { actAs, type School } from './server';
 
 /** Opens the picker of the date or time field `label`, and enters `value`. */
 export async function fillPickerField(
@@ -14,14 +14,13 @@ export async function fillPickerField(
   await phone.pickDateTime(value);
 }
 
-/** Files a notice for the first learner, Adam Nielsen. It is approved if `author` is the admin. */
-export async function fileAbsenceNotice(
+/** Records a notice for the first learner, Adam Nielsen, as the admin. */
+export async function createApprovedNotice(
   school: School,
-  author: Member,
   date: string,
 ): Promise<void> {
   await createAbsenceReport({
-    ...actAs(author),
+    ...actAs(school.admin),
     body: {
       id: randomUUID(),
       learnerId: school.learner.membershipId,

@@ -29,9 +29,12 @@ export function parseGuardianContact(contact: string): ContactAddress[] {
     );
 }
 
-/** Wraps each number in a left-to-right isolate, so that a right-to-left line keeps its groups in order. */
+/** Keeps each number on one line, and its groups in order in right-to-left text. */
 export function isolatePhoneNumbers(text: string): string {
-  return text.replace(PHONE, '\u2066$&\u2069');
+  return text.replace(
+    PHONE,
+    number => `\u2066${number.replaceAll(' ', '\u00A0')}\u2069`,
+  );
 }
 
 function parseSegment(segment: string): ContactAddress[] {

@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"hudur.app/server/internal/api"
+	"hudur.app/server/internal/live"
 )
 
 var (
@@ -71,4 +72,21 @@ func TestWithdrawAbsenceReport_RefusesStaff(t *testing.T) {
 
 	fixture.server.Send(fixture.Teacher, http.MethodDelete, path, nil).RequireStatus(http.StatusForbidden)
 	fixture.server.Send(fixture.Admin, http.MethodDelete, path, nil).RequireStatus(http.StatusForbidden)
+}
+
+func TestReviewAbsenceReport_NotifiesOnlyTheLearnerAndTheCoveredClassStaff(t *testing.T) {
+	t.Parallel()
+	fixture := newAbsenceFixture(t)
+	fixture.createSaturdayClass()
+	reportID := fixture.createReport(api.ReportStatusPending, &fixture.ClassID, 0, 0)
+
+	actual := fixture.server.RecordPublishedChanges(fixture.ID, func() { fixture.sendDecision(fixture.Admin, reportID, approval) })
+
+	var expected []live.Change
+	for _, tag := range []string{"absence", "register", "class"} {
+		expected = append(expected,
+			live.Change{MasjidID: fixture.ID, Tag: tag, Audience: live.AudienceAdmins, MembershipID: fixture.Learner.ID},
+			live.Change{MasjidID: fixture.ID, Tag: tag, Audience: live.AudienceStaff, ClassID: fixture.ClassID})
+	}
+	require.ElementsMatch(t, expected, actual)
 }

@@ -9,6 +9,7 @@ import (
 
 	"hudur.app/server/internal/api"
 	"hudur.app/server/internal/factory"
+	"hudur.app/server/internal/live"
 	"hudur.app/server/internal/schedule"
 	"hudur.app/server/internal/testserver"
 )
@@ -95,4 +96,17 @@ func TestListCancellations_PagesFromTheLatestDate(t *testing.T) {
 
 	require.Len(t, secondPage.Items, 1)
 	require.Equal(t, fixture.Today, secondPage.Items[0].ToDate.Time)
+}
+
+func TestCreateCancellation_NotifiesOnlyTheMembersOfItsClass(t *testing.T) {
+	t.Parallel()
+	fixture := newCalendarFixture(t)
+
+	actual := fixture.server.RecordPublishedChanges(fixture.ID, func() { fixture.sendCancellation(fixture.newCancellationBody(&fixture.ClassID)) })
+
+	var expected []live.Change
+	for _, tag := range []string{"calendar", "register", "class"} {
+		expected = append(expected, live.Change{MasjidID: fixture.ID, Tag: tag, Audience: live.AudienceMembers, ClassID: fixture.ClassID})
+	}
+	require.ElementsMatch(t, expected, actual)
 }

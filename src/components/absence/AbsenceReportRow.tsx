@@ -12,9 +12,11 @@ import { getReportPill } from './statusAppearances';
 export function AbsenceReportRow({
   report,
   showsLearner,
+  hidesStatus,
 }: {
   report: AbsenceReport;
   showsLearner?: boolean;
+  hidesStatus?: boolean;
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -32,7 +34,7 @@ export function AbsenceReportRow({
             )
       }
       leading={showsLearner && <Avatar name={name} />}
-      pill={getReportPill(t, report.status)}
+      pill={hidesStatus ? undefined : getReportPill(t, report.status)}
       onPress={() =>
         navigation.navigate('AbsenceReport', { reportId: report.id })
       }

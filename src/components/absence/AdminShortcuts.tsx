@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { MIN_TARGET_SIZE, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useLayout';
 import { PressableScale } from '../animations/PressableScale';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -33,6 +34,7 @@ const shortcuts = [
 export function AdminShortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
       <Columns>
@@ -43,8 +45,12 @@ export function AdminShortcuts() {
             onPress={() => navigation.navigate(screen)}
             style={styles.shortcut}
           >
-            <IconBox icon={icon} tone={tone} />
-            <AppText variant="pill" align="center">
+            {!isLargeText && <IconBox icon={icon} tone={tone} />}
+            <AppText
+              variant="pill"
+              color={isLargeText ? 'primary' : 'text'}
+              align="center"
+            >
               {t(labelKey)}
             </AppText>
           </PressableScale>
@@ -56,5 +62,10 @@ export function AdminShortcuts() {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
-  shortcut: { alignItems: 'center', gap: spacing.xs },
+  shortcut: {
+    minHeight: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
 });

@@ -7,7 +7,9 @@ import { spacing } from '../../constants/theme';
 import { computeAttendanceRate } from '../../services/attendance';
 import type { StatusCounts } from '../../services/generated';
 import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
+import { Card, RowGroup } from '../common/Card';
+import { IconBox } from '../common/IconBox';
+import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
 
 interface AttendanceCardProps {
@@ -24,6 +26,18 @@ export function AttendanceCard({
   children,
 }: PropsWithChildren<AttendanceCardProps>) {
   const { t } = useTranslation();
+  const rate = computeAttendanceRate(counts);
+  if (rate === undefined) {
+    return (
+      <RowGroup>
+        <ListRow
+          title={label}
+          subtitle={t('absence.noAttendance')}
+          leading={<IconBox icon="chart-box-outline" />}
+        />
+      </RowGroup>
+    );
+  }
   return (
     <Card>
       <View style={styles.header}>
@@ -31,9 +45,7 @@ export function AttendanceCard({
           <AppText variant="caption" color="textMuted">
             {label}
           </AppText>
-          <AppText variant="display">
-            {formatRate(t, computeAttendanceRate(counts))}
-          </AppText>
+          <AppText variant="display">{formatRate(t, rate)}</AppText>
         </View>
         {!!flagLabel && <Pill icon="flag" tone="danger" label={flagLabel} />}
       </View>

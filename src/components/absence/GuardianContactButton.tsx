@@ -34,20 +34,19 @@ export function GuardianContactButton({
   if (!contact) {
     return null;
   }
-  const title = t('absence.guardian.contact', { name });
   const isEmail = parseGuardianContact(contact)[0]?.kind === 'email';
   return (
     <>
       <IconButton
         icon={isEmail ? icons.mailto : icons.tel}
-        label={title}
+        label={t('absence.guardian.contact', { name })}
         color="primary"
         background="primaryTint"
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <ContactSheet
-          title={title}
+          title={name}
           contact={contact}
           onClose={() => setIsOpen(false)}
         />

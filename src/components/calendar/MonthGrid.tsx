@@ -25,6 +25,8 @@ import { PeriodStepper } from './PeriodStepper';
 
 /** In a narrower window, seven full-size targets fit only if the card extends into the gutter. */
 const MIN_INSET_WIDTH = 360;
+/** Seven columns cannot stack, so their text stops growing at this scale. */
+const MAX_FONT_SCALE = 2;
 
 export interface DayAppearance {
   background?: ColorName;
@@ -73,6 +75,7 @@ export function MonthGrid({
             variant="footnote"
             color="textMuted"
             align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.weekday}
           >
             {dates.formatPattern(date, weekdayPattern)}
@@ -111,6 +114,7 @@ function DayCell({
 }: DayAppearance & { date: string; isSelected: boolean; onPress: () => void }) {
   const styles = useStyles();
   const dates = useDates();
+  const isLargeText = useIsLargeText();
   const backgroundColor = useTheme().colors[background];
   return (
     <Pressable
@@ -129,10 +133,10 @@ function DayCell({
     >
       <View style={[styles.day, { backgroundColor }]}>
         <AppText
-          variant="bodyStrong"
+          variant={isLargeText ? 'pill' : 'bodyStrong'}
           color={color}
           align="center"
-          maxFontSizeMultiplier={1.8}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {dates.formatPattern(date, 'D')}
         </AppText>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components/common/Avatar';
@@ -22,16 +22,13 @@ function normalizeName(name: string): string {
     .trim();
 }
 
-function findLearners(entries: AbsenceOverviewEntry[], searchText: string) {
-  const collator = new Intl.Collator();
-  const searchKey = normalizeName(searchText);
+function buildSearchIndex(entries: AbsenceOverviewEntry[] = []) {
   return entries
-    .filter(({ learner }) =>
-      normalizeName(learner.displayName).includes(searchKey),
-    )
-    .sort((a, b) =>
-      collator.compare(a.learner.displayName, b.learner.displayName),
-    );
+    .map(entry => ({
+      ...entry,
+      searchKey: normalizeName(entry.learner.displayName),
+    }))
+    .sort((a, b) => (a.searchKey < b.searchKey ? -1 : 1));
 }
 
 /** The first step of recording a report that a guardian phoned in. */
@@ -41,10 +38,18 @@ export function AbsenceLearnerPickerScreen({
   const { t } = useTranslation();
   const query = useAbsenceOverview();
   const [searchText, setSearchText] = useState('');
+  const searchIndex = useMemo(
+    () => buildSearchIndex(query.data?.entries),
+    [query.data],
+  );
+  const normalizedText = normalizeName(searchText);
+  const matches = searchIndex.filter(({ searchKey }) =>
+    searchKey.includes(normalizedText),
+  );
   return (
     <Screen title={t('absence.form.record')} hasCloseButton>
       <QueryContent query={query}>
-        {({ entries }) => (
+        {() => (
           <GroupedList
             header={
               <TextField
@@ -56,7 +61,7 @@ export function AbsenceLearnerPickerScreen({
                 returnKeyType="search"
               />
             }
-            sections={[{ items: findLearners(entries, searchText) }]}
+            sections={[{ items: matches }]}
             getKey={({ learner }) => learner.id}
             renderItem={({ learner, classNames }) => (
               <ListRow

@@ -46,7 +46,11 @@ export function AbsenceReportsScreen({
             sections={[{ items: reports }]}
             getKey={report => report.id}
             renderItem={report => (
-              <AbsenceReportRow report={report} showsLearner />
+              <AbsenceReportRow
+                report={report}
+                showsLearner
+                hidesStatus={tab === 'pending'}
+              />
             )}
             emptyState={{
               icon: 'text-box-check-outline',

@@ -136,19 +136,19 @@ function DailySessionRow({ session }: { session: Session }) {
   const dates = useDates();
   const local = useLocalRegisters();
   const now = useNow();
+  const details = joinDetails(
+    dates.formatTime(session.startsAt),
+    describeSession(t, session),
+  );
+  const takenBy =
+    session.register &&
+    t('register.takenBy', { name: formatStaffName(session.register.takenBy) });
   return (
     <SessionRow
       {...session}
       state={getLocalState(session, local) ?? getServerState(session, now)}
       title={session.className}
-      subtitle={joinDetails(
-        dates.formatTime(session.startsAt),
-        describeSession(t, session),
-        session.register &&
-          t('register.takenBy', {
-            name: formatStaffName(session.register.takenBy),
-          }),
-      )}
+      subtitle={takenBy ? `${details}\n${takenBy}` : details}
     />
   );
 }

@@ -25,7 +25,11 @@ export function AbsenceReportScreen({ route }: ScreenProps<'AbsenceReport'>) {
       <QueryContent query={query} skeleton={<SkeletonBlock height={280} />}>
         {detail =>
           role === 'admin' ? (
-            <ReportReview {...detail} onRefresh={query.refetch} />
+            <ReportReview
+              key={detail.report.reviewerNote}
+              {...detail}
+              onRefresh={query.refetch}
+            />
           ) : (
             <ScreenBody
               actionBar={
