@@ -1,1 +1,2 @@
-DROP TABLE attempts, quizzes;
+DROP VIEW quiz_missing_learners, scored_answers;
+DROP TABLE answers, questions, attempts, quizzes;
