@@ -1,0 +1,115 @@
+import { useTranslation } from 'react-i18next';
+
+import { useClass } from '../../../hooks/useClasses';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useQuizEditor } from '../../../hooks/useQuizEditor';
+import { useSaveQuiz } from '../../../hooks/useQuizzes';
+import type { Quiz } from '../../../services/generated';
+import { EDITOR_STEPS, type EditorStep } from '../../../services/quiz/quizForm';
+import { useToast } from '../../../store/ToastContext';
+import { Button } from '../../common/Button';
+import { ErrorBanner } from '../../common/ErrorBanner';
+import { IconButton } from '../../common/IconButton';
+import { StepIndicator } from '../../common/StepIndicator';
+import { OfflineNote } from '../../form/SubmitButton';
+import { Columns } from '../../layout/Columns';
+import { Screen } from '../../layout/Screen';
+import { DetailsStep } from './DetailsStep';
+import { QuestionsStep } from './QuestionsStep';
+import { ScheduleStep } from './ScheduleStep';
+
+const steps = {
+  details: DetailsStep,
+  questions: QuestionsStep,
+  schedule: ScheduleStep,
+};
+
+interface QuizWizardProps {
+  classId: string;
+  quizId: string;
+  /** Absent for a new quiz. */
+  quiz?: Quiz;
+  initialStep?: EditorStep;
+  onSaved: () => void;
+}
+
+export function QuizWizard({
+  classId,
+  quizId,
+  quiz,
+  initialStep = 'details',
+  onSaved,
+}: QuizWizardProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const className = useClass(classId)?.name;
+  const saveQuiz = useSaveQuiz();
+  const editor = useQuizEditor(quiz, initialStep, async body => {
+    await saveQuiz.mutateAsync({ path: { classId, quizId }, body });
+    showToast(t(body.schedule ? 'common.saved' : 'quiz.editor.draftSaved'));
+    onSaved();
+  });
+  const { submit, isSubmitting, isDirty, error } = editor.submission;
+  useDiscardGuard(isDirty && !isSubmitting);
+  const isScheduled = !!quiz?.summary.schedule;
+  const isLastStep = editor.step === 'schedule';
+  const Step = steps[editor.step];
+
+  return (
+    <Screen
+      hasCloseButton
+      title={t(quiz ? 'quiz.editor.editTitle' : 'quiz.editor.newTitle')}
+      subtitle={className}
+      headerActions={
+        !isLastStep && (
+          <IconButton
+            icon="content-save-outline"
+            color="primary"
+            label={t(isScheduled ? 'common.save' : 'quiz.editor.saveDraft')}
+            isDisabled={!isOnline || isSubmitting}
+            onPress={isScheduled ? editor.saveScheduled : editor.saveDraft}
+          />
+        )
+      }
+      headerAccessory={
+        <StepIndicator
+          labels={EDITOR_STEPS.map(step => t(`quiz.editor.steps.${step}`))}
+          currentIndex={editor.stepIndex}
+        />
+      }
+      actionBar={
+        <>
+          <OfflineNote />
+          <Columns>
+            {editor.stepIndex > 0 && (
+              <Button
+                variant="secondary"
+                label={t('common.back')}
+                onPress={editor.showPreviousStep}
+              />
+            )}
+            {isLastStep ? (
+              <Button
+                label={t(isScheduled ? 'common.save' : 'quiz.editor.schedule')}
+                isDisabled={!isOnline}
+                isBusy={isSubmitting}
+                onPress={editor.saveScheduled}
+              />
+            ) : (
+              <Button
+                label={t('common.next')}
+                isBusy={isSubmitting}
+                onPress={editor.showNextStep}
+              />
+            )}
+          </Columns>
+        </>
+      }
+    >
+      <ErrorBanner error={error} onRetry={submit} />
+      <Step editor={editor} />
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useEffect, useState } from 'react';
+import { type FieldPath, useForm, type UseFormReturn } from 'react-hook-form';
+import * as v from 'valibot';
+
+import type { Quiz, QuizInput } from '../services/generated';
+import {
+  createQuizFormSchema,
+  EDITOR_STEPS,
+  type EditorStep,
+  getInitialValues,
+  type QuizFormValues,
+} from '../services/quiz/quizForm';
+import { useMembership } from '../store/AccountContext';
+import { useServices } from '../store/ServicesContext';
+import { useFormSubmission } from './useFormSubmission';
+
+export type QuizForm = UseFormReturn<QuizFormValues, unknown, QuizInput>;
+export type QuizEditor = ReturnType<typeof useQuizEditor>;
+
+/** Holds the wizard's form and position. It moves to the first invalid field in place of going on. */
+export function useQuizEditor(
+  quiz: Quiz | undefined,
+  initialStep: EditorStep,
+  sendQuiz: (input: QuizInput) => Promise<unknown>,
+) {
+  const { clock } = useServices();
+  const { timezone } = useMembership();
+  // A refetch of `quiz` must not change the rules under input that is already typed.
+  const [{ schema, defaultValues, hasAttempts }] = useState(() => ({
+    schema: createQuizFormSchema({
+      timezone,
+      getNow: () => clock.getTime(),
+      savedSchedule: quiz?.summary.schedule,
+    }),
+    defaultValues: getInitialValues(quiz, clock.getTime(), timezone),
+    hasAttempts: !!quiz?.summary.progress?.attemptCount,
+  }));
+  const form = useForm<QuizFormValues, unknown, QuizInput>({
+    resolver: valibotResolver(schema),
+    defaultValues,
+    mode: 'onChange',
+  });
+  const submission = useFormSubmission(form, sendQuiz);
+  const [step, setStep] = useState(initialStep);
+  const [expandedIndex, setExpandedIndex] = useState(0);
+  const [focusRequest, setFocusRequest] = useState<{
+    path: FieldPath<QuizFormValues>;
+  }>();
+
+  const { setFocus } = form;
+  useEffect(() => {
+    if (focusRequest) {
+      setFocus(focusRequest.path);
+    }
+  }, [focusRequest, setFocus]);
+
+  /** Returns whether the steps up to `lastStep` are valid, and otherwise shows the first error. */
+  function validateSteps(lastStep: EditorStep, isDraft: boolean): boolean {
+    form.setValue('isDraft', isDraft);
+    const issue = v.safeParse(schema, form.getValues(), { abortEarly: true })
+      .issues?.[0];
+    if (!issue) {
+      return true;
+    }
+    const path = v.getDotPath(issue) as FieldPath<QuizFormValues>;
+    const [invalidStep, questionIndex] = path.split('.') as [
+      EditorStep,
+      string,
+    ];
+    if (EDITOR_STEPS.indexOf(invalidStep) > EDITOR_STEPS.indexOf(lastStep)) {
+      return true;
+    }
+    setStep(invalidStep);
+    if (invalidStep === 'questions') {
+      setExpandedIndex(Number(questionIndex));
+    }
+    void form.trigger(invalidStep).then(() => setFocusRequest({ path }));
+    return false;
+  }
+
+  const stepIndex = EDITOR_STEPS.indexOf(step);
+  return {
+    form,
+    submission,
+    hasAttempts,
+    step,
+    stepIndex,
+    expandedIndex,
+    setExpandedIndex,
+    showPreviousStep: () => setStep(EDITOR_STEPS[stepIndex - 1] ?? step),
+    showNextStep: () =>
+      validateSteps(step, false) &&
+      setStep(EDITOR_STEPS[stepIndex + 1] ?? step),
+    saveDraft: () => validateSteps('schedule', true) && submission.submit(),
+    saveScheduled: () =>
+      validateSteps('schedule', false) && submission.submit(),
+  };
+}
