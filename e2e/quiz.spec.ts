@@ -23,9 +23,7 @@ test('acceptance 5: release is disabled until the free text is marked, and the l
   await phone.signIn(school.teacher);
   await phone.tapButton(QUIZ_TITLE);
   await expect(phone.getButton('Release results')).toBeDisabled();
-  await expect(
-    phone.getText('Mark 1 more answer before you release.'),
-  ).toBeVisible();
+  await expect(phone.getText('Mark 1 answer first.')).toBeVisible();
 
   await phone.tapButton('Mark answers');
   await phone.getField('Score, 0 to 4').fill('٣');
@@ -77,6 +75,8 @@ test('a teacher writes, rearranges and schedules a quiz', async ({
   await expect(phone.getText('Question 3')).toBeVisible();
   await expect(phone.getField('Question')).toBeFocused();
   await expect(phone.getText('Choose the correct answer.')).toBeVisible();
+  await tapOption(phone, 'Option 1 is correct');
+  await expect(phone.getText('Choose the correct answer.')).toBeHidden();
   await phone.tapButton('Delete');
   await phone.tapDialogButton('Delete');
   await phone.tapButton('Next');

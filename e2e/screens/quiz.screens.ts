@@ -8,8 +8,10 @@ import {
   buildSchedule,
   confirmSubmit,
   createQuiz,
+  freeTextQuestion,
   openQuizzesTab,
   QUIZ_TITLE,
+  submitAttempt,
   tapMenuAction,
   tapOption,
 } from '../support/quiz';
@@ -38,12 +40,11 @@ test('writing a quiz', async ({ phone, school, capture }) => {
       .fill(text);
   }
   await tapOption(phone, t('quiz.editor.optionIsCorrect', { number: 2 }));
-  await capture('quiz-editor-options');
-  await phone.getButton('What does tajwid mean?').scrollIntoViewIfNeeded();
   await capture('quiz-editor-questions');
   await phone.tapButton(t('common.next'));
   await phone.tapButton(t('quiz.editor.opening.date'));
   await phone.pickDateTime(addDays(getToday(), 10));
+  await phone.tapButton(t('quiz.editor.schedule'));
   await capture('quiz-editor-schedule-invalid');
   await phone.setOnline(false);
   await capture('quiz-editor-offline');
@@ -69,6 +70,7 @@ test('marking and releasing a quiz', async ({ phone, demo, capture }) => {
   await phone.tapButton(t('common.back'));
 
   await phone.tapButton('Noon sakinah and tanwin');
+  await phone.getText(t('quiz.results.distribution')).scrollIntoViewIfNeeded();
   await capture('quiz-overview');
   await phone.tapTab(t('quiz.tabs.questions'));
   await capture('quiz-question-results');
@@ -91,6 +93,27 @@ test('marking and releasing a quiz', async ({ phone, demo, capture }) => {
   await phone.tapButton(t('common.done'));
   await tapMenuAction(phone, t('common.delete'));
   await capture('quiz-delete');
+});
+
+test('marking several questions', async ({ phone, school, capture }) => {
+  const questions = [
+    freeTextQuestion,
+    { ...freeTextQuestion, prompt: 'ما معنى الإظهار؟', points: 100 },
+  ];
+  await submitAttempt(school.learner, await createQuiz(school, { questions }));
+  await phone.signIn(school.teacher);
+  await phone.tapButton(QUIZ_TITLE);
+  await capture('quiz-overview-empty');
+  await phone.tapButton(t('quiz.marking.title'));
+  await phone.tapButton('3');
+  await phone.tapButton(t('quiz.marking.save'));
+  await phone.tapButton(t('quiz.marking.nextQuestion'));
+  await phone.getField(t('quiz.marking.score', { total: 100 })).fill('101');
+  await phone.tapButton(t('quiz.marking.save'));
+  await expect(
+    phone.getText(t('common.errors.too_large', { limit: 100 })),
+  ).toBeVisible();
+  await capture('quiz-marking-invalid');
 });
 
 test('taking a quiz', async ({ phone, demo, capture }) => {

@@ -39,8 +39,8 @@ export function useQuizEditor(
   const form = useForm<QuizFormValues, unknown, QuizInput>({
     resolver: valibotResolver(schema),
     defaultValues,
-    mode: 'onChange',
   });
+  useRevalidateInvalidFields(form);
   const submission = useFormSubmission(form, sendQuiz);
   const [step, setStep] = useState(initialStep);
   const [expandedIndex, setExpandedIndex] = useState(0);
@@ -58,12 +58,19 @@ export function useQuizEditor(
   /** Returns whether the steps up to `lastStep` are valid, and otherwise shows the first error. */
   function validateSteps(lastStep: EditorStep, isDraft: boolean): boolean {
     form.setValue('isDraft', isDraft);
+    setFocusRequest(undefined);
     const issue = v.safeParse(schema, form.getValues(), { abortEarly: true })
       .issues?.[0];
     if (!issue) {
       return true;
     }
-    const path = v.getDotPath(issue) as FieldPath<QuizFormValues>;
+    // The answer key has no input of its own, so the first option takes the focus.
+    const path = v
+      .getDotPath(issue)
+      ?.replace(
+        'correctOptions',
+        'options.0.text',
+      ) as FieldPath<QuizFormValues>;
     const [invalidStep, questionIndex] = path.split('.') as [
       EditorStep,
       string,
@@ -86,6 +93,7 @@ export function useQuizEditor(
     hasAttempts,
     step,
     stepIndex,
+    focusRequest,
     expandedIndex,
     setExpandedIndex,
     showPreviousStep: () => setStep(EDITOR_STEPS[stepIndex - 1] ?? step),
@@ -96,4 +104,25 @@ export function useQuizEditor(
     saveScheduled: () =>
       validateSteps('schedule', false) && submission.submit(),
   };
+}
+
+/** The resolver parses every question, so an edit runs it only for a field that shows an error. */
+function useRevalidateInvalidFields({
+  subscribe,
+  getFieldState,
+  trigger,
+}: QuizForm): void {
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ name, type }) => {
+          const path = name as FieldPath<QuizFormValues>;
+          if (type === 'change' && getFieldState(path).error?.message) {
+            void trigger(path);
+          }
+        },
+      }),
+    [subscribe, getFieldState, trigger],
+  );
 }

@@ -29,7 +29,7 @@ export function OptionTile({
   noteColor = tone ?? 'neutral',
   onPress,
 }: OptionTileProps) {
-  const style = [useOptionBoxStyle(tone), styles.padded];
+  const style = [useOptionBoxStyle(tone, !onPress), styles.padded];
   const content = (
     <>
       <OptionIndicator type={type} tone={tone} />
@@ -86,15 +86,18 @@ export function OptionIndicator({ type, tone }: OptionState) {
   );
 }
 
-export function useOptionBoxStyle(tone: Tone | undefined): ViewStyle {
+export function useOptionBoxStyle(
+  tone: Tone | undefined,
+  isReadOnly = false,
+): ViewStyle {
   const { colors } = useTheme();
   return {
-    minHeight: 52,
+    minHeight: isReadOnly ? 44 : 52,
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: 1,
     borderRadius: radius.control,
-    borderColor: colors[tone ?? 'borderStrong'],
+    borderColor: colors[tone ?? (isReadOnly ? 'border' : 'borderStrong')],
     backgroundColor: tone ? colors[`${tone}Tint`] : colors.surface,
   };
 }

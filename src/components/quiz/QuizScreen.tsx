@@ -9,12 +9,14 @@ import { Screen, type ScreenLayoutProps } from '../layout/Screen';
 
 interface QuizScreenProps extends Partial<ScreenLayoutProps> {
   query: QueryState<Quiz>;
+  refreshErrorBanner?: ReactNode;
   children: (quiz: Quiz) => ReactNode;
 }
 
 /** A screen about one quiz, with its loading and error states. The header defaults to its title and class. */
 export function QuizScreen({
   query,
+  refreshErrorBanner,
   title,
   subtitle,
   children,
@@ -28,7 +30,11 @@ export function QuizScreen({
       title={title ?? summary?.title ?? t('quiz.title')}
       subtitle={subtitle ?? summary?.className}
     >
-      <QueryContent query={query} skeleton={<QuizSkeleton />}>
+      <QueryContent
+        query={query}
+        skeleton={<QuizSkeleton />}
+        refreshErrorBanner={refreshErrorBanner}
+      >
         {children}
       </QueryContent>
     </Screen>

@@ -68,6 +68,16 @@ export function describeTiming(
   });
 }
 
+/** Returns the closing time of a scheduled quiz, whose `describeTiming` names only its opening. */
+export function describeLaterClosing(
+  dates: DateFormatter,
+  quiz: QuizSummary,
+): string | undefined {
+  return quiz.status === 'scheduled'
+    ? describeTiming(dates, { ...quiz, status: 'open' })
+    : undefined;
+}
+
 export function formatPercent(fraction: number): string {
   return t('quiz.percent', { number: Math.round(100 * fraction) });
 }

@@ -47,7 +47,10 @@ export function StaffQuizScreen({ route }: ScreenProps<'QuizDetail'>) {
       }
       actionBar={
         summary &&
-        summary.status !== 'released' && <QuizActionBar quiz={summary} />
+        summary.status !== 'released' &&
+        (tabName === 'overview' || !hasOpened(summary)) && (
+          <QuizActionBar quiz={summary} />
+        )
       }
     >
       {quiz =>

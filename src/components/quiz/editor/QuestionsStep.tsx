@@ -3,7 +3,6 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
-import { spacing } from '../../../constants/theme';
 import type { QuizEditor } from '../../../hooks/useQuizEditor';
 import {
   createBlankQuestion,
@@ -21,6 +20,9 @@ import { CollapsedQuestion } from './CollapsedQuestion';
 import { QuestionFields } from './QuestionFields';
 import { QuestionToolbar } from './QuestionToolbar';
 
+/** Keeps the collapsed question above the expanded one in view. */
+const PREVIOUS_ROW_INSET = 96;
+
 /** Only the expanded question has mounted fields, so a keystroke renders no other question. */
 export function QuestionsStep({
   editor: { form, hasAttempts, expandedIndex, setExpandedIndex },
@@ -37,7 +39,7 @@ export function QuestionsStep({
     if (offset !== expandedOffset.current) {
       expandedOffset.current = offset;
       scrollView.current?.scrollTo({
-        y: expandedIndex === 0 ? 0 : offset - spacing.sm,
+        y: expandedIndex === 0 ? 0 : Math.max(0, offset - PREVIOUS_ROW_INSET),
       });
     }
   }

@@ -8,13 +8,12 @@ import { useSaveQuiz } from '../../../hooks/useQuizzes';
 import type { Quiz } from '../../../services/generated';
 import { EDITOR_STEPS, type EditorStep } from '../../../services/quiz/quizForm';
 import { useToast } from '../../../store/ToastContext';
-import { Button } from '../../common/Button';
 import { ErrorBanner } from '../../common/ErrorBanner';
 import { IconButton } from '../../common/IconButton';
 import { StepIndicator } from '../../common/StepIndicator';
 import { OfflineNote } from '../../form/SubmitButton';
-import { Columns } from '../../layout/Columns';
 import { Screen } from '../../layout/Screen';
+import { StepButtons } from '../StepButtons';
 import { DetailsStep } from './DetailsStep';
 import { QuestionsStep } from './QuestionsStep';
 import { ScheduleStep } from './ScheduleStep';
@@ -54,7 +53,17 @@ export function QuizWizard({
   const { submit, isSubmitting, isDirty, error } = editor.submission;
   useDiscardGuard(isDirty && !isSubmitting);
   const isScheduled = !!quiz?.summary.schedule;
-  const isLastStep = editor.step === 'schedule';
+  // An editor that opens on a later step is for that step alone.
+  const isLastStep =
+    editor.step === 'schedule' ||
+    (editor.step === initialStep && editor.stepIndex > 0);
+  const forwardButton = isLastStep
+    ? {
+        label: t(isScheduled ? 'common.save' : 'quiz.editor.schedule'),
+        isDisabled: !isOnline,
+        onPress: editor.saveScheduled,
+      }
+    : { label: t('common.next'), onPress: editor.showNextStep };
   const Step = steps[editor.step];
 
   return (
@@ -82,29 +91,15 @@ export function QuizWizard({
       actionBar={
         <>
           <OfflineNote />
-          <Columns>
-            {editor.stepIndex > 0 && (
-              <Button
-                variant="secondary"
-                label={t('common.back')}
-                onPress={editor.showPreviousStep}
-              />
-            )}
-            {isLastStep ? (
-              <Button
-                label={t(isScheduled ? 'common.save' : 'quiz.editor.schedule')}
-                isDisabled={!isOnline}
-                isBusy={isSubmitting}
-                onPress={editor.saveScheduled}
-              />
-            ) : (
-              <Button
-                label={t('common.next')}
-                isBusy={isSubmitting}
-                onPress={editor.showNextStep}
-              />
-            )}
-          </Columns>
+          <StepButtons
+            back={
+              editor.stepIndex > 0 && {
+                label: t('common.back'),
+                onPress: editor.showPreviousStep,
+              }
+            }
+            forward={{ ...forwardButton, isBusy: isSubmitting }}
+          />
         </>
       }
     >

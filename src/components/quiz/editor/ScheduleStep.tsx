@@ -1,4 +1,6 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { QuizEditor, QuizForm } from '../../../hooks/useQuizEditor';
@@ -14,7 +16,7 @@ import { ScrollBody } from '../../layout/ScrollBody';
 import { describeSize } from '../describeQuiz';
 
 export function ScheduleStep({
-  editor: { form, hasAttempts, submission, saveDraft },
+  editor: { form, hasAttempts, submission, focusRequest, saveDraft },
 }: {
   editor: QuizEditor;
 }) {
@@ -25,8 +27,17 @@ export function ScheduleStep({
     (sum, { points }) => sum + parseWholeNumber(points),
     0,
   );
+  const scrollView = useRef<ScrollView>(null);
+
+  // A picker field cannot take the focus, so its error is scrolled into view.
+  useEffect(() => {
+    if (focusRequest) {
+      scrollView.current?.scrollToEnd();
+    }
+  }, [focusRequest]);
+
   return (
-    <ScrollBody>
+    <ScrollBody ref={scrollView}>
       <RowGroup>
         <ListRow
           title={details.title}
@@ -38,11 +49,11 @@ export function ScheduleStep({
         />
       </RowGroup>
       <Card>
-        {!hasAttempts && <InstantFields form={form} boundary="opening" />}
-        <InstantFields form={form} boundary="closing" />
         <AppText variant="caption" color="textMuted">
           {t('quiz.editor.scheduleHint')}
         </AppText>
+        {!hasAttempts && <InstantFields form={form} boundary="opening" />}
+        <InstantFields form={form} boundary="closing" />
       </Card>
       {!hasAttempts && (
         <Button

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 
-import { spacing } from '../../../constants/theme';
+import { MIN_TARGET_SIZE, spacing } from '../../../constants/theme';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { formatLearnerName } from '../../../i18n/formatText';
 import type { QuizTextAnswer } from '../../../services/generated';
@@ -109,5 +109,9 @@ export function ScoreForm({
 
 const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  preset: { flexGrow: 1 },
+  preset: {
+    flexGrow: 1,
+    minWidth: MIN_TARGET_SIZE,
+    paddingHorizontal: spacing.xs,
+  },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../../i18n/formatText';
 import type { Quiz } from '../../../services/generated';
 import { hasOpened } from '../../../services/quiz/quizStates';
 import { useDates } from '../../../store/DatesContext';
@@ -8,7 +9,12 @@ import { Card } from '../../common/Card';
 import { CardHeader } from '../../common/CardHeader';
 import { IconBox } from '../../common/IconBox';
 import { AttemptProgress } from '../AttemptProgress';
-import { describeSize, describeState, describeTiming } from '../describeQuiz';
+import {
+  describeLaterClosing,
+  describeSize,
+  describeState,
+  describeTiming,
+} from '../describeQuiz';
 
 export function QuizStatusCard({
   quiz: { summary, instructions },
@@ -26,7 +32,10 @@ export function QuizStatusCard({
             ? describeTiming(dates, summary)
             : t('quiz.draftHidden')
         }
-        subtitle={describeSize(summary)}
+        subtitle={joinDetails(
+          describeLaterClosing(dates, summary),
+          describeSize(summary),
+        )}
         leading={<IconBox icon={icon} tone={tone} />}
       />
       {!!instructions && <AppText color="textMuted">{instructions}</AppText>}

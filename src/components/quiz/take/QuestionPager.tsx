@@ -11,9 +11,9 @@ import { Button } from '../../common/Button';
 import { ErrorBanner } from '../../common/ErrorBanner';
 import { Sheet } from '../../common/Sheet';
 import { SubmitButton } from '../../form/SubmitButton';
-import { Columns } from '../../layout/Columns';
 import { ScreenBody } from '../../layout/Screen';
 import { ScrollBody } from '../../layout/ScrollBody';
+import { StepButtons } from '../StepButtons';
 import { AnswerInput } from './AnswerInput';
 import { PagerProgress } from './PagerProgress';
 import { QuestionGrid } from './QuestionGrid';
@@ -114,21 +114,20 @@ function PagerActions({ draft }: { draft: QuizDraft }) {
     );
   }
   return (
-    <Columns>
-      {pageIndex > 0 && (
-        <Button
-          variant="secondary"
-          label={t('quiz.take.previous')}
-          onPress={() => showPage(pageIndex - 1)}
-        />
-      )}
-      <Button
-        label={t(
+    <StepButtons
+      back={
+        pageIndex > 0 && {
+          label: t('quiz.take.previous'),
+          onPress: () => showPage(pageIndex - 1),
+        }
+      }
+      forward={{
+        label: t(
           pageIndex === answers.length - 1 ? 'quiz.take.review' : 'common.next',
-        )}
-        onPress={() => showPage(pageIndex + 1)}
-      />
-    </Columns>
+        ),
+        onPress: () => showPage(pageIndex + 1),
+      }}
+    />
   );
 }
 

@@ -12,7 +12,7 @@ import { StatTile } from '../../common/StatTile';
 import { Columns } from '../../layout/Columns';
 import { ScreenBody } from '../../layout/Screen';
 import { ScrollBody } from '../../layout/ScrollBody';
-import { describeTiming } from '../describeQuiz';
+import { describeLaterClosing, describeTiming } from '../describeQuiz';
 import { QuizHero } from '../QuizHero';
 
 export function QuizIntroduction({
@@ -24,6 +24,7 @@ export function QuizIntroduction({
 }) {
   const { t } = useTranslation();
   const dates = useDates();
+  const laterClosing = describeLaterClosing(dates, summary);
   const isOpen = summary.status === 'open';
   return (
     <ScreenBody
@@ -43,6 +44,11 @@ export function QuizIntroduction({
           </AppText>
           {!!instructions && (
             <AppText color="onHeroMuted">{instructions}</AppText>
+          )}
+          {!!laterClosing && (
+            <AppText variant="caption" color="onHeroMuted">
+              {laterClosing}
+            </AppText>
           )}
         </QuizHero>
         <Columns>
