@@ -1,7 +1,9 @@
 package main
 
 import (
+	"context"
 	"encoding/json"
+	"errors"
 	"net/http"
 	"slices"
 	"strconv"
@@ -12,6 +14,7 @@ import (
 	"hudur.app/server/dev/standin"
 	"hudur.app/server/internal/backend"
 	"hudur.app/server/internal/factory"
+	"hudur.app/server/internal/onboarding"
 )
 
 // addDevRoutes adds CORS for the browser preview, and the routes of the end-to-end tests.
@@ -31,12 +34,32 @@ func addDevRoutes(apiHandler http.Handler, services *backend.Services, standIns 
 	mux.HandleFunc("GET /dev/mail", func(w http.ResponseWriter, r *http.Request) {
 		writeJSON(w, standIns.Mailer.ListMessages(r.URL.Query().Get("to")))
 	})
+	mux.HandleFunc("POST /dev/approvals", func(w http.ResponseWriter, r *http.Request) {
+		if err := approveRegistration(r.Context(), services, r.URL.Query().Get("contactEmail")); err != nil {
+			http.Error(w, err.Error(), http.StatusUnprocessableEntity)
+		}
+	})
 	return cors.Handler(cors.Options{
 		AllowedOrigins: []string{"http://localhost:*", "http://127.0.0.1:*"},
 		AllowedMethods: []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
 		AllowedHeaders: []string{"*"},
 		MaxAge:         600,
 	})(mux)
+}
+
+// approveRegistration does what `hudur masjid approve` does, for the request of contactEmail.
+func approveRegistration(ctx context.Context, services *backend.Services, contactEmail string) error {
+	provider := onboarding.Provider{Services: services}
+	requests, err := provider.ListRequests(ctx)
+	if err != nil {
+		return err
+	}
+	for _, request := range requests {
+		if request.ContactEmail == contactEmail {
+			return provider.ApproveRequest(ctx, request.ID)
+		}
+	}
+	return errors.New("no pending request has this contactEmail")
 }
 
 func writeJSON(w http.ResponseWriter, value any) {

@@ -1,14 +1,18 @@
-// Package account signs users in and out, and manages their login.
+// Package account signs users in and out, redeems their invites and join links, and manages their login.
 package account
 
 import (
 	"context"
 	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
 
 	"hudur.app/server/internal/access"
 	"hudur.app/server/internal/api"
 	"hudur.app/server/internal/backend"
 	"hudur.app/server/internal/database/query"
+	"hudur.app/server/internal/live"
 )
 
 // Handler implements the operations of api/features/account.yaml.
@@ -25,6 +29,48 @@ func (h Handler) GetAccount(ctx context.Context, _ api.GetAccountRequestObject) 
 		return nil, err
 	}
 	return api.GetAccount200JSONResponse(account), nil
+}
+
+// UpdateAccount changes the caller's name or language.
+func (h Handler) UpdateAccount(ctx context.Context, request api.UpdateAccountRequestObject) (api.UpdateAccountResponseObject, error) {
+	change := query.UpdateUserParams{ID: access.GetCaller(ctx).UserID, UILanguage: (*string)(request.Body.UILanguage)}
+	if request.Body.DisplayName != nil {
+		displayName, err := parseName("displayName", *request.Body.DisplayName)
+		if err != nil {
+			return nil, err
+		}
+		change.DisplayName = &displayName
+	}
+	user, err := h.DB.UpdateUser(ctx, change)
+	if err != nil {
+		return nil, fmt.Errorf("update user: %w", err)
+	}
+	account, err := h.loadAccount(ctx, user)
+	if err != nil {
+		return nil, err
+	}
+	for _, membership := range account.Memberships {
+		if change.DisplayName != nil && membership.Role != api.RoleLearner {
+			h.publishMemberChange(ctx, membership.MasjidID, membership.ID)
+		}
+	}
+	return api.UpdateAccount200JSONResponse(account), nil
+}
+
+// publishMemberChange tells a masjid's staff that membershipID joined, left or was renamed.
+func (h Handler) publishMemberChange(ctx context.Context, masjidID, membershipID uuid.UUID) {
+	for _, tag := range []string{"member", "class", "register"} {
+		h.PublishChange(ctx, live.Change{MasjidID: masjidID, Tag: tag, Audience: live.AudienceStaff, MembershipID: membershipID})
+	}
+}
+
+// parseName refuses a name of Unicode spaces, which the schema's pattern accepts.
+func parseName(field, text string) (string, error) {
+	name := strings.TrimSpace(text)
+	if name == "" {
+		return "", api.NewFieldError(field, "required", field+" is blank")
+	}
+	return name, nil
 }
 
 func (h Handler) loadAccount(ctx context.Context, user query.User) (api.Account, error) {

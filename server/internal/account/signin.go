@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
-	"strings"
 	"time"
 
 	"github.com/go-chi/chi/v5/middleware"
@@ -14,6 +13,7 @@ import (
 	"hudur.app/server/internal/access"
 	"hudur.app/server/internal/api"
 	"hudur.app/server/internal/database/query"
+	"hudur.app/server/internal/mail"
 )
 
 const signInWindow = 15 * time.Minute
@@ -22,19 +22,12 @@ var errInvalidCredentials = api.NewStatusError(http.StatusUnauthorized, "invalid
 
 // SignIn exchanges an email and password for a new session token.
 func (h Handler) SignIn(ctx context.Context, request api.SignInRequestObject) (api.SignInResponseObject, error) {
-	user, err := h.verifyCredentials(ctx, normalizeEmail(request.Body.Email), request.Body.Password)
+	user, err := h.verifyCredentials(ctx, mail.NormalizeAddress(request.Body.Email), request.Body.Password)
 	if err != nil {
 		return nil, err
 	}
-	token, err := access.IssueSessionToken(ctx, h.DB.Queries, user.ID, h.Now())
-	if err != nil {
-		return nil, err
-	}
-	account, err := h.loadAccount(ctx, user)
-	if err != nil {
-		return nil, err
-	}
-	return api.SignIn200JSONResponse{Token: token, Account: account}, nil
+	authentication, err := h.startSession(ctx, user)
+	return api.SignIn200JSONResponse(authentication), err
 }
 
 // SignOut revokes the request's session token, and no other.
@@ -68,6 +61,11 @@ func (h Handler) verifyCredentials(ctx context.Context, email, password string) 
 	return user, access.RefundRateLimits(ctx, h.DB.Queries, limits...)
 }
 
-func normalizeEmail(email string) string {
-	return strings.ToLower(strings.TrimSpace(email))
+func (h Handler) startSession(ctx context.Context, user query.User) (api.Authentication, error) {
+	token, err := access.IssueSessionToken(ctx, h.DB.Queries, user.ID, h.Now())
+	if err != nil {
+		return api.Authentication{}, err
+	}
+	account, err := h.loadAccount(ctx, user)
+	return api.Authentication{Token: token, Account: account}, err
 }

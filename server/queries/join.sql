@@ -1,0 +1,97 @@
+-- name: AcceptInvite :exec
+WITH used_invite AS (
+    UPDATE invites i SET used_at = sqlc.arg(now)::timestamptz WHERE i.id = @invite_id
+    RETURNING i.membership_id, i.class_id
+), attached_membership AS (
+    UPDATE memberships m SET user_id = sqlc.arg(user_id)::uuid, status = 'active'
+    FROM used_invite u WHERE m.id = u.membership_id
+    RETURNING m.id, m.masjid_id, m.role, u.class_id
+), assignment AS (
+    SELECT a.id, a.masjid_id, a.role, a.class_id, (sqlc.arg(now)::timestamptz AT TIME ZONE j.timezone)::date AS today
+    FROM attached_membership a
+    JOIN classes c ON c.id = a.class_id AND c.archived_on IS NULL
+    JOIN masjids j ON j.id = a.masjid_id
+), inserted_teacher AS (
+    INSERT INTO class_teachers (masjid_id, class_id, teacher_id)
+    SELECT s.masjid_id, s.class_id, s.id FROM assignment s WHERE s.role <> 'learner'
+    ON CONFLICT DO NOTHING
+)
+INSERT INTO enrolments (id, masjid_id, class_id, learner_id, status, requested_at, starts_on)
+SELECT gen_random_uuid(), s.masjid_id, s.class_id, s.id, 'approved', sqlc.arg(now)::timestamptz, s.today
+FROM assignment s
+WHERE s.role = 'learner' AND NOT EXISTS (SELECT FROM enrolments e WHERE e.learner_id = s.id AND e.class_id = s.class_id);
+
+-- name: GetUserStaffMembership :one
+SELECT id, role FROM memberships
+WHERE user_id = sqlc.arg(user_id)::uuid AND masjid_id = @masjid_id AND role <> 'learner' AND status <> 'removed';
+
+-- name: AcceptInviteAsPromotion :exec
+WITH used_invite AS (
+    UPDATE invites i SET used_at = sqlc.arg(now)::timestamptz, membership_id = @teacher_id WHERE i.id = @invite_id
+), promoted_teacher AS (
+    UPDATE memberships t SET role = 'admin' WHERE t.id = @teacher_id
+)
+DELETE FROM memberships m WHERE m.id = @invited_membership_id;
+
+-- name: GetJoinLinkMasjid :one
+SELECT j.id, j.timezone, (sqlc.arg(now)::timestamptz AT TIME ZONE j.timezone)::date AS today
+FROM join_links l
+JOIN masjids j ON j.id = l.masjid_id
+WHERE l.id = @join_link_id;
+
+-- name: ListJoinLinkClasses :many
+-- The schedule is today's, or the first one of a class that has not started.
+SELECT c.id, c.name, s.weekdays, to_char(s.start_time, 'HH24:MI') AS start_time
+FROM join_links l
+JOIN classes c ON c.masjid_id = l.masjid_id AND c.id = coalesce(l.class_id, c.id)
+JOIN class_schedules s ON s.class_id = c.id AND s.valid_from = (
+    SELECT coalesce(max(v.valid_from) FILTER (WHERE v.valid_from <= sqlc.arg(today)::date), min(v.valid_from))
+    FROM class_schedules v WHERE v.class_id = c.id
+)
+WHERE l.id = @join_link_id AND c.archived_on IS NULL
+ORDER BY c.name, c.id;
+
+-- name: FindJoinLearner :one
+-- Within one login, the same name is the same learner.
+SELECT id FROM memberships
+WHERE user_id = sqlc.arg(user_id)::uuid AND masjid_id = @masjid_id AND role = 'learner' AND status = 'active'
+    AND (id = @id OR lower(display_name) = lower(sqlc.arg(display_name)::text COLLATE name_order))
+ORDER BY id = @id DESC
+LIMIT 1;
+
+-- name: InsertJoinLearner :one
+INSERT INTO memberships (id, masjid_id, user_id, role, status, display_name, guardian_contact, created_at)
+VALUES (@id, @masjid_id, sqlc.arg(user_id)::uuid, 'learner', 'active', @display_name, @guardian_contact, @now)
+ON CONFLICT (id) DO NOTHING
+RETURNING id;
+
+-- name: ListJoinEnrolmentConflicts :many
+SELECT id FROM enrolments
+WHERE learner_id = @learner_id AND (
+    id = @id OR class_id = @class_id AND status <> 'declined' AND coalesce(ends_on, 'infinity') >= sqlc.arg(today)::date
+);
+
+-- name: InsertJoinEnrolment :one
+WITH inserted AS (
+    INSERT INTO enrolments (id, masjid_id, class_id, learner_id, status, requested_at, starts_on)
+    VALUES (@id, @masjid_id, @class_id, @learner_id, 'pending', @now, @today)
+    ON CONFLICT (id) DO NOTHING
+    RETURNING id
+)
+INSERT INTO join_enrolments (enrolment_id) SELECT inserted.id FROM inserted
+RETURNING enrolment_id;
+
+-- name: ListJoinEnrolments :many
+SELECT e.id, c.name AS class_name, e.status
+FROM enrolments e
+JOIN classes c ON c.id = e.class_id
+WHERE e.learner_id = @learner_id AND (e.status = 'pending' OR EXISTS (SELECT FROM join_enrolments j WHERE j.enrolment_id = e.id))
+ORDER BY e.requested_at DESC, c.name;
+
+-- name: DismissJoinEnrolment :one
+WITH answered AS (
+    SELECT e.id FROM enrolments e WHERE e.id = @id AND e.learner_id = @learner_id AND e.status <> 'pending'
+), deleted AS (
+    DELETE FROM join_enrolments j USING answered a WHERE j.enrolment_id = a.id
+)
+SELECT answered.id FROM answered;
