@@ -1,7 +1,10 @@
 import type { Links } from '../../src/platform/links';
 
-function readLinkFromFragment(): string | null {
-  return decodeURIComponent(location.hash.slice(1)) || null;
+/** Clears the fragment, so that a reload does not replay the link and the same link can be opened again. */
+function takeLinkFromFragment(): string | null {
+  const url = decodeURIComponent(location.hash.slice(1));
+  history.replaceState(null, '', location.pathname + location.search);
+  return url || null;
 }
 
 /**
@@ -9,10 +12,10 @@ function readLinkFromFragment(): string | null {
  * opened is kept in localStorage as `device.openedUrl`.
  */
 export const browserLinks: Links = {
-  getInitialUrl: () => Promise.resolve(readLinkFromFragment()),
+  getInitialUrl: () => Promise.resolve(takeLinkFromFragment()),
   subscribeToUrls(listener) {
     function handleHashChange() {
-      const url = readLinkFromFragment();
+      const url = takeLinkFromFragment();
       if (url) {
         listener(url);
       }

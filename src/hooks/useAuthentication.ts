@@ -1,6 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import { type Credentials, signIn } from '../services/generated';
+import { deleteUserRows } from '../services/database/deleteUserRows';
+import {
+  type AccountChange,
+  changePassword,
+  type Credentials,
+  deleteAccount,
+  type PasswordChange,
+  type PasswordConfirmation,
+  type PasswordReset,
+  type PasswordResetRequest,
+  requestPasswordReset,
+  resetPassword,
+  signIn,
+  updateAccount,
+  verifyPassword,
+} from '../services/generated';
+import { useAccount } from '../store/AccountContext';
 import { useConfirm } from '../store/ConfirmContext';
 import { useRegisterSync } from '../store/RegisterSyncContext';
 import { useServices } from '../store/ServicesContext';
@@ -10,6 +26,32 @@ export function useSignIn(): (credentials: Credentials) => Promise<void> {
   return async credentials => {
     const { data } = await signIn({ body: credentials });
     await auth.startSession(data);
+  };
+}
+
+export function usePasswordReset() {
+  const { auth } = useServices();
+  return {
+    requestReset: (body: PasswordResetRequest) =>
+      requestPasswordReset({ body }),
+    resetPassword: async (body: PasswordReset) =>
+      auth.startSession((await resetPassword({ body })).data),
+  };
+}
+
+export function useAccountActions() {
+  const { auth, database } = useServices();
+  const userId = useAccount().id;
+  return {
+    updateAccount: async (body: AccountChange) =>
+      auth.storeAccount((await updateAccount({ body })).data),
+    changePassword: (body: PasswordChange) => changePassword({ body }),
+    verifyPassword: (body: PasswordConfirmation) => verifyPassword({ body }),
+    deleteAccount: async (body: PasswordConfirmation) => {
+      await deleteAccount({ body });
+      deleteUserRows(database, userId);
+      await auth.signOut();
+    },
   };
 }
 

@@ -1,12 +1,18 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type PropsWithChildren, useMemo } from 'react';
+import {
+  type ComponentType,
+  type PropsWithChildren,
+  useMemo,
+  useState,
+} from 'react';
 
 import { useDirection } from '../hooks/useLayout';
 import { ConfirmProvider } from '../store/ConfirmContext';
 import { QueryProvider } from '../store/QueryProvider';
 import { useTheme } from '../store/ThemeContext';
 import type { ScreenComponents } from '../types/navigation';
+import { IncomingLinkHandler } from './IncomingLinks';
 
 const Stack = createNativeStackNavigator();
 
@@ -22,6 +28,7 @@ export function AppStack({
 }: PropsWithChildren<AppStackProps>) {
   const { colors, isDark } = useTheme();
   const direction = useDirection();
+  const [isReady, setIsReady] = useState(false);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -33,7 +40,11 @@ export function AppStack({
   return (
     <QueryProvider>
       <ConfirmProvider>
-        <NavigationContainer theme={theme} direction={direction}>
+        <NavigationContainer
+          theme={theme}
+          direction={direction}
+          onReady={() => setIsReady(true)}
+        >
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             {Object.entries(screens).map(([name, component]) => (
               <Stack.Screen
@@ -43,6 +54,7 @@ export function AppStack({
               />
             ))}
           </Stack.Navigator>
+          {isReady && <IncomingLinkHandler />}
           {children}
         </NavigationContainer>
       </ConfirmProvider>

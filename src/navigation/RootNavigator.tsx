@@ -1,5 +1,9 @@
 import { useMemo } from 'react';
 
+import { useLanguageSync } from '../hooks/useLanguageSync';
+import { SuspendedScreen } from '../screens/auth/SuspendedScreen';
+import { SwitcherProvider } from '../store/SwitcherContext';
+import { IncomingLinkProvider } from './IncomingLinks';
 import { useObservable } from '../hooks/useObservable';
 import { useAutomaticOfflineRefresh } from '../hooks/useOfflineRefresh';
 import type { SignedInState } from '../services/AuthService';
@@ -17,26 +21,33 @@ import { RoutesContext } from './RoutesContext';
 
 export function RootNavigator() {
   const state = useObservable(useServices().auth.state);
-  return state.status === 'signedIn' ? (
-    <SignedInApp key={state.token} {...state} />
-  ) : (
-    <AppStack screens={signedOutScreens} />
+  return (
+    <IncomingLinkProvider>
+      {state.status === 'signedIn' ? (
+        <SignedInApp key={state.token} {...state} />
+      ) : (
+        <AppStack screens={signedOutScreens} />
+      )}
+    </IncomingLinkProvider>
   );
 }
 
 function SignedInApp({ account, membership }: SignedInState) {
   useAutomaticOfflineRefresh();
+  useLanguageSync(account);
   return (
     <AccountContext value={account}>
       <RegisterSyncProvider>
-        {membership ? (
-          <MembershipApp
-            key={`${membership.id}/${membership.role}`}
-            membership={membership}
-          />
-        ) : (
-          <AppStack screens={noMembershipScreens} />
-        )}
+        <SwitcherProvider currentMembershipId={membership?.id}>
+          {membership ? (
+            <MembershipApp
+              key={`${membership.id}/${membership.role}/${membership.isSuspended}`}
+              membership={membership}
+            />
+          ) : (
+            <AppStack screens={noMembershipScreens} />
+          )}
+        </SwitcherProvider>
       </RegisterSyncProvider>
     </AccountContext>
   );
@@ -47,11 +58,12 @@ function MembershipApp({ membership }: { membership: Membership }) {
     () => getRoleRoutes(membership.role),
     [membership.role],
   );
+  const Main = membership.isSuspended ? SuspendedScreen : AppDrawer;
   return (
     <MembershipContext value={membership}>
       <RoutesContext value={routes}>
         <DatesProvider>
-          <AppStack screens={{ Main: AppDrawer, ...routes.screens }}>
+          <AppStack screens={{ Main, ...routes.screens }}>
             <MembershipEffects />
           </AppStack>
         </DatesProvider>

@@ -5,7 +5,13 @@ import { createObservable } from '../utils/observable';
 import { configureApiClient, setApiCredentials } from './apiClient';
 import { accountResource } from './cache/resources';
 import { ACCOUNT_SCOPE, type ResponseCache } from './cache/ResponseCache';
-import { type Authentication, type Membership, signOut } from './generated';
+import {
+  type Account,
+  type Authentication,
+  type Membership,
+  signOut,
+} from './generated';
+import { vRole } from './generated/valibot.gen';
 import { loadPreference, type Preference } from './preferences';
 import type { ServerClock } from './serverClock';
 
@@ -23,7 +29,7 @@ export type AuthState = SignedInState | { status: 'signedOut' | 'expired' };
 
 /** Null when signed out. iOS keeps the keychain when the app is deleted, but not this. */
 const vSessionFlag = v.nullable(
-  v.object({ membershipId: v.optional(v.string()) }),
+  v.object({ membershipId: v.optional(v.string()), role: v.optional(vRole) }),
 );
 
 /** Owns the session token, the account and the selected membership. */
@@ -68,13 +74,19 @@ export class AuthService {
     return auth;
   }
 
-  /** Stores the result of signing in or joining. */
-  async startSession({ token, account }: Authentication): Promise<void> {
+  /** Stores the result of signing in, joining or resetting a password, in place of any session. */
+  async startSession(
+    { token, account }: Authentication,
+    membershipId = account.memberships[0]?.id,
+  ): Promise<void> {
+    if (this.getSignedInState()) {
+      await this.signOut();
+    }
     await this.clock.syncWithServer(account.readAt);
     await this.platform.keystore.setItem(TOKEN_KEY, token);
     this.cache.clear();
     this.cache.write(accountResource, account);
-    await this.sessionFlag.save({ membershipId: account.memberships[0]?.id });
+    await this.saveSelection(account, membershipId);
     this.publishState({ token, account });
   }
 
@@ -86,16 +98,28 @@ export class AuthService {
     if (!token || token !== this.getSignedInState()?.token) {
       return;
     }
-    const membershipIds = account.memberships.map(({ id }) => id);
-    this.cache.deleteOtherScopes([ACCOUNT_SCOPE, ...membershipIds]);
-    this.publishState({ token, account });
+    this.storeAccount(account);
     if (Date.now() - startTime <= MAX_CLOCK_SYNC_LATENCY_MS) {
       await this.clock.syncWithServer(account.readAt);
     }
   }
 
+  /** Publishes a response that holds the signed-in user's account, unless a later one is stored. */
+  storeAccount(response: Account): void {
+    const state = this.getSignedInState();
+    if (state?.account.id !== response.id) {
+      return;
+    }
+    this.cache.write(accountResource, response);
+    const account = this.cache.read(accountResource) ?? response;
+    const membershipIds = account.memberships.map(({ id }) => id);
+    this.cache.deleteOtherScopes([ACCOUNT_SCOPE, ...membershipIds]);
+    this.publishState({ token: state.token, account });
+  }
+
+  /** Screens call `useSwitchMembership`, which first checks who holds the phone. */
   async selectMembership(membershipId: string): Promise<void> {
-    await this.sessionFlag.save({ membershipId });
+    await this.saveSelection(this.getSignedInState()?.account, membershipId);
     const state = this.getSignedInState();
     if (state) {
       this.publishState(state);
@@ -114,10 +138,22 @@ export class AuthService {
     return state.status === 'signedIn' ? state : undefined;
   }
 
+  private saveSelection(
+    account: Account | undefined,
+    membershipId: string | undefined,
+  ): Promise<void> {
+    const role = account?.memberships.find(
+      ({ id }) => id === membershipId,
+    )?.role;
+    return this.sessionFlag.save({ membershipId, role });
+  }
+
   private publishState({ token, account }: Authentication): void {
-    const selectedId = this.sessionFlag.get()?.membershipId;
+    const selection = this.sessionFlag.get();
+    // A child whose membership is merged or removed gets a learner's before a parent's staff one.
     const membership =
-      account.memberships.find(({ id }) => id === selectedId) ??
+      account.memberships.find(({ id }) => id === selection?.membershipId) ??
+      account.memberships.find(({ role }) => role === selection?.role) ??
       account.memberships[0];
     setApiCredentials({ token, membershipId: membership?.id });
     this.state.set({ status: 'signedIn', token, account, membership });

@@ -138,7 +138,8 @@ components:
         nextCursor: { type: string }
     Invite:
       type: object
-      required: [id, role, displayName, email, expiresAt, isExpired, isUndeliverable]
+      required:
+        [id, role, displayName, email, expiresAt, isExpired, isUndeliverable]
       properties:
         id: { type: string, format: uuid }
         role: { $ref: '#/components/schemas/Role' }

@@ -116,6 +116,14 @@ func TestJoin_RequiresAnEnrolmentWithAJoinLink(t *testing.T) {
 	f.sendSignedInJoin(f.Teacher, f.CreateJoinLink().Code, nil).RequireFieldError("enrolment", "required")
 }
 
+func TestJoin_RefusesAnIDThatIsNotARandomUUID(t *testing.T) {
+	f := newFixture(t)
+	credentials := f.newEnrolmentCredentials("Idris")
+	credentials.Enrolment.LearnerID = uuid.Nil
+
+	f.sendJoin(credentials).RequireFieldError("enrolment.learnerId", "invalid")
+}
+
 func TestJoin_RefusesANameOfUnicodeSpaces(t *testing.T) {
 	f := newFixture(t)
 

@@ -2,29 +2,49 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useLayout';
 import { joinDetails } from '../../i18n/formatText';
-import { useMembership } from '../../store/AccountContext';
+import { useAccount, useMembership } from '../../store/AccountContext';
+import { useSwitcher } from '../../store/SwitcherContext';
 import { createThemedStyles } from '../../store/ThemeContext';
+import { PressableScale } from '../animations/PressableScale';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
+import { Icon } from '../common/Icon';
 
-/** The membership on screen, at the top of the drawer. */
+/** The membership on screen, at the top of the drawer. It opens the switcher if the user has others. */
 export function MembershipCard() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { displayName, role, masjidName } = useMembership();
-  return (
-    <View style={styles.card}>
-      <Avatar name={displayName} />
+  const canSwitch = useAccount().memberships.length > 1;
+  const { openSwitcher } = useSwitcher();
+  const details = joinDetails(t(`common.roles.${role}`), masjidName);
+  const content = (
+    <>
+      {!isLargeText && <Avatar name={displayName} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color="onHero">
           {displayName}
         </AppText>
         <AppText variant="caption" color="onHeroMuted">
-          {joinDetails(t(`common.roles.${role}`), masjidName)}
+          {details}
         </AppText>
       </View>
-    </View>
+    </>
+  );
+  return canSwitch ? (
+    <PressableScale
+      label={[t('account.switcher.title'), displayName, details].join(', ')}
+      onPress={openSwitcher}
+      style={styles.card}
+    >
+      {content}
+      <Icon name="unfold-more-horizontal" color="onHero" />
+    </PressableScale>
+  ) : (
+    <View style={styles.card}>{content}</View>
   );
 }
 

@@ -6,16 +6,24 @@ import { BrandedPage } from '../../components/account/BrandedPage';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
-import { Card } from '../../components/common/Card';
+import { Card, RowGroup } from '../../components/common/Card';
 import { ErrorBanner } from '../../components/common/ErrorBanner';
-import { FormTextField } from '../../components/form/FormTextField';
+import {
+  EmailField,
+  ForgotPasswordButton,
+  getNextKeyProps,
+  PasswordField,
+} from '../../components/account/CredentialFields';
+import { IconBox } from '../../components/common/IconBox';
+import { ListRow } from '../../components/common/ListRow';
+import type { ScreenProps } from '../../types/navigation';
 import { useSignIn } from '../../hooks/useAuthentication';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useObservable } from '../../hooks/useObservable';
 import { vCredentials } from '../../services/generated/valibot.gen';
 import { useServices } from '../../store/ServicesContext';
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const isExpired =
     useObservable(useServices().auth.state).status === 'expired';
@@ -46,38 +54,31 @@ export function SignInScreen() {
           title={t('account.signIn.failed')}
           onRetry={submit}
         />
-        <FormTextField
+        <EmailField
           control={form.control}
           name="email"
-          label={t('account.email')}
-          placeholder={t('account.emailPlaceholder')}
-          icon="email-outline"
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoComplete="username"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
+          {...getNextKeyProps(() => form.setFocus('password'))}
         />
-        <FormTextField
+        <PasswordField
           control={form.control}
           name="password"
-          label={t('account.password')}
-          icon="lock-outline"
-          secureTextEntry
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoComplete="current-password"
-          enterKeyHint="go"
           onSubmitEditing={submit}
         />
+        <ForgotPasswordButton getEmail={() => form.getValues('email')} />
         <Button
           label={t('account.signIn.submit')}
           isBusy={isSubmitting}
           onPress={submit}
         />
       </Card>
+      <RowGroup>
+        <ListRow
+          title={t('account.signIn.newHere')}
+          subtitle={t('account.signIn.joinHint')}
+          leading={<IconBox icon="link-variant" />}
+          onPress={() => navigation.navigate('Join')}
+        />
+      </RowGroup>
     </BrandedPage>
   );
 }

@@ -1,0 +1,123 @@
+import { API_URL } from './support/addresses';
+import {
+  acceptInvite,
+  approveRegistration,
+  chooseOption,
+  createJoinUrl,
+  generateEmail,
+  openLink,
+  openSwitcher,
+  submitRegistration,
+} from './support/accounts';
+import { expect, test } from './support/fixtures';
+import { waitForMailedLink } from './support/mail';
+
+const PASSWORD = 'a new password';
+
+test('a masjid’s approved request lets its contact in as admin, once', async ({
+  phone,
+  page,
+}) => {
+  const email = generateEmail();
+  await page.goto(API_URL);
+  await submitRegistration(page, {
+    name: 'Masjid Al-Huda',
+    contactName: 'Salma Qureshi',
+    contactEmail: email,
+  });
+  await approveRegistration(email);
+  await phone.launchApp();
+
+  await acceptInvite(phone, { email, password: PASSWORD });
+
+  await phone.tapButton('Open menu');
+  await expect(phone.getText('Office · Masjid Al-Huda')).toBeVisible();
+  await openLink(phone, await waitForMailedLink(email));
+  await expect(phone.getText('This link has already been used')).toBeVisible();
+});
+
+test('a parent uses one join link for two children and a second class', async ({
+  phone,
+  demo,
+}) => {
+  const url = await createJoinUrl(demo.admin);
+  const waitingRequests = () =>
+    phone.getText('Waiting for the office to answer');
+  async function requestClass(className: string) {
+    await phone.tapButton('Class');
+    await chooseOption(phone, className);
+    await phone.tapButton('Send request');
+    await expect(phone.getText('Your requests')).toBeVisible();
+    await expect(phone.getText(className)).toBeVisible();
+  }
+  await phone.launchApp();
+
+  await phone.tapButton('New here?');
+  await phone.getField('Link or code').fill(url.slice(-12).toLowerCase());
+  await phone.tapButton('Next');
+  await phone.getField('Learner’s name').fill('Layla Noor');
+  await phone.getField('Email').fill(generateEmail());
+  await phone.getField('Password').fill(PASSWORD);
+  await requestClass('Hifz');
+
+  await openLink(phone, url.replace(API_URL, 'hudur:/'));
+  await phone.tapButton('Who is it for?');
+  await chooseOption(phone, 'Layla Noor');
+  await requestClass('Arabic 1');
+  await expect(waitingRequests()).toHaveCount(2);
+
+  await openLink(phone, url);
+  await phone.getField('Learner’s name').fill('Musa Noor');
+  await requestClass('Seerah');
+  await expect(waitingRequests()).toHaveCount(1);
+
+  await openSwitcher(phone);
+  await chooseOption(phone, 'Layla Noor');
+  await expect(waitingRequests()).toHaveCount(2);
+  await expect(phone.getText('Seerah')).toBeHidden();
+});
+
+test('a forgotten password is reset from the mailed link, also while someone else is signed in', async ({
+  phone,
+  school,
+}) => {
+  await phone.launchApp();
+  await phone.getField('Email').fill(school.teacher.email);
+  await phone.tapButton('Forgot password?');
+  await phone.tapButton('Send link');
+  await expect(phone.getText('Check your email')).toBeVisible();
+  await phone.tapButton('Close');
+  await phone.signIn(school.learner);
+
+  await openLink(phone, await waitForMailedLink(school.teacher.email));
+  await phone.getField('New password').fill(PASSWORD);
+  await phone.tapButton('Save');
+
+  await expect(phone.getText('Assalamu alaikum, Amina')).toBeVisible();
+  await phone.signOut();
+  await phone.signIn({ email: school.teacher.email, password: PASSWORD });
+});
+
+test('a user changes their name and password, and then deletes the account', async ({
+  phone,
+  school,
+}) => {
+  await phone.signIn(school.teacher);
+  await phone.openFromMenu('Settings');
+  await phone.tapButton('Amina Said');
+  await phone.tapButton('Change password');
+  await phone.getField('Current password').fill(school.teacher.password);
+  await phone.getField('New password').fill(PASSWORD);
+  await phone.tapButton('Save');
+  await phone.getField('Your name').fill('Amina Yusuf');
+  await phone.tapButton('Save');
+  await expect(phone.getButton('Amina Yusuf')).toBeVisible();
+
+  await phone.tapButton('Delete account');
+  await phone.getField('Password').fill(PASSWORD);
+  await phone.tapButton('Delete my account');
+
+  await expect(phone.getText('Welcome back')).toBeVisible();
+  await phone.submitSignIn({ email: school.teacher.email, password: PASSWORD });
+  await expect(phone.getText('Couldn’t sign you in')).toBeVisible();
+});

@@ -1,0 +1,49 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { usePasswordReset } from '../../hooks/useAuthentication';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { vPasswordReset } from '../../services/generated/valibot.gen';
+import { useToast } from '../../store/ToastContext';
+import { FormScreen } from '../form/FormScreen';
+import { NewPasswordField } from './CredentialFields';
+import { IntroCard } from './IntroCard';
+
+export function ResetPasswordForm({
+  code,
+  email,
+}: {
+  code: string;
+  email: string;
+}) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { resetPassword } = usePasswordReset();
+  const form = useForm({
+    resolver: valibotResolver(vPasswordReset),
+    defaultValues: { code, newPassword: '' },
+  });
+  const submission = useFormSubmission(form, async values => {
+    await resetPassword(values);
+    showToast(t('account.passwordChanged'));
+  });
+  return (
+    <FormScreen
+      title={t('account.changePassword')}
+      submission={submission}
+      submitButton={{ label: t('common.save') }}
+    >
+      <IntroCard
+        icon="lock-reset"
+        title={email}
+        message={t('account.otherPhonesSignedOut')}
+      />
+      <NewPasswordField
+        control={form.control}
+        name="newPassword"
+        onSubmitEditing={submission.submit}
+      />
+    </FormScreen>
+  );
+}

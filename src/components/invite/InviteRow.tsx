@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { spacing } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
+import { useInviteActions } from '../../hooks/useInvites';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { joinDetails } from '../../i18n/formatText';
+import type { Invite } from '../../services/generated';
+import { useDates } from '../../store/DatesContext';
+import { getLocalDate } from '../../utils/dates';
+import { ActionSheet } from '../common/ActionSheet';
+import { Avatar } from '../common/Avatar';
+import { IconButton } from '../common/IconButton';
+import { ListRow } from '../common/ListRow';
+import { Pill, type PillProps } from '../common/Pill';
+
+export function InviteRow({ invite }: { invite: Invite }) {
+  const { t } = useTranslation();
+  const { resendInvite, revokeInvite } = useInviteActions();
+  const { runAction, isBusy } = useAction();
+  const isOnline = useIsOnline();
+  const statusPill = useStatusPill(invite);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { displayName, email, role } = invite;
+  const path = { inviteId: invite.id };
+
+  const handleResend = () =>
+    runAction({
+      sendRequest: () => resendInvite({ path }),
+      successMessage: t('invite.sent'),
+    });
+  const handleRevoke = () =>
+    runAction({
+      confirmation: {
+        icon: 'email-remove-outline',
+        title: t('invite.revoke.title'),
+        message: t('invite.revoke.message', { email }),
+        confirmLabel: t('invite.revoke.action'),
+        isDestructive: true,
+      },
+      sendRequest: () => revokeInvite({ path }),
+      successMessage: t('invite.revoke.done'),
+    });
+
+  return (
+    <>
+      <ListRow
+        title={displayName}
+        subtitle={joinDetails(t(`common.roles.${role}`), email)}
+        leading={<Avatar name={displayName} />}
+        action={
+          <IconButton
+            icon="dots-vertical"
+            color="textMuted"
+            label={`${t('common.moreActions')}, ${displayName}`}
+            isDisabled={isBusy || !isOnline}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        }
+      >
+        <Pill
+          {...statusPill}
+          style={{ alignSelf: 'flex-start', marginTop: spacing.xs }}
+        />
+      </ListRow>
+      {isSheetOpen && (
+        <ActionSheet
+          title={displayName}
+          actions={[
+            {
+              icon: 'email-fast-outline',
+              label: t('invite.resend'),
+              description: t('invite.resendHint'),
+              onPress: handleResend,
+            },
+            {
+              icon: 'email-remove-outline',
+              label: t('invite.revoke.action'),
+              tone: 'danger',
+              onPress: handleRevoke,
+            },
+          ]}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function useStatusPill({
+  isUndeliverable,
+  isExpired,
+  expiresAt,
+}: Invite): PillProps {
+  const { t } = useTranslation();
+  const dates = useDates();
+  if (isUndeliverable) {
+    return {
+      tone: 'danger',
+      icon: 'alert-circle-outline',
+      label: t('invite.undeliverable'),
+    };
+  }
+  if (isExpired) {
+    return {
+      tone: 'warning',
+      icon: 'clock-alert-outline',
+      label: t('invite.expired'),
+    };
+  }
+  const date = dates.formatShortDate(getLocalDate(expiresAt, dates.timezone));
+  return { icon: 'clock-outline', label: t('invite.validUntil', { date }) };
+}
