@@ -18,6 +18,7 @@ export function useInvites() {
   const query = useInfiniteQuery({
     ...listInvitesInfiniteOptions(),
     ...cursorPaging,
+    select: undefined,
   });
   return joinPages(query);
 }
@@ -26,6 +27,7 @@ export function useJoinLinks() {
   const query = useInfiniteQuery({
     ...listJoinLinksInfiniteOptions(),
     ...cursorPaging,
+    select: undefined,
   });
   return joinPages(query);
 }
