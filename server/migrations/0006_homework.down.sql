@@ -1,1 +1,2 @@
+DROP VIEW homework_entries, homework_learners;
 DROP TABLE submission_photos, submissions, homework;

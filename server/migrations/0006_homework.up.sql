@@ -34,6 +34,7 @@ CREATE TABLE submissions (
     FOREIGN KEY (learner_id, masjid_id) REFERENCES memberships (id, masjid_id) ON DELETE CASCADE
 );
 CREATE INDEX ON submissions (learner_id);
+CREATE INDEX submissions_unmarked ON submissions (homework_id) WHERE returned_at IS NULL;
 
 CREATE TABLE submission_photos (
     masjid_id uuid NOT NULL,
@@ -45,3 +46,26 @@ CREATE TABLE submission_photos (
     FOREIGN KEY (file_key, masjid_id) REFERENCES files (key, masjid_id)
 );
 CREATE INDEX ON submission_photos (file_key);
+
+-- Who is expected to do a homework: those enrolled when it is due, or when it was set if that is later,
+-- and anyone with a submission. An erased learner is left out, because their submissions are deleted.
+CREATE VIEW homework_learners AS
+SELECT h.id AS homework_id, e.learner_id
+FROM homework h
+JOIN masjids j ON j.id = h.masjid_id
+JOIN enrolments e ON e.class_id = h.class_id AND e.status = 'approved'
+    AND (greatest(h.due_at, h.created_at) AT TIME ZONE j.timezone)::date BETWEEN e.starts_on AND coalesce(e.ends_on, 'infinity')
+JOIN memberships m ON m.id = e.learner_id AND m.display_name <> ''
+UNION
+SELECT s.homework_id, s.learner_id
+FROM submissions s;
+
+CREATE VIEW homework_entries AS
+SELECT
+    l.homework_id, l.learner_id, m.display_name, s.id AS submission_id, s.submitted_at, s.returned_at, s.mark,
+    coalesce(s.submitted_at > h.due_at, false)::boolean AS late,
+    coalesce(s.feedback <> '', false)::boolean AS has_feedback
+FROM homework_learners l
+JOIN homework h ON h.id = l.homework_id
+JOIN memberships m ON m.id = l.learner_id
+LEFT JOIN submissions s ON s.homework_id = l.homework_id AND s.learner_id = l.learner_id;

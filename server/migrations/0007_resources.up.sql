@@ -25,3 +25,11 @@ CREATE TABLE resource_versions (
     FOREIGN KEY (file_key, masjid_id) REFERENCES files (key, masjid_id)
 );
 CREATE INDEX ON resource_versions (file_key);
+
+CREATE VIEW resource_version_details AS
+SELECT
+    r.id AS resource_id, r.class_id, r.topic, r.title, r.kind, r.current_version,
+    v.version, v.uploaded_at, v.url, v.file_key, f.name AS file_name, f.mime, f.size_bytes
+FROM resources r
+JOIN resource_versions v ON v.resource_id = r.id
+LEFT JOIN files f ON f.key = v.file_key;
