@@ -55,16 +55,19 @@ ORDER BY s.id IS NOT NULL, s.returned_at DESC NULLS LAST,
 LIMIT 4;
 
 -- name: ListHomeworkProgress :many
+-- With a plain join in place of LATERAL, the prepared plan scans every submission.
 SELECT
-    h.id,
-    (SELECT count(*) FROM homework_learners l WHERE l.homework_id = h.id)::int AS learner_count,
-    count(s.id)::int AS submission_count,
-    (count(s.id) FILTER (WHERE s.returned_at IS NULL))::int AS unmarked_count,
-    (count(s.id) FILTER (WHERE s.submitted_at > h.due_at))::int AS late_count
+    h.id, counts.submission_count, counts.unmarked_count, counts.late_count,
+    (SELECT count(*) FROM homework_learners l WHERE l.homework_id = h.id)::int AS learner_count
 FROM homework h
-LEFT JOIN submissions s ON s.homework_id = h.id
-WHERE h.id = ANY(sqlc.arg(homework_ids)::uuid[])
-GROUP BY h.id;
+CROSS JOIN LATERAL (
+    SELECT
+        count(*)::int AS submission_count,
+        (count(*) FILTER (WHERE s.returned_at IS NULL))::int AS unmarked_count,
+        (count(*) FILTER (WHERE s.submitted_at > h.due_at))::int AS late_count
+    FROM submissions s WHERE s.homework_id = h.id
+) counts
+WHERE h.id = ANY(sqlc.arg(homework_ids)::uuid[]);
 
 -- name: ListHomeworkEntries :many
 SELECT * FROM homework_entries WHERE homework_id = @homework_id ORDER BY display_name, learner_id;

@@ -39,7 +39,12 @@ paths:
         default: { $ref: '#/components/responses/Failure' }
   /files/{key}:
     parameters:
-      - { name: key, in: path, required: true, schema: { type: string, format: uuid } }
+      - {
+          name: key,
+          in: path,
+          required: true,
+          schema: { type: string, format: uuid },
+        }
     get:
       operationId: getFileUrl
       tags: [file]

@@ -117,7 +117,12 @@ paths:
   /homework/{homeworkId}/learners/{learnerId}/result:
     parameters:
       - $ref: '#/components/parameters/HomeworkId'
-      - { name: learnerId, in: path, required: true, schema: { type: string, format: uuid } }
+      - {
+          name: learnerId,
+          in: path,
+          required: true,
+          schema: { type: string, format: uuid },
+        }
     put:
       operationId: returnSubmission
       tags: [homework]
@@ -136,7 +141,12 @@ paths:
         default: { $ref: '#/components/responses/Failure' }
   /submissions/{submissionId}:
     parameters:
-      - { name: submissionId, in: path, required: true, schema: { type: string, format: uuid } }
+      - {
+          name: submissionId,
+          in: path,
+          required: true,
+          schema: { type: string, format: uuid },
+        }
     get:
       operationId: getSubmission
       tags: [homework]
@@ -150,7 +160,13 @@ paths:
         default: { $ref: '#/components/responses/Failure' }
 components:
   parameters:
-    HomeworkId: { name: homeworkId, in: path, required: true, schema: { type: string, format: uuid } }
+    HomeworkId:
+      {
+        name: homeworkId,
+        in: path,
+        required: true,
+        schema: { type: string, format: uuid },
+      }
   schemas:
     NewHomework:
       type: object
@@ -231,7 +247,11 @@ components:
       properties:
         id: { type: string, format: uuid }
         status: { $ref: '#/components/schemas/SubmissionStatus' }
-        revision: { type: integer, description: Increases with each change by the learner. }
+        revision:
+          {
+            type: integer,
+            description: Increases with each change by the learner.,
+          }
         text: { type: string }
         photoKeys:
           type: array

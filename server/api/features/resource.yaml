@@ -83,7 +83,13 @@ paths:
         default: { $ref: '#/components/responses/Failure' }
 components:
   parameters:
-    ResourceId: { name: resourceId, in: path, required: true, schema: { type: string, format: uuid } }
+    ResourceId:
+      {
+        name: resourceId,
+        in: path,
+        required: true,
+        schema: { type: string, format: uuid },
+      }
   schemas:
     ResourceKind:
       type: string

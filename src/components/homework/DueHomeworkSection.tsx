@@ -1,3 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useClasses } from '../../hooks/useClasses';
+import { useDueHomework } from '../../hooks/useHomework';
+import { useMembership } from '../../store/AccountContext';
+import { RowGroup } from '../common/Card';
+import { IconBox } from '../common/IconBox';
+import { ListRow } from '../common/ListRow';
+import { SectionQuery } from '../home/SectionQuery';
+import { Section } from '../layout/Section';
+import { HomeworkRow } from './HomeworkRow';
+
 export function DueHomeworkSection() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useDueHomework();
+  const isStaff = useMembership().role !== 'learner';
+  if (useClasses().data?.length === 0) {
+    return null;
+  }
+  return (
+    <Section
+      title={t(isStaff ? 'homework.home.staffTitle' : 'homework.title')}
+      action={{
+        label: t('common.seeAll'),
+        onPress: () => navigation.navigate('HomeworkList'),
+      }}
+    >
+      <SectionQuery query={query}>
+        {({ items }) => (
+          <RowGroup>
+            {items.map(homework => (
+              <HomeworkRow
+                key={homework.id}
+                homework={homework}
+                showsClass={isStaff}
+              />
+            ))}
+            {items.length === 0 && (
+              <ListRow
+                title={t('homework.home.nothingDue')}
+                leading={<IconBox icon="check" tone="success" />}
+              />
+            )}
+          </RowGroup>
+        )}
+      </SectionQuery>
+    </Section>
+  );
 }

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useClasses } from '../../hooks/useClasses';
+import { useHomeworkList } from '../../hooks/useHomework';
+import { useMembership } from '../../store/AccountContext';
+import { useNow } from '../../store/DatesContext';
+import { SubmitButton } from '../form/SubmitButton';
+import { GroupedList } from '../layout/GroupedList';
+import { QueryContent } from '../layout/QueryContent';
+import { ScreenBody } from '../layout/Screen';
+import { HomeworkCard } from './HomeworkCard';
+import { HomeworkRow } from './HomeworkRow';
+import { HOMEWORK_ICON } from './homeworkStatus';
+import { isPastDue } from './useDueState';
+
+/** The open and past homework of one class, or of all the membership's classes. */
+export function HomeworkList({ classId }: { classId?: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const query = useHomeworkList(classId);
+  const isStaff = useMembership().role !== 'learner';
+  const hasActiveClass = useClasses().data?.some(
+    ({ id, isArchived }) => !isArchived && (!classId || id === classId),
+  );
+  const HomeworkItem = isStaff ? HomeworkCard : HomeworkRow;
+
+  return (
+    <ScreenBody
+      actionBar={
+        isStaff &&
+        hasActiveClass && (
+          <SubmitButton
+            icon="plus"
+            label={t('homework.set')}
+            onPress={() => navigation.navigate('HomeworkEditor', { classId })}
+          />
+        )
+      }
+    >
+      <QueryContent query={query}>
+        {items => (
+          <GroupedList
+            variant={isStaff ? 'cards' : 'rows'}
+            sections={[
+              {
+                title: t('homework.open'),
+                items: items.filter(({ dueAt }) => !isPastDue(dueAt, now)),
+              },
+              {
+                title: t('homework.past'),
+                items: items.filter(({ dueAt }) => isPastDue(dueAt, now)),
+              },
+            ]}
+            getKey={({ id }) => id}
+            renderItem={homework => (
+              <HomeworkItem homework={homework} showsClass={!classId} />
+            )}
+            emptyState={{
+              icon: HOMEWORK_ICON,
+              title: t('homework.empty.title'),
+              message: t(
+                isStaff ? 'homework.empty.staff' : 'homework.empty.learner',
+              ),
+            }}
+            onRefresh={query.refetch}
+            onEndReached={query.loadNextPage}
+          />
+        )}
+      </QueryContent>
+    </ScreenBody>
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAction } from '../../hooks/useAction';
+import { ActionSheet } from '../common/ActionSheet';
+import { IconButton } from '../common/IconButton';
+
+interface RecordActionsProps {
+  title: string;
+  editLabel: string;
+  /** Names what the deletion loses. */
+  deletionMessage: string;
+  onEdit: () => void;
+  deleteRecord: () => Promise<unknown>;
+}
+
+/** A header button that offers to edit the screen's record, or to delete it and go back. */
+export function RecordActions({
+  title,
+  editLabel,
+  deletionMessage,
+  onEdit,
+  deleteRecord,
+}: RecordActionsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { runAction, isBusy } = useAction();
+  const [isOpen, setIsOpen] = useState(false);
+
+  const confirmDeletion = () =>
+    runAction({
+      confirmation: {
+        icon: 'trash-can-outline',
+        title: t('homework.deletion.title', { title }),
+        message: deletionMessage,
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      },
+      sendRequest: deleteRecord,
+      successMessage: t('homework.deletion.done'),
+      onSuccess: () => navigation.goBack(),
+    });
+
+  return (
+    <>
+      <IconButton
+        icon="dots-vertical"
+        label={t('common.moreActions')}
+        isDisabled={isBusy}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ActionSheet
+          title={title}
+          actions={[
+            { icon: 'pencil-outline', label: editLabel, onPress: onEdit },
+            {
+              icon: 'trash-can-outline',
+              tone: 'danger',
+              label: t('common.delete'),
+              onPress: confirmDeletion,
+            },
+          ]}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
