@@ -104,6 +104,139 @@ paths:
                 $ref: '#/components/schemas/SessionList'
         default:
           $ref: '#/components/responses/Failure'
+  /notices:
+    get:
+      operationId: listNotices
+      tags:
+        - notice
+        - class
+      summary: Lists the notices that the caller may see, newest first.
+      parameters:
+        - name: classId
+          in: query
+          description: Selects one class's notices, without the masjid-wide ones.
+          schema:
+            type: string
+            format: uuid
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          description: A page of notices.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NoticePage'
+        default:
+          $ref: '#/components/responses/Failure'
+    post:
+      operationId: createNotice
+      tags:
+        - notice
+      summary: Posts a notice to a class that the caller teaches or, for an admin, to the whole masjid.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewNotice'
+      responses:
+        "201":
+          description: The notice.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notice'
+        default:
+          $ref: '#/components/responses/Failure'
+  /notices/{noticeId}:
+    parameters:
+      - name: noticeId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getNotice
+      tags:
+        - notice
+        - class
+      summary: Returns a notice with its whole text.
+      responses:
+        "200":
+          description: The notice.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notice'
+        default:
+          $ref: '#/components/responses/Failure'
+    put:
+      operationId: updateNotice
+      tags:
+        - notice
+      summary: Replaces a notice's text, for its author or an admin. It sends no notification.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoticeText'
+      responses:
+        "200":
+          description: The notice.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notice'
+        default:
+          $ref: '#/components/responses/Failure'
+    delete:
+      operationId: deleteNotice
+      tags:
+        - notice
+      summary: Deletes a notice, for its author or an admin.
+      responses:
+        "204":
+          description: The notice is deleted.
+        default:
+          $ref: '#/components/responses/Failure'
+  /notifications/availability:
+    get:
+      operationId: getNotificationAvailability
+      tags:
+        - notification
+      summary: Reports whether the operator has configured a push relay.
+      security:
+        - sessionToken: []
+      responses:
+        "200":
+          description: The availability.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationAvailability'
+        default:
+          $ref: '#/components/responses/Failure'
+  /notifications/device:
+    put:
+      operationId: registerDevice
+      tags:
+        - notification
+      summary: Replaces the device of the request's session token, and takes the device token from any other user.
+      security:
+        - sessionToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRegistration'
+      responses:
+        "204":
+          description: The device is registered until the session token is revoked.
+        default:
+          $ref: '#/components/responses/Failure'
   /classes/{classId}/sessions/{date}:
     parameters:
       - $ref: '#/components/parameters/ClassId'
@@ -509,6 +642,199 @@ components:
           type: integer
         excused:
           type: integer
+    LiveCredentials:
+      type: object
+      description: The app's first and only message on the websocket at /live.
+      required:
+        - token
+        - membershipId
+      properties:
+        token:
+          type: string
+        membershipId:
+          type: string
+          format: uuid
+    LiveMessage:
+      type: object
+      description: A message from the server on the websocket at /live.
+      required:
+        - changes
+      properties:
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/LiveChange'
+    LiveChange:
+      type: object
+      required:
+        - tag
+      properties:
+        tag:
+          type: string
+          description: The tag of the operations to refetch, or * for all of them.
+        classId:
+          type: string
+          format: uuid
+          x-go-type-skip-optional-pointer: true
+          x-omitzero: true
+    NoticeText:
+      type: object
+      required:
+        - title
+        - body
+      properties:
+        title:
+          $ref: '#/components/schemas/Name'
+        body:
+          $ref: '#/components/schemas/LongText'
+    NewNotice:
+      type: object
+      required:
+        - id
+        - title
+        - body
+      properties:
+        id:
+          type: string
+          format: uuid
+        classId:
+          type: string
+          format: uuid
+          description: Absent for a notice to the whole masjid.
+        title:
+          $ref: '#/components/schemas/Name'
+        body:
+          $ref: '#/components/schemas/LongText'
+    Notice:
+      type: object
+      required:
+        - id
+        - title
+        - body
+        - authorName
+        - postedAt
+        - canEdit
+      properties:
+        id:
+          type: string
+          format: uuid
+        classId:
+          type: string
+          format: uuid
+        className:
+          type: string
+          description: Absent for a notice to the whole masjid.
+        title:
+          type: string
+        body:
+          type: string
+        authorName:
+          type: string
+        postedAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+        canEdit:
+          type: boolean
+          description: Whether the caller may update and delete it.
+    NoticeSummary:
+      type: object
+      required:
+        - id
+        - title
+        - excerpt
+        - authorName
+        - postedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        className:
+          type: string
+          description: Absent for a notice to the whole masjid.
+        title:
+          type: string
+        excerpt:
+          type: string
+          description: The first 300 characters of the body.
+        authorName:
+          type: string
+        postedAt:
+          type: string
+          format: date-time
+    NoticePage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/NoticeSummary'
+        nextCursor:
+          type: string
+    NotificationAvailability:
+      type: object
+      required:
+        - isAvailable
+      properties:
+        isAvailable:
+          type: boolean
+    NotificationCategory:
+      type: string
+      enum:
+        - reminders
+        - homework
+        - notices
+        - quizzes
+    DevicePlatform:
+      type: string
+      enum:
+        - ios
+        - android
+    DeviceRegistration:
+      type: object
+      required:
+        - token
+        - platform
+        - categories
+      properties:
+        token:
+          type: string
+          description: The operating system's device token.
+          maxLength: 1000
+          pattern: ^[!-~]+$
+        platform:
+          $ref: '#/components/schemas/DevicePlatform'
+        categories:
+          type: array
+          maxItems: 4
+          items:
+            $ref: '#/components/schemas/NotificationCategory'
+    NotificationData:
+      type: object
+      description: What the app receives when a notification is tapped.
+      required:
+        - category
+        - membershipId
+        - recordId
+        - date
+      properties:
+        category:
+          $ref: '#/components/schemas/NotificationCategory'
+        membershipId:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+          description: The class, homework, notice or quiz.
+        date:
+          type: string
+          format: date
+          description: The date of sending, which for a reminder is the session's.
     Register:
       type: object
       required:

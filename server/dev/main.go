@@ -29,6 +29,9 @@ type config struct {
 	PublicURL string `env:"PUBLIC_URL"`
 	// IsTemporary selects a new database that is dropped on exit, in place of DATABASE_URL's.
 	IsTemporary bool `env:"TEMPORARY_DATABASE"`
+	// HasTemporaryJobQueue stops a second process from working the first one's jobs, whose mail would
+	// otherwise reach the wrong in-memory mailer.
+	HasTemporaryJobQueue bool `env:"TEMPORARY_JOB_QUEUE"`
 }
 
 func main() {
@@ -67,6 +70,13 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	if config.HasTemporaryJobQueue {
+		dropQueue, err := installTemporaryJobQueue(ctx, services)
+		if err != nil {
+			return err
+		}
+		defer dropQueue()
+	}
 	standIns := standin.Install(services, cmp.Or(config.PublicURL, "http://"+listener.Addr().String()), mediaDirectory)
 	standIns.Mailer.Output, standIns.Relay.Output = os.Stdout, os.Stdout
 	accounts, err := readAccounts()
@@ -80,7 +90,7 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	server.Handler = addDevRoutes(server.Handler, services, standIns, accounts)
+	server.Handler = addDevRoutes(addDatabaseRoute(server.Handler, db), services, standIns, accounts)
 	fmt.Println("API:", services.PublicURL)
 	printAccounts(accounts)
 	return server.Run(ctx, listener)

@@ -1,1 +1,1 @@
-DROP TABLE device_tokens, notices;
+DROP TABLE class_reminders, device_tokens, notices;

@@ -24,7 +24,7 @@ func (r *FakeRelay) Send(_ context.Context, notification push.Notification) erro
 	defer r.mutex.Unlock()
 	r.notifications = append(r.notifications, notification)
 	if r.Output != nil {
-		fmt.Fprintf(r.Output, "Push: %s: %s %v\n", notification.Title, notification.Body, notification.Data)
+		fmt.Fprintf(r.Output, "Push: %s: %s %+v\n", notification.Title, notification.Body, notification.Data)
 	}
 	return nil
 }

@@ -33,13 +33,16 @@ func (s *Server) StartBackground() {
 	s.t.Cleanup(func() { require.NoError(s.t, <-result) })
 }
 
-// WaitForJobs waits until no job is running or due by the clock. River checks for a scheduled job
-// that has become due only every five real seconds.
+// WaitForJobs waits until no job is running or due by the clock. It makes due jobs available itself,
+// because River's scheduler does so only every five real seconds.
 func (s *Server) WaitForJobs() {
 	s.t.Helper()
 	require.EventuallyWithT(s.t, func(t *assert.CollectT) {
+		_, err := s.DB.Pool.Exec(s.t.Context(),
+			`UPDATE river_job SET state = 'available' WHERE state IN ('scheduled', 'retryable') AND scheduled_at <= $1`, s.Now())
+		require.NoError(t, err)
 		var dueKinds []string
-		err := s.DB.Pool.QueryRow(s.t.Context(),
+		err = s.DB.Pool.QueryRow(s.t.Context(),
 			`SELECT array_agg(kind) FROM river_job WHERE finalized_at IS NULL AND scheduled_at <= $1`, s.Now()).Scan(&dueKinds)
 		require.NoError(t, err)
 		require.Empty(t, dueKinds, "log: %s", s.Log)

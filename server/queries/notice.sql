@@ -1,0 +1,30 @@
+-- name: ListNotices :many
+SELECT n.id, c.name AS class_name, n.title, left(n.body, 300)::text AS excerpt, author.display_name AS author_name, n.posted_at
+FROM notices n
+JOIN memberships author ON author.id = n.author_id
+LEFT JOIN classes c ON c.id = n.class_id
+WHERE n.masjid_id = @masjid_id
+    AND (n.class_id = ANY(sqlc.arg(class_ids)::uuid[]) OR (n.class_id IS NULL AND sqlc.arg(includes_masjid_wide)::boolean))
+    AND (n.posted_at, n.id) < (sqlc.arg(cursor_time)::timestamptz, sqlc.arg(cursor_id)::uuid)
+ORDER BY n.posted_at DESC, n.id DESC
+LIMIT sqlc.arg(row_limit)::int;
+
+-- name: GetNotice :one
+SELECT n.*, c.name AS class_name, author.display_name AS author_name
+FROM notices n
+JOIN memberships author ON author.id = n.author_id
+LEFT JOIN classes c ON c.id = n.class_id
+WHERE n.id = @id AND n.masjid_id = @masjid_id
+    AND (n.class_id = ANY(sqlc.arg(class_ids)::uuid[]) OR (n.class_id IS NULL AND sqlc.arg(includes_masjid_wide)::boolean));
+
+-- name: InsertNotice :execrows
+INSERT INTO notices (id, masjid_id, class_id, title, body, author_id, posted_at)
+VALUES (@id, @masjid_id, @class_id, @title, @body, @author_id, @posted_at)
+ON CONFLICT (id) DO NOTHING;
+
+-- name: UpdateNotice :exec
+UPDATE notices SET title = @title, body = @body, edited_at = sqlc.arg(now)::timestamptz
+WHERE id = @id AND (title <> @title OR body <> @body);
+
+-- name: DeleteNotice :exec
+DELETE FROM notices WHERE id = @id;
