@@ -1,3 +1,5 @@
 import type { Sockets } from '../../src/platform/sockets';
 
-export const browserSockets: Sockets = {};
+export const browserSockets: Sockets = {
+  openSocket: url => new WebSocket(url),
+};

@@ -3,6 +3,7 @@ import {
   expect,
   type Locator,
   type Page,
+  type WebSocketRoute,
 } from '@playwright/test';
 import { t } from 'i18next';
 
@@ -13,6 +14,9 @@ const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 /** Drives the preview as one phone. Its storage lasts across launches. */
 export class Phone {
   private currentPage: Page | undefined;
+  private isServerReachable = true;
+  /** The app's end of its live-update socket, once the server has accepted it. */
+  private socket: WebSocketRoute | undefined;
 
   constructor(
     readonly context: BrowserContext,
@@ -26,8 +30,15 @@ export class Phone {
     return this.currentPage;
   }
 
+  get isSocketConnected(): boolean {
+    return this.socket !== undefined;
+  }
+
   async launchApp(): Promise<void> {
     this.currentPage = await this.context.newPage();
+    await this.page.routeWebSocket(/\/live$/, socket =>
+      this.proxySocket(socket),
+    );
     const devTools = await this.context.newCDPSession(this.page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', {
       insets: SAFE_AREA_INSETS,
@@ -40,6 +51,7 @@ export class Phone {
     await this.page.goto('/metadata.json');
     await this.page.close();
     this.currentPage = undefined;
+    this.socket = undefined;
   }
 
   async restartApp(): Promise<void> {
@@ -83,10 +95,14 @@ export class Phone {
     await this.setDeviceFlag('isOffline', !isOnline);
   }
 
+  /** Sets whether requests and the live-update socket reach the server. */
   async setServerReachable(isReachable: boolean): Promise<void> {
+    this.isServerReachable = isReachable;
     await this.context.unroute(`${API_URL}/**`);
     if (!isReachable) {
       await this.context.route(`${API_URL}/**`, route => route.abort());
+      await this.socket?.close();
+      this.socket = undefined;
     }
   }
 
@@ -162,5 +178,23 @@ export class Phone {
   async pickDateTime(value: string): Promise<void> {
     await this.page.locator('input[type=date], input[type=time]').fill(value);
     await this.tapDialogButton(t('common.done'));
+  }
+
+  private proxySocket(socket: WebSocketRoute): void {
+    const server = socket.connectToServer();
+    server.onMessage(message => {
+      if (this.isServerReachable) {
+        this.socket = socket;
+        socket.send(message);
+      } else {
+        void socket.close();
+      }
+    });
+    socket.onClose(() => {
+      if (this.socket === socket) {
+        this.socket = undefined;
+      }
+      void server.close();
+    });
   }
 }

@@ -1,3 +1,3 @@
 import type { Sockets } from '../sockets';
 
-export const sockets: Sockets = {};
+export const sockets: Sockets = { openSocket: url => new WebSocket(url) };

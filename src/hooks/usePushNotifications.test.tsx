@@ -1,0 +1,52 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createFakePlatform } from '../../dev/fakes/fakePlatform';
+import { advanceTime, launchSignedIn } from '../../dev/fakes/launchApp';
+import { GET_REGISTER_ROUTE } from '../../dev/fakes/SeededServer';
+import {
+  type FakeUser,
+  quranClass,
+  TODAY,
+  users,
+} from '../../dev/fakes/seedData';
+import type { NotificationData } from '../services/generated';
+
+async function tapReminder(signedInUser: FakeUser, recipient = signedInUser) {
+  const platform = await createFakePlatform();
+  await launchSignedIn(platform, signedInUser);
+  const reminder: NotificationData = {
+    category: 'reminders',
+    membershipId: recipient.memberships[0].id,
+    recordId: quranClass.id,
+    date: TODAY,
+  };
+  act(() => platform.pushGateway.tappedMessage.set(reminder));
+  await advanceTime();
+  return platform;
+}
+
+test('a reminder opens a teacher’s register', async () => {
+  const { server } = await tapReminder(users.teacher);
+
+  expect(server.listRequests(GET_REGISTER_ROUTE)[0]?.route).toBe(
+    `GET /classes/${quranClass.id}/sessions/${TODAY}`,
+  );
+});
+
+test('a reminder opens a learner’s class', async () => {
+  await tapReminder(users.learner);
+
+  expect(
+    screen.getByRole('heading', { name: quranClass.name }),
+  ).toBeOnTheScreen();
+});
+
+test('another user’s notification is discarded', async () => {
+  const { pushGateway, server } = await tapReminder(
+    users.teacher,
+    users.otherTeacher,
+  );
+
+  expect(server.listRequests(GET_REGISTER_ROUTE)).toEqual([]);
+  expect(pushGateway.tappedMessage.get()).toBeUndefined();
+});
