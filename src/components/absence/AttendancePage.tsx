@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { spacing } from '../../constants/theme';
 import {
   useAbsenceReports,
   useLearnerAttendance,
@@ -14,9 +15,10 @@ import type {
 import { invalidateTags } from '../../services/queryClient';
 import { useMembership } from '../../store/AccountContext';
 import { isolatePhoneNumbers } from '../../utils/guardianContact';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { RowGroup } from '../common/Card';
-import { ListRow } from '../common/ListRow';
+import { Card } from '../common/Card';
+import { CardHeader } from '../common/CardHeader';
 import { SkeletonBlock } from '../common/Skeleton';
 import { SectionQuery } from '../home/SectionQuery';
 import { GroupedList } from '../layout/GroupedList';
@@ -101,15 +103,17 @@ function GuardianCard({ learner }: { learner: AttendanceLearner }) {
   const { t } = useTranslation();
   const contact = learner.guardianContact;
   return (
-    <RowGroup>
-      <ListRow
+    <Card style={{ gap: spacing.xs }}>
+      <CardHeader
         title={t('absence.guardian.title')}
-        subtitle={isolatePhoneNumbers(contact) || t('absence.guardian.none')}
         action={
           <GuardianContactButton name={learner.displayName} contact={contact} />
         }
       />
-    </RowGroup>
+      <AppText variant="caption" color="textMuted">
+        {isolatePhoneNumbers(contact) || t('absence.guardian.none')}
+      </AppText>
+    </Card>
   );
 }
 
