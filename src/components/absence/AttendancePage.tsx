@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { spacing } from '../../constants/theme';
 import {
   useAbsenceReports,
   useLearnerAttendance,
@@ -103,7 +102,7 @@ function GuardianCard({ learner }: { learner: AttendanceLearner }) {
   const { t } = useTranslation();
   const contact = learner.guardianContact;
   return (
-    <Card style={{ gap: spacing.xs }}>
+    <Card>
       <CardHeader
         title={t('absence.guardian.title')}
         action={
