@@ -1,4 +1,3 @@
-import { API_URL } from './support/addresses';
 import {
   acceptInvite,
   approveRegistration,
@@ -9,6 +8,7 @@ import {
   openSwitcher,
   submitRegistration,
 } from './support/accounts';
+import { API_URL } from './support/addresses';
 import { expect, test } from './support/fixtures';
 import { waitForMailedLink } from './support/mail';
 

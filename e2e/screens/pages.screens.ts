@@ -1,9 +1,9 @@
-import { API_URL } from '../support/addresses';
 import {
   approveRegistration,
   generateEmail,
   submitRegistration,
 } from '../support/accounts';
+import { API_URL } from '../support/addresses';
 import { test } from '../support/fixtures';
 import { waitForMail, waitForMailedLink } from '../support/mail';
 

@@ -1,19 +1,19 @@
 import { useMemo } from 'react';
 
 import { useLanguageSync } from '../hooks/useLanguageSync';
-import { SuspendedScreen } from '../screens/auth/SuspendedScreen';
-import { SwitcherProvider } from '../store/SwitcherContext';
-import { IncomingLinkProvider } from './IncomingLinks';
 import { useObservable } from '../hooks/useObservable';
 import { useAutomaticOfflineRefresh } from '../hooks/useOfflineRefresh';
+import { SuspendedScreen } from '../screens/auth/SuspendedScreen';
 import type { SignedInState } from '../services/AuthService';
 import type { Membership } from '../services/generated';
 import { AccountContext, MembershipContext } from '../store/AccountContext';
 import { DatesProvider } from '../store/DatesContext';
 import { RegisterSyncProvider } from '../store/RegisterSyncContext';
 import { useServices } from '../store/ServicesContext';
+import { SwitcherProvider } from '../store/SwitcherContext';
 import { AppDrawer } from './AppDrawer';
 import { AppStack } from './AppStack';
+import { IncomingLinkProvider } from './IncomingLinks';
 import { MembershipEffects } from './MembershipEffects';
 import { getRoleRoutes } from './routes';
 import { noMembershipScreens, signedOutScreens } from './routes/account';

@@ -116,7 +116,7 @@ func TestChangePassword_InvalidatesResetLinks(t *testing.T) {
 
 func TestVerifyPassword_SharesTheRateLimitOfSigningIn(t *testing.T) {
 	f := newFixture(t)
-	failSignIn(f.server, f.Teacher.Email, 10)
+	failSignInTenTimes(f.server, f.Teacher.Email)
 
 	response := f.server.Send(f.Teacher, http.MethodPost, "/me/password-check", api.PasswordConfirmation{Password: f.Teacher.Password})
 

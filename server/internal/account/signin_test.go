@@ -19,8 +19,8 @@ func signIn(server *testserver.Server, email, password string) testserver.Respon
 	return server.Send(testserver.SignedOut, http.MethodPost, "/auth/login", api.Credentials{Email: email, Password: password})
 }
 
-func failSignIn(server *testserver.Server, email string, attemptCount int) {
-	for range attemptCount {
+func failSignInTenTimes(server *testserver.Server, email string) {
+	for range 10 {
 		signIn(server, email, "incorrect").RequireStatus(http.StatusUnauthorized)
 	}
 }
@@ -80,7 +80,7 @@ func TestSignIn_IsRateLimitedAfterTenFailures(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	teacher := server.CreateSchool(2).Teacher
-	failSignIn(server, teacher.Email, 10)
+	failSignInTenTimes(server, teacher.Email)
 
 	signIn(server, teacher.Email, teacher.Password).RequireError(http.StatusTooManyRequests, "rate_limited")
 }
@@ -89,7 +89,7 @@ func TestSignIn_RateLimitEndsAfterFifteenMinutes(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	teacher := server.CreateSchool(2).Teacher
-	failSignIn(server, teacher.Email, 10)
+	failSignInTenTimes(server, teacher.Email)
 
 	server.Clock.Advance(15 * time.Minute)
 
@@ -100,7 +100,7 @@ func TestSignIn_FailuresFromOneAddressDoNotBlockAnother(t *testing.T) {
 	t.Parallel()
 	server, serverAtOtherAddress := testserver.New(t), testserver.New(t)
 	teacher := server.CreateSchool(2).Teacher
-	failSignIn(serverAtOtherAddress, teacher.Email, 10)
+	failSignInTenTimes(serverAtOtherAddress, teacher.Email)
 
 	signIn(server, teacher.Email, teacher.Password).RequireStatus(http.StatusOK)
 }

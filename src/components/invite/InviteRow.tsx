@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useInviteActions } from '../../hooks/useInvites';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { joinDetails } from '../../i18n/formatText';
 import type { Invite } from '../../services/generated';
 import { useDates } from '../../store/DatesContext';
 import { getLocalDate } from '../../utils/dates';
@@ -47,7 +47,7 @@ export function InviteRow({ invite }: { invite: Invite }) {
     <>
       <ListRow
         title={displayName}
-        subtitle={joinDetails(t(`common.roles.${role}`), email)}
+        subtitle={email}
         leading={<Avatar name={displayName} />}
         action={
           <IconButton
@@ -59,10 +59,10 @@ export function InviteRow({ invite }: { invite: Invite }) {
           />
         }
       >
-        <Pill
-          {...statusPill}
-          style={{ alignSelf: 'flex-start', marginTop: spacing.xs }}
-        />
+        <View style={styles.pills}>
+          <Pill tone="neutral" label={t(`common.roles.${role}`)} />
+          <Pill {...statusPill} />
+        </View>
       </ListRow>
       {isSheetOpen && (
         <ActionSheet
@@ -112,3 +112,12 @@ function useStatusPill({
   const date = dates.formatShortDate(getLocalDate(expiresAt, dates.timezone));
   return { icon: 'clock-outline', label: t('invite.validUntil', { date }) };
 }
+
+const styles = StyleSheet.create({
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginTop: spacing.xs,
+  },
+});

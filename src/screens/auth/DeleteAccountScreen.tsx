@@ -6,6 +6,7 @@ import {
   ForgotPasswordButton,
   PasswordField,
 } from '../../components/account/CredentialFields';
+import { IntroCard } from '../../components/account/IntroCard';
 import { MembershipList } from '../../components/account/MembershipList';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
@@ -36,7 +37,6 @@ export function DeleteAccountScreen() {
   return (
     <FormScreen
       title={t('account.deletion.action')}
-      subtitle={email}
       submission={submission}
       submitButton={{
         label: t('account.deletion.submit'),
@@ -44,8 +44,7 @@ export function DeleteAccountScreen() {
         variant: 'danger',
       }}
     >
-      <Banner
-        isInset
+      <IntroCard
         tone="danger"
         icon="alert-outline"
         title={t('account.deletion.warningTitle')}
@@ -64,9 +63,11 @@ export function DeleteAccountScreen() {
           <MembershipList />
         </Section>
       )}
-      <AppText variant="caption" color="textMuted">
-        {t('account.deletion.marksStay')}
-      </AppText>
+      {memberships.some(({ role }) => role === 'learner') && (
+        <AppText variant="caption" color="textMuted">
+          {t('account.deletion.marksStay')}
+        </AppText>
+      )}
       <PasswordField
         control={form.control}
         name="password"

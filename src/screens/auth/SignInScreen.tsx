@@ -3,25 +3,25 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { BrandedPage } from '../../components/account/BrandedPage';
-import { AppText } from '../../components/common/AppText';
-import { Banner } from '../../components/common/Banner';
-import { Button } from '../../components/common/Button';
-import { Card, RowGroup } from '../../components/common/Card';
-import { ErrorBanner } from '../../components/common/ErrorBanner';
 import {
   EmailField,
   ForgotPasswordButton,
   getNextKeyProps,
   PasswordField,
 } from '../../components/account/CredentialFields';
+import { AppText } from '../../components/common/AppText';
+import { Banner } from '../../components/common/Banner';
+import { Button } from '../../components/common/Button';
+import { Card, RowGroup } from '../../components/common/Card';
+import { ErrorBanner } from '../../components/common/ErrorBanner';
 import { IconBox } from '../../components/common/IconBox';
 import { ListRow } from '../../components/common/ListRow';
-import type { ScreenProps } from '../../types/navigation';
 import { useSignIn } from '../../hooks/useAuthentication';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useObservable } from '../../hooks/useObservable';
 import { vCredentials } from '../../services/generated/valibot.gen';
 import { useServices } from '../../store/ServicesContext';
+import type { ScreenProps } from '../../types/navigation';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@
   --on-fill: #ffffff;
   --hero-start: #4338ca;
   --hero-end: #7c3aed;
-  --hero-direction: to right;
+  --inline-end: right;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -36,7 +36,7 @@
 }
 
 :root[dir='rtl'] {
-  --hero-direction: to left;
+  --inline-end: left;
 }
 * {
   box-sizing: border-box;
@@ -56,7 +56,7 @@ header {
   padding: 40px 8px 68px;
   border-radius: 0 0 24px 24px;
   background:
-    linear-gradient(var(--hero-direction), var(--hero-start), transparent),
+    linear-gradient(to var(--inline-end), var(--hero-start), transparent),
     url(star.svg) var(--hero-end);
   color: #ffffff;
 }
@@ -127,6 +127,19 @@ select {
   border-color: var(--border-strong);
   background: var(--surface);
   color: var(--text);
+}
+select {
+  appearance: none;
+  background: url(chevron.svg) no-repeat var(--inline-end) 12px center
+    var(--surface);
+}
+section svg {
+  align-self: center;
+  color: var(--primary);
+}
+section:has(svg) {
+  padding-block: 24px;
+  text-align: center;
 }
 :focus-visible {
   outline: 2px solid var(--primary);
