@@ -67,5 +67,5 @@ export function StepBody({
 // `Columns` would stack the buttons under large text, and leave little room for the list.
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  button: { flexGrow: 1, minWidth: '40%' },
+  button: { flexGrow: 1, minWidth: '47.5%' },
 });
