@@ -25,7 +25,5 @@ SELECT
 FROM masjids j
 WHERE j.id = @masjid_id;
 
--- name: UpdateMasjidSettings :execrows
--- Authentication converts to the time zone in SQL, so one that PostgreSQL lacks would fail every request.
-UPDATE masjids j SET name = @name, timezone = @timezone
-WHERE j.id = @id AND EXISTS (SELECT FROM pg_catalog.pg_timezone_names z WHERE z.name = @timezone);
+-- name: UpdateMasjidSettings :exec
+UPDATE masjids SET name = @name, timezone = @timezone WHERE id = @id;

@@ -30,3 +30,6 @@ CROSS JOIN LATERAL (
     FROM (SELECT e.status FROM effective_marks e WHERE e.class_id = s.class_id AND e.date = s.date OFFSET 0) m
 ) counts
 WHERE s.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND s.date >= @from_date AND s.date <= @to_date;
+
+-- name: HasTimezone :one
+SELECT EXISTS (SELECT FROM pg_catalog.pg_timezone_names z WHERE z.name = @name::text);

@@ -295,7 +295,10 @@ components:
         kind: { $ref: '#/components/schemas/AbsenceReportKind' }
         fromDate: { type: string, format: date }
         toDate: { type: string, format: date }
-        reason: { type: string, maxLength: 2000, pattern: '\S' }
+        reason:
+          type: string
+          maxLength: 2000
+          pattern: '[^\s\u000B\u0085\u00A0\u1680\u2000-\u200A\u2028\u2029\u202F\u205F\u3000\uFEFF]'
     AbsenceReport:
       type: object
       description: A teacher receives neither reason nor reviewerNote.

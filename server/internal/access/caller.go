@@ -76,6 +76,14 @@ func (c *Caller) RequireClassStaff(classID uuid.UUID) error {
 	return nil
 }
 
+// RequireClassAdmin guards an admin's action on a class, or on the whole masjid if classID is nil.
+func (c *Caller) RequireClassAdmin(classID *uuid.UUID) error {
+	if classID != nil && !c.CanSeeClass(*classID) {
+		return api.ErrNotFound
+	}
+	return c.RequireAdmin()
+}
+
 // RequireAdmin returns a 403 unless the caller is an admin. Check a record's visibility first.
 func (c *Caller) RequireAdmin() error {
 	if c.Role != api.RoleAdmin {

@@ -35,11 +35,7 @@ func (h Handler) GetAccount(ctx context.Context, _ api.GetAccountRequestObject) 
 func (h Handler) UpdateAccount(ctx context.Context, request api.UpdateAccountRequestObject) (api.UpdateAccountResponseObject, error) {
 	change := query.UpdateUserParams{ID: access.GetCaller(ctx).UserID, UILanguage: (*string)(request.Body.UILanguage)}
 	if request.Body.DisplayName != nil {
-		displayName, err := parseName("displayName", *request.Body.DisplayName)
-		if err != nil {
-			return nil, err
-		}
-		change.DisplayName = &displayName
+		change.DisplayName = new(strings.TrimSpace(*request.Body.DisplayName))
 	}
 	user, err := h.DB.UpdateUser(ctx, change)
 	if err != nil {
@@ -62,15 +58,6 @@ func (h Handler) publishMemberChange(ctx context.Context, masjidID, membershipID
 	for _, tag := range []string{"member", "class", "register"} {
 		h.PublishChange(ctx, live.Change{MasjidID: masjidID, Tag: tag, Audience: live.AudienceStaff, MembershipID: membershipID})
 	}
-}
-
-// parseName refuses a name of Unicode spaces, which the schema's pattern accepts.
-func parseName(field, text string) (string, error) {
-	name := strings.TrimSpace(text)
-	if name == "" {
-		return "", api.NewFieldError(field, "required", field+" is blank")
-	}
-	return name, nil
 }
 
 func (h Handler) loadAccount(ctx context.Context, user query.User) (api.Account, error) {

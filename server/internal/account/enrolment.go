@@ -43,16 +43,7 @@ func (h Handler) planEnrolment(ctx context.Context, link applink.Link, draft *ap
 	if draft == nil {
 		return joinPlan{}, api.NewFieldError("enrolment", "required", "enrolment is required with the code of a join link")
 	}
-	// Anyone with the link chooses these ids, and the office's app rejects a response with a malformed one.
-	for field, id := range map[string]uuid.UUID{"enrolment.id": draft.ID, "enrolment.learnerId": draft.LearnerID} {
-		if id.Version() != 4 || id.Variant() != uuid.RFC4122 {
-			return joinPlan{}, api.NewFieldError(field, "invalid", field+" is not a version 4 UUID")
-		}
-	}
-	displayName, err := parseName("enrolment.displayName", draft.DisplayName)
-	if err != nil {
-		return joinPlan{}, err
-	}
+	displayName := strings.TrimSpace(draft.DisplayName)
 	preview, err := h.previewJoinLink(ctx, link)
 	if err != nil {
 		return joinPlan{}, err

@@ -119,7 +119,7 @@ func TestJoin_RequiresAnEnrolmentWithAJoinLink(t *testing.T) {
 func TestJoin_RefusesAnIDThatIsNotARandomUUID(t *testing.T) {
 	f := newFixture(t)
 	credentials := f.newEnrolmentCredentials("Idris")
-	credentials.Enrolment.LearnerID = uuid.Nil
+	credentials.Enrolment.LearnerID = uuid.MustParse("11111111-1111-0111-0111-111111111111")
 
 	f.sendJoin(credentials).RequireFieldError("enrolment.learnerId", "invalid")
 }
@@ -127,7 +127,7 @@ func TestJoin_RefusesAnIDThatIsNotARandomUUID(t *testing.T) {
 func TestJoin_RefusesANameOfUnicodeSpaces(t *testing.T) {
 	f := newFixture(t)
 
-	f.sendJoin(f.newEnrolmentCredentials("\u00a0")).RequireFieldError("enrolment.displayName", "required")
+	f.sendJoin(f.newEnrolmentCredentials("\u00a0")).RequireFieldError("enrolment.displayName", "invalid")
 }
 
 func TestJoin_AllowsThreeHundredRequestsFromOneAddress(t *testing.T) {

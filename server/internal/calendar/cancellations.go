@@ -43,10 +43,7 @@ func (h Handler) ListCancellations(ctx context.Context, request api.ListCancella
 // CreateCancellation cancels one class or every class. A retry with the same id returns the first one.
 func (h Handler) CreateCancellation(ctx context.Context, request api.CreateCancellationRequestObject) (api.CreateCancellationResponseObject, error) {
 	caller, body := access.GetCaller(ctx), request.Body
-	if body.ClassID != nil && !caller.CanSeeClass(*body.ClassID) {
-		return nil, api.ErrNotFound
-	}
-	if err := caller.RequireAdmin(); err != nil {
+	if err := caller.RequireClassAdmin(body.ClassID); err != nil {
 		return nil, err
 	}
 	dates := schedule.DateRange{From: body.FromDate.Time, To: body.ToDate.Time}

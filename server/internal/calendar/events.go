@@ -98,10 +98,6 @@ func (h Handler) requireEventAdmin(ctx context.Context, caller *access.Caller, e
 }
 
 func validateEventPeriod(startsAt, endsAt time.Time) error {
-	// An offset can move a valid timestamp into a UTC year that RFC 3339 cannot express in a response.
-	if startsAt.UTC().Year() < 1 || endsAt.UTC().Year() > 9999 {
-		return api.NewFieldError("endsAt", "invalid", "startsAt or endsAt is outside the years 1 to 9999")
-	}
 	return schedule.DateRange{From: startsAt, To: endsAt}.Validate("endsAt")
 }
 

@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 
 	"hudur.app/server/internal/access"
-	"hudur.app/server/internal/api"
 	"hudur.app/server/internal/database"
 	"hudur.app/server/internal/database/query"
 	"hudur.app/server/internal/live"
@@ -16,17 +15,10 @@ import (
 
 type lockedClass struct{ archivedOn *time.Time }
 
-func requireClassAdmin(caller *access.Caller, classID uuid.UUID) error {
-	if !caller.CanSeeClass(classID) {
-		return api.ErrNotFound
-	}
-	return caller.RequireAdmin()
-}
-
 // changeClass runs an admin's applyChange in a transaction that locks classID, and publishes the change.
 func (h Handler) changeClass(ctx context.Context, classID uuid.UUID, applyChange func(database.Tx, lockedClass) error) error {
 	caller := access.GetCaller(ctx)
-	if err := requireClassAdmin(caller, classID); err != nil {
+	if err := caller.RequireClassAdmin(&classID); err != nil {
 		return err
 	}
 	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) error {

@@ -17,7 +17,7 @@ import (
 // GetClassSettings returns what an admin can edit in a class.
 func (h Handler) GetClassSettings(ctx context.Context, request api.GetClassSettingsRequestObject) (api.GetClassSettingsResponseObject, error) {
 	caller := access.GetCaller(ctx)
-	if err := requireClassAdmin(caller, request.ClassID); err != nil {
+	if err := caller.RequireClassAdmin(&request.ClassID); err != nil {
 		return nil, err
 	}
 	class, err := h.DB.GetClassSettings(ctx, request.ClassID)
@@ -100,10 +100,6 @@ func (h Handler) DeleteClassSchedule(ctx context.Context, request api.DeleteClas
 // saveSettings stores input, and returns the teachers who gained or lost the class.
 func saveSettings(ctx context.Context, tx database.Tx, classID uuid.UUID, input api.ClassInput) ([]uuid.UUID, error) {
 	caller := access.GetCaller(ctx)
-	name, err := api.TrimName("name", input.Name)
-	if err != nil {
-		return nil, err
-	}
 	staffIDs, err := tx.LockAssignableStaff(ctx, query.LockAssignableStaffParams{MasjidID: caller.MasjidID, TeacherIDs: input.TeacherIds})
 	if err != nil {
 		return nil, fmt.Errorf("lock assignable staff: %w", err)
@@ -111,7 +107,7 @@ func saveSettings(ctx context.Context, tx database.Tx, classID uuid.UUID, input 
 	if len(staffIDs) != len(input.TeacherIds) {
 		return nil, api.ErrNotFound
 	}
-	if err := tx.UpdateClass(ctx, query.UpdateClassParams{ID: classID, Name: name, Room: strings.TrimSpace(input.Room)}); err != nil {
+	if err := tx.UpdateClass(ctx, query.UpdateClassParams{ID: classID, Name: strings.TrimSpace(input.Name), Room: strings.TrimSpace(input.Room)}); err != nil {
 		return nil, fmt.Errorf("set name and room: %w", err)
 	}
 	err = tx.SetClassSchedule(ctx, query.SetClassScheduleParams{

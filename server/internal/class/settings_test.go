@@ -97,7 +97,7 @@ func TestUpdateClass_RefusesABlankName(t *testing.T) {
 	input := buildInput("2027-01-09", sunday)
 	input.Name = "\u00a0"
 
-	newSessionFixture(t, saturday).sendToClass(http.MethodPut, "", input).RequireFieldError("name", "required")
+	newSessionFixture(t, saturday).sendToClass(http.MethodPut, "", input).RequireFieldError("name", "invalid")
 }
 
 func TestUpdateClass_ReplacesATeacherWithAnInvitedOne(t *testing.T) {

@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -21,11 +20,8 @@ import (
 // CreateInvite invites a person whom the masjid has no record of.
 func (h Handler) CreateInvite(ctx context.Context, request api.CreateInviteRequestObject) (api.CreateInviteResponseObject, error) {
 	caller, draft := access.GetCaller(ctx), request.Body
-	if err := requireClassAdmin(caller, draft.ClassID); err != nil {
+	if err := caller.RequireClassAdmin(draft.ClassID); err != nil {
 		return nil, err
-	}
-	if strings.TrimSpace(draft.DisplayName) == "" {
-		return nil, api.NewFieldError("displayName", "required", "displayName is blank")
 	}
 	invite := applink.Invite{
 		ID: draft.ID, MasjidID: caller.MasjidID, Email: draft.Email, ClassID: draft.ClassID, Role: draft.Role, DisplayName: draft.DisplayName,

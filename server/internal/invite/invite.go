@@ -104,11 +104,3 @@ func parseAdminPage(caller *access.Caller, cursorText *string) (query.ListOpenIn
 	cursor, err := api.ParseCursor(cursorText)
 	return query.ListOpenInvitesParams{MasjidID: caller.MasjidID, CursorTime: cursor.Time, CursorID: cursor.ID, RowLimit: api.PageSize + 1}, err
 }
-
-// requireClassAdmin guards an admin's request whose classID is optional.
-func requireClassAdmin(caller *access.Caller, classID *uuid.UUID) error {
-	if classID != nil && !caller.CanSeeClass(*classID) {
-		return api.ErrNotFound
-	}
-	return caller.RequireAdmin()
-}

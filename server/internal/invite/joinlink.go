@@ -35,7 +35,7 @@ func (h Handler) ListJoinLinks(ctx context.Context, request api.ListJoinLinksReq
 // CreateJoinLink creates a link for one class or for all of them.
 func (h Handler) CreateJoinLink(ctx context.Context, request api.CreateJoinLinkRequestObject) (api.CreateJoinLinkResponseObject, error) {
 	caller, draft := access.GetCaller(ctx), request.Body
-	if err := requireClassAdmin(caller, draft.ClassID); err != nil {
+	if err := caller.RequireClassAdmin(draft.ClassID); err != nil {
 		return nil, err
 	}
 	err := h.DB.InsertJoinLink(ctx, query.InsertJoinLinkParams{

@@ -57,13 +57,10 @@ func (h Handler) CreateLearner(ctx context.Context, request api.CreateLearnerReq
 	if err := caller.RequireAdmin(); err != nil {
 		return nil, err
 	}
-	displayName, err := api.TrimName("displayName", body.DisplayName)
-	if err != nil {
-		return nil, err
-	}
-	err = h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
+	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
 		insertedCount, err := tx.InsertLearnerIfMissing(ctx, query.InsertLearnerIfMissingParams{
-			ID: body.ID, MasjidID: caller.MasjidID, DisplayName: displayName, GuardianContact: strings.TrimSpace(body.GuardianContact), Now: caller.Now,
+			ID: body.ID, MasjidID: caller.MasjidID, Now: caller.Now,
+			DisplayName: strings.TrimSpace(body.DisplayName), GuardianContact: strings.TrimSpace(body.GuardianContact),
 		})
 		if err != nil {
 			return err
@@ -87,12 +84,8 @@ func (h Handler) CreateLearner(ctx context.Context, request api.CreateLearnerReq
 // UpdateMember sets a member's name and guardian contact.
 func (h Handler) UpdateMember(ctx context.Context, request api.UpdateMemberRequestObject) (api.UpdateMemberResponseObject, error) {
 	err := h.changeMember(ctx, request.MemberID, anyRole, func(tx database.Tx) error {
-		displayName, err := api.TrimName("displayName", request.Body.DisplayName)
-		if err != nil {
-			return err
-		}
 		return tx.UpdateMemberDetails(ctx, query.UpdateMemberDetailsParams{
-			ID: request.MemberID, DisplayName: displayName, GuardianContact: strings.TrimSpace(request.Body.GuardianContact),
+			ID: request.MemberID, DisplayName: strings.TrimSpace(request.Body.DisplayName), GuardianContact: strings.TrimSpace(request.Body.GuardianContact),
 		})
 	})
 	return api.UpdateMember204Response{}, err

@@ -4,6 +4,7 @@ package office
 import (
 	"context"
 	"fmt"
+	"strings"
 
 	"hudur.app/server/internal/access"
 	"hudur.app/server/internal/api"
@@ -12,8 +13,6 @@ import (
 	"hudur.app/server/internal/live"
 	"hudur.app/server/internal/schedule"
 )
-
-var errUnknownTimezone = api.NewFieldError("timezone", "invalid", "timezone is not a known IANA time zone")
 
 // Handler implements the operations of api/features/office.yaml.
 type Handler struct{ *backend.Services }
@@ -49,19 +48,14 @@ func (h Handler) UpdateMasjid(ctx context.Context, request api.UpdateMasjidReque
 	if err := caller.RequireAdmin(); err != nil {
 		return nil, err
 	}
-	name, err := api.TrimName("name", request.Body.Name)
-	if err != nil {
+	if err := schedule.ValidateTimezone(ctx, h.DB.Queries, request.Body.Timezone); err != nil {
 		return nil, err
 	}
-	if _, err := schedule.LoadLocation(request.Body.Timezone); err != nil {
-		return nil, errUnknownTimezone
-	}
-	updatedCount, err := h.DB.UpdateMasjidSettings(ctx, query.UpdateMasjidSettingsParams{ID: caller.MasjidID, Name: name, Timezone: request.Body.Timezone})
+	err := h.DB.UpdateMasjidSettings(ctx, query.UpdateMasjidSettingsParams{
+		ID: caller.MasjidID, Name: strings.TrimSpace(request.Body.Name), Timezone: request.Body.Timezone,
+	})
 	if err != nil {
 		return nil, fmt.Errorf("update masjid settings: %w", err)
-	}
-	if updatedCount == 0 {
-		return nil, errUnknownTimezone
 	}
 	for _, tag := range []string{"account", "class"} {
 		h.PublishChange(ctx, live.Change{MasjidID: caller.MasjidID, Tag: tag, Audience: live.AudienceMembers})

@@ -41,7 +41,7 @@ func (h pageHandler) submitRegistration(w http.ResponseWriter, r *http.Request) 
 	// A body that is too large or too slow leaves every field empty, and so invalid.
 	r.Body = http.MaxBytesReader(w, r.Body, maxFormBytes)
 	_ = http.NewResponseController(w).SetReadDeadline(time.Now().Add(formReadTimeout)) //nolint:forbidigo // Sockets use real time.
-	form := parseRegistrationForm(r)
+	form := h.parseRegistrationForm(r)
 	if len(form.InvalidFields) > 0 {
 		h.renderPage(w, r, http.StatusUnprocessableEntity, "registration.html", form)
 		return
@@ -55,7 +55,7 @@ func (h pageHandler) submitRegistration(w http.ResponseWriter, r *http.Request) 
 	h.renderPage(w, r, http.StatusOK, "message.html", "received")
 }
 
-func parseRegistrationForm(r *http.Request) registrationForm {
+func (h pageHandler) parseRegistrationForm(r *http.Request) registrationForm {
 	invalidFields := map[string]bool{}
 	readField := func(name string, isValid func(string) bool) string {
 		value := strings.TrimSpace(r.PostFormValue(name))
@@ -69,7 +69,7 @@ func parseRegistrationForm(r *http.Request) registrationForm {
 		ContactName:   readField("contactName", isValidName),
 		ContactEmail:  readField("contactEmail", isValidEmail),
 		Language:      readField("language", func(code string) bool { return api.Language(code).Valid() }),
-		Timezone:      readField("timezone", isValidTimezone),
+		Timezone:      readField("timezone", func(name string) bool { return schedule.ValidateTimezone(r.Context(), h.DB.Queries, name) == nil }),
 		InvalidFields: invalidFields,
 	}
 }
@@ -101,9 +101,4 @@ func isValidName(name string) bool {
 func isValidEmail(text string) bool {
 	_, isValid := mail.ParseAddress(text)
 	return isValid
-}
-
-func isValidTimezone(name string) bool {
-	_, err := schedule.LoadLocation(name)
-	return err == nil
 }

@@ -9,16 +9,11 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/go-chi/chi/v5"
-	"github.com/google/uuid"
 
 	"hudur.app/server/internal/api"
 )
 
 var errMalformedRequest = api.NewRuleError("invalid_input", "the request does not match the operation's schema")
-
-func init() {
-	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
-}
 
 // validateRequest checks parameters and body against the operation's schemas.
 func (p pipeline) validateRequest(next http.Handler) http.Handler {

@@ -2,28 +2,7 @@
 // A date is a time.Time at midnight UTC.
 package schedule
 
-import (
-	"fmt"
-	"sync"
-	"time"
-	_ "time/tzdata" // The binary must not depend on the host's time zone files.
-)
-
-// locations caches time.LoadLocation, which parses the zone's data on every call.
-var locations sync.Map
-
-// LoadLocation returns the IANA time zone called name.
-func LoadLocation(name string) (*time.Location, error) {
-	if cached, ok := locations.Load(name); ok {
-		return cached.(*time.Location), nil
-	}
-	location, err := time.LoadLocation(name)
-	if err != nil || name == "" || name == "Local" {
-		return nil, fmt.Errorf("%q is not an IANA time zone", name)
-	}
-	locations.Store(name, location)
-	return location, nil
-}
+import "time"
 
 // GetLocalDate returns the date of instant in location.
 func GetLocalDate(instant time.Time, location *time.Location) time.Time {
