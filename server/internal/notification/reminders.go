@@ -20,7 +20,7 @@ import (
 const (
 	// eventClassReminder has a row of class_reminders as its subject.
 	eventClassReminder  jobs.Event = "class_reminder"
-	reminderLeadMinutes            = 60
+	reminderLeadMinutes jobs.Event = 60
 )
 
 // enqueueReminders runs a fixed number of queries for each time zone, however many masjids it has.
