@@ -105,6 +105,26 @@ test('the draft survives a file that is no photo, a failed upload and a restart'
   });
 });
 
+test('a learner changes their answer and keeps its photo', async ({
+  phone,
+  school,
+}) => {
+  const homeworkId = await setHomework(school, 2);
+  await phone.signIn(school.learner);
+  await draftAnswerWithPhoto(phone, 'First answer');
+  await submitDraft(phone);
+  const { photoKeys } = await getOwnSubmission(school.learner, homeworkId);
+
+  await phone.tapButton('Change my work');
+  await phone.getField('Your answer').fill('Second answer');
+  await submitDraft(phone);
+
+  expect(await getOwnSubmission(school.learner, homeworkId)).toMatchObject({
+    text: 'Second answer',
+    photoKeys,
+  });
+});
+
 test('Return moves to the next submission, and the learner reads the result', async ({
   phone,
   school,

@@ -4,7 +4,7 @@ import { expect, test } from '../support/fixtures';
 import { HOMEWORK_TITLE, setHomework } from '../support/homework';
 import { addPhoto, drawCameraPhoto, openClassTab } from '../support/media';
 
-const DEMO_TITLE = 'Surah al-Mulk, verses 1–10';
+const DEMO_TITLE = 'Surah al-Mulk, 1–10';
 
 test('a teacher’s homework', async ({ phone, demo, capture }) => {
   await phone.signIn(demo.teacher);
@@ -102,6 +102,11 @@ test('a learner’s homework', async ({ phone, demo, capture }) => {
   await phone.tapButton(t('common.tryAgain'));
   await expect(phone.getButton(t('homework.handIn.change'))).toBeVisible();
   await capture('homework-handed-in');
+  await phone.tapButton(t('homework.handIn.change'));
+  await phone.tapButton(t('homework.handIn.discard'));
+  await capture('homework-discard-changes');
+  await phone.tapDialogButton(t('common.discard'));
+  await expect(phone.getButton(t('homework.handIn.change'))).toBeVisible();
 });
 
 test('the states of handing in', async ({ phone, school, capture }) => {

@@ -59,6 +59,9 @@ test('a learner’s resources', async ({ phone, demo, capture }) => {
   await openClassTab(phone, t('resource.title'));
   await phone.tapButton('Listen and repeat');
   await capture('resource-link-learner');
+  await phone.tapButton(t('common.back'));
+  await phone.tapButton('How to set out your page');
+  await capture('resource-photo-learner');
   await phone.setOnline(false);
   await capture('resource-offline');
 });

@@ -52,7 +52,7 @@ export async function drawCameraPhoto(
       for (let x = 0; x < size.width; x += size.width / 12) {
         context.fillRect(x, 0, size.width / 150, size.height);
       }
-      return canvas.toDataURL('image/jpeg', 0.95);
+      return canvas.toDataURL('image/jpeg', 0.96);
     },
     { width, height: width * 0.75 },
   );

@@ -5,6 +5,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
+import { isAccessError } from '../services/apiErrors';
 import {
   getSubmission,
   type HomeworkEntry,
@@ -22,7 +23,6 @@ import {
   submitHomeworkMutation,
   updateHomeworkMutation,
 } from '../services/generated/@tanstack/react-query.gen';
-import { isAccessError } from '../services/apiErrors';
 import { cursorPaging, joinPages } from './paging';
 
 /** Returns the homework of one class, or of all the membership's classes. */
@@ -30,6 +30,7 @@ export function useHomeworkList(classId?: string) {
   const query = useInfiniteQuery({
     ...listHomeworkInfiniteOptions({ query: { classId } }),
     ...cursorPaging,
+    select: undefined,
   });
   return joinPages(query);
 }

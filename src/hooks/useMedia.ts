@@ -10,6 +10,11 @@ import {
 import { buildUploadOptions } from '../services/uploads';
 import { usePlatform } from '../store/ServicesContext';
 
+/** A signed URL lasts 15 minutes. */
+const URL_REUSE_DURATION_MS = 10 * 60_000;
+/** The server deletes an upload that is not attached within a day. */
+const KEY_REUSE_DURATION_MS = 60 * 60_000;
+
 /** A photo on the server, where `id` is its file key, or of a draft, where `id` is its name on the phone. */
 export interface PhotoReference {
   storage: 'server' | 'draft';
@@ -34,6 +39,7 @@ export function usePhotoUri({ storage, id }: PhotoReference) {
       storage === 'server'
         ? fetchSignedUrl(id)
         : (await photos.readDraftPhoto(id)).uri,
+    staleTime: URL_REUSE_DURATION_MS,
     gcTime: 0,
   });
   const hasLoadFailed = failedUpdateTime === dataUpdatedAt;
@@ -48,18 +54,24 @@ export function usePhotoUri({ storage, id }: PhotoReference) {
 /** Returns a function that uploads a file and resolves to its key. A retry with the same `id` reuses the key. */
 export function useUpload(operation: typeof uploadFile | typeof uploadPhoto) {
   const { files } = usePlatform();
-  const [keysById] = useState(() => new Map<string, string>());
+  const [uploadsById] = useState(
+    () => new Map<string, { key: string; expiresAt: number }>(),
+  );
   return async (
     id: string,
     file: LocalFile,
     onProgress: (fraction: number) => void,
   ): Promise<string> => {
-    const key =
-      keysById.get(id) ??
-      (await operation(await buildUploadOptions(files, file, onProgress))).data
-        .key;
-    keysById.set(id, key);
+    let upload = uploadsById.get(id);
+    if (!upload || upload.expiresAt < Date.now()) {
+      onProgress(0);
+      const { data } = await operation(
+        await buildUploadOptions(files, file, onProgress),
+      );
+      upload = { key: data.key, expiresAt: Date.now() + KEY_REUSE_DURATION_MS };
+      uploadsById.set(id, upload);
+    }
     onProgress(1);
-    return key;
+    return upload.key;
   };
 }

@@ -32,7 +32,13 @@ export function useSaveResource(edit: ResourceEdit) {
 
   async function saveResource({ title, topic, file, url }: ResourceValues) {
     const source = file
-      ? { fileKey: await uploadOnce(file.uri, file, setUploadFraction) }
+      ? {
+          fileKey: await uploadOnce(
+            JSON.stringify(file),
+            file,
+            setUploadFraction,
+          ),
+        }
       : { url };
     switch (edit.mode) {
       case 'create':

@@ -61,7 +61,6 @@ export function useSubmissionForm(homework: Homework, onSubmitted: () => void) {
 
   async function uploadPhotos(photos: PhotoReference[]): Promise<string[]> {
     const photoKeys: string[] = [];
-    setUploadFraction(0);
     for (const [index, { storage, id }] of photos.entries()) {
       const showProgress = (fraction: number) =>
         setUploadFraction((index + fraction) / photos.length);

@@ -29,7 +29,7 @@ var homeworkFeedback = []string{
 
 func seedHomework(_ context.Context, demo *Demo) {
 	for _, plan := range []homeworkPlan{
-		{demo.Quran, 0, "Surah al-Mulk, verses 1–10", "Copy the verses neatly and underline each ghunnah. Hand in a photo of your page.", "ss-rsrsr-s-r", ""},
+		{demo.Quran, 0, "Surah al-Mulk, 1–10", "Copy the verses neatly and underline each ghunnah. Hand in a photo of your page.", "ss-rsrsr-s-r", ""},
 		{demo.Quran, 4, "Rules of noon sakinah", "Name the four rules, and say in your own words what each one means.", "---s---s",
 			"Izhar is saying it clearly, idgham is merging it, iqlab is turning it into a meem, and ikhfa is hiding it."},
 		{demo.Quran, -5, "Copy the letters of qalqalah", "Write each of the five letters ten times.", "rrlrpprrrprr", ""},

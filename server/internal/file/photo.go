@@ -12,6 +12,7 @@ import (
 	"mime"
 	"os"
 	"path"
+	"runtime"
 	"strings"
 
 	"github.com/kovidgoyal/imaging"
@@ -25,7 +26,7 @@ const maxPhotoEdgePixels = 2000
 var (
 	errNotAPhoto = api.NewFieldError("file", "not_a_photo", "the file's bytes are not a valid JPEG or PNG image")
 
-	// decodeSemaphore bounds memory: one photo takes up to 30 MB while it is decoded and rotated.
+	// decodeSemaphore bounds memory: one photo takes from 5 to 60 MB while it is decoded and rotated.
 	decodeSemaphore = semaphore.NewWeighted(1)
 
 	photoDecoders = map[string]struct {
@@ -55,6 +56,7 @@ func normalizePhoto(ctx context.Context, file api.StoredFile, content *os.File) 
 		return api.StoredFile{}, fmt.Errorf("wait to decode photo: %w", err)
 	}
 	defer decodeSemaphore.Release(1)
+	defer runtime.GC() // Otherwise the heap grows to hold the next photo beside this one.
 
 	original, err := os.ReadFile(content.Name())
 	if err != nil {

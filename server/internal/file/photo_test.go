@@ -93,9 +93,9 @@ func TestUploadPhoto_Over2MBIsRefusedWithTheLimit(t *testing.T) {
 func TestUploadPhoto_HugeDeclaredSizeIsRefusedBeforeDecoding(t *testing.T) {
 	fixture := newFileFixture(t)
 	data := encodeMarkedPhoto(64, 32)
-	frameHeader := data[bytes.Index(data, []byte{0xff, 0xc0}):]
+	_, frameHeader, _ := bytes.Cut(data, []byte{0xff, 0xc0})
+	binary.BigEndian.PutUint16(frameHeader[3:], 30000)
 	binary.BigEndian.PutUint16(frameHeader[5:], 30000)
-	binary.BigEndian.PutUint16(frameHeader[7:], 30000)
 
 	fieldError := fixture.uploadFile("/photos", "page.jpg", data).RequireFieldError("file", "photo_edge_too_long")
 

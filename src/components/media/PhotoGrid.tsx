@@ -56,11 +56,11 @@ export function PhotoGrid({ photos, onRemove, lastCell }: PhotoGridProps) {
   );
 }
 
-function Thumbnail({ photo }: { photo: PhotoReference }) {
+/** Fills its parent, which must centre its children. */
+export function Thumbnail({ photo }: { photo: PhotoReference }) {
   const { data: uri, error, reportLoadError } = usePhotoUri(photo);
   return uri ? (
     <Image
-      alt=""
       source={{ uri, cacheKey: photo.id }}
       cachePolicy="memory"
       onError={reportLoadError}

@@ -39,11 +39,10 @@ export function FileField({ form, uploadFraction }: FileFieldProps) {
       if (pickedFile) {
         const options = { shouldDirty: true, shouldValidate: true };
         form.setValue('file', pickedFile, options);
-        form.setValue(
-          'title',
-          form.getValues('title') || removeExtension(pickedFile.name),
-          options,
-        );
+        const title = form.getValues('title');
+        if (!title || title === removeExtension(file?.name ?? '')) {
+          form.setValue('title', removeExtension(pickedFile.name), options);
+        }
       }
     } catch {
       form.setError('file', { message: t('resource.editor.unreadable') });

@@ -13,6 +13,7 @@ import { CardHeader } from '../common/CardHeader';
 import { ListRow } from '../common/ListRow';
 import { OfflineNote } from '../form/SubmitButton';
 import { Columns } from '../layout/Columns';
+import { ResourceCover } from './ResourceCover';
 import { ResourceIcon } from './ResourceIcon';
 import { formatFileSize } from './resourceTypes';
 
@@ -25,12 +26,12 @@ function useVersionRowProps({
   const { t } = useTranslation();
   const dates = useDates();
   return {
-    title: file?.name ?? url,
+    title: file?.name ?? url.replace(/^https?:\/\//, ''),
     subtitle: joinDetails(
       dates.formatInstant(uploadedAt),
       file && formatFileSize(t, file.sizeBytes),
     ),
-    leading: <ResourceIcon mime={file?.mime} />,
+
     pill: { label: t('resource.version', { number: version }) },
   };
 }
@@ -47,6 +48,7 @@ export function CurrentVersionCard({
   const rowProps = useVersionRowProps(resource.current);
   return (
     <Card>
+      <ResourceCover file={resource.current.file} />
       <AppText variant="title" role="heading">
         {resource.title}
       </AppText>
@@ -72,6 +74,7 @@ export function EarlierVersionRow({ version }: { version: ResourceVersion }) {
   return (
     <ListRow
       {...rowProps}
+      leading={<ResourceIcon mime={version.file?.mime} />}
       pill={{ ...pill, tone: 'neutral' }}
       onPress={onPress}
     />

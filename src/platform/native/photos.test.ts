@@ -48,11 +48,9 @@ function mockImage(width: number, height: number, encodedSizes: number[]) {
 
 describe('pickPhotos', () => {
   test('returns no more photos than maxCount', async () => {
-    jest
-      .mocked(launchImageLibrary)
-      .mockResolvedValue({
-        assets: [{ uri: 'a' }, { uri: 'b' }, { uri: 'c' }],
-      });
+    jest.mocked(launchImageLibrary).mockResolvedValue({
+      assets: [{ uri: 'a' }, { uri: 'b' }, { uri: 'c' }],
+    });
 
     expect(await photos.pickPhotos('library', 2)).toEqual({ uris: ['a', 'b'] });
   });

@@ -61,7 +61,7 @@ function FullPhoto({ photo, label }: { photo: PhotoReference; label: string }) {
         <ZoomableView>
           <Image
             accessible
-            alt={label}
+            accessibilityLabel={label}
             source={{ uri, cacheKey: photo.id }}
             cachePolicy="memory"
             contentFit="contain"

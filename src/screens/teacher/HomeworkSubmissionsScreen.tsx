@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { EntryRow } from '../../components/homework/EntryRow';
-import { RecordActions } from '../../components/homework/RecordActions';
 import {
   DetailSkeleton,
   InstructionsCard,
 } from '../../components/homework/InstructionsCard';
+import { RecordActions } from '../../components/homework/RecordActions';
 import { GroupedList } from '../../components/layout/GroupedList';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
