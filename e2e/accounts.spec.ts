@@ -1,13 +1,4 @@
-import {
-  acceptInvite,
-  approveRegistration,
-  chooseOption,
-  createJoinUrl,
-  generateEmail,
-  openLink,
-  openSwitcher,
-  submitRegistration,
-} from './support/accounts';
+import { acceptInvite, approveRegistration, createJoinUrl, generateEmail, openLink, openSwitcher, submitRegistration } from './support/accounts';
 import { API_URL } from './support/addresses';
 import { expect, test } from './support/fixtures';
 import { waitForMailedLink } from './support/mail';
@@ -45,7 +36,7 @@ test('a parent uses one join link for two children and a second class', async ({
     phone.getText('Waiting for the office to answer');
   async function requestClass(className: string) {
     await phone.tapButton('Class');
-    await chooseOption(phone, className);
+    await phone.tapChoice(className);
     await phone.tapButton('Send request');
     await expect(phone.getText('Your requests')).toBeVisible();
     await expect(phone.getText(className)).toBeVisible();
@@ -62,7 +53,7 @@ test('a parent uses one join link for two children and a second class', async ({
 
   await openLink(phone, url.replace(API_URL, 'hudur:/'));
   await phone.tapButton('Who is it for?');
-  await chooseOption(phone, 'Layla Noor');
+  await phone.tapChoice('Layla Noor');
   await requestClass('Arabic 1');
   await expect(waitingRequests()).toHaveCount(2);
 
@@ -72,7 +63,7 @@ test('a parent uses one join link for two children and a second class', async ({
   await expect(waitingRequests()).toHaveCount(1);
 
   await openSwitcher(phone);
-  await chooseOption(phone, 'Layla Noor');
+  await phone.tapChoice('Layla Noor');
   await expect(waitingRequests()).toHaveCount(2);
   await expect(phone.getText('Seerah')).toBeHidden();
 });

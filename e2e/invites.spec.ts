@@ -1,12 +1,7 @@
-import {
-  acceptInvite,
-  chooseOption,
-  generateEmail,
-  openFromOffice,
-  openLink,
-} from './support/accounts';
+import { acceptInvite, generateEmail, openLink } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { waitForMail } from './support/mail';
+import { openFromOffice } from './support/office';
 
 test('a teacher who is invited to a class and reminded can take its register', async ({
   phone,
@@ -19,7 +14,7 @@ test('a teacher who is invited to a class and reminded can take its register', a
   await phone.getField('Name').fill('Fatima Noor');
   await phone.getField('Email').fill(email);
   await phone.tapButton('Class (optional)');
-  await chooseOption(phone, 'Qur’an 2');
+  await phone.tapChoice('Qur’an 2');
   await phone.tapButton('Send invitation');
   await phone.tapButton('More actions, Fatima Noor');
   await phone.tapButton('Send again');
@@ -37,7 +32,7 @@ test('a shared join link says so once it is withdrawn', async ({
   school,
 }) => {
   await phone.signIn(school.admin);
-  await openFromOffice(phone, 'Join links');
+  await openFromOffice(phone, 'JoinLinks');
   await phone.tapButton('New join link');
   await phone.tapButton('Create link');
   await phone.tapButton('Share');

@@ -1,12 +1,7 @@
 import { getAccount, listClassMembers } from '../src/services/generated';
 import { addDays } from '../src/utils/dates';
 import { expect, test } from './support/fixtures';
-import {
-  createEmptyMasjid,
-  openMembers,
-  openMembersTab,
-  tapChoice,
-} from './support/office';
+import { createEmptyMasjid, openMembersTab, openFromOffice } from './support/office';
 import { getMarkButton } from './support/register';
 import { actAs, createSchool, getToday } from './support/server';
 
@@ -17,7 +12,7 @@ test('the checklist leads an empty masjid to its first register', async ({
   await phone.tapButton('Create a class');
   await phone.getField('Class name').fill('Hifz');
   for (const weekday of ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun']) {
-    await tapChoice(phone, weekday);
+    await phone.tapChoice(weekday);
   }
   await phone.tapButton('Save');
   await expect(phone.getText('1 of 4')).toBeVisible();
@@ -48,8 +43,8 @@ test('several learners leave a class on a later date', async ({
   await phone.signIn(school.admin);
   await openMembersTab(phone, 'Qur’an 2');
   await phone.tapButton('Select');
-  await tapChoice(phone, 'Adam Nielsen');
-  await tapChoice(phone, 'Bilal Ahmed');
+  await phone.tapChoice('Adam Nielsen');
+  await phone.tapChoice('Bilal Ahmed');
   await phone.tapButton('Take out');
   const lastDate = addDays(getToday(), 6);
   await phone.tapButton('Off the register from');
@@ -80,7 +75,7 @@ test('a place request is attached to an existing learner', async ({
   await expect(phone.getText('Naima Nasser')).toHaveCount(0);
 
   await phone.tapButton('Back');
-  await openMembers(phone);
+  await openFromOffice(phone, 'Members');
   await phone.getField('Search by name').fill('nasser naima');
   await phone.tapButton('Naima Nasser');
   await expect(phone.getButton('Detach login')).toBeVisible();
@@ -90,7 +85,7 @@ test('a learner beyond the first page is reached by scrolling, and erased', asyn
   phone,
 }) => {
   await phone.signIn((await createSchool(43)).admin);
-  await openMembers(phone);
+  await openFromOffice(phone, 'Members');
   await phone.getButton('Adam Nielsen').hover();
   await expect(async () => {
     await phone.page.mouse.wheel(0, 1500);
@@ -112,7 +107,7 @@ test('a new name and time zone apply at once', async ({ phone, school }) => {
   await phone.getField('Masjid name').fill('Masjid Quba');
   await phone.tapButton('Time zone');
   await phone.getField('City').fill('kara');
-  await tapChoice(phone, 'Karachi');
+  await phone.tapChoice('Karachi');
   await phone.tapButton('Save');
   await phone.openFromMenu('Home');
 

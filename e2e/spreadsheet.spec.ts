@@ -4,16 +4,8 @@ import { API_URL } from './support/addresses';
 import { expect, test } from './support/fixtures';
 import { markFromOffice } from './support/register';
 import { actAs, getToday, type School } from './support/server';
-import {
-  chooseOption,
-  confirmImport,
-  openExport,
-  openImport,
-  pasteImportRows,
-  pickImportFile,
-  shareExport,
-  toggleSaturday,
-} from './support/spreadsheet';
+import { confirmImport, pasteImportRows, pickImportFile, shareExport, toggleSaturday } from './support/spreadsheet';
+import { openFromOffice } from './support/office';
 
 async function fetchLearnerCounts(school: School) {
   const { data } = await listClasses(actAs(school.admin));
@@ -32,7 +24,7 @@ test('acceptance 9: 30 days of attendance are offered in the share sheet as CSV'
     addDays(getToday(), index - 29),
   );
   await Promise.all(dates.map(date => markFromOffice(school, 'late', date)));
-  await openExport(phone);
+  await openFromOffice(phone, 'Export');
 
   const { name, lines } = await shareExport(phone);
 
@@ -48,8 +40,8 @@ test('a failed export shares nothing, and the next one works', async ({
 }) => {
   let downloadCount = 0;
   phone.page.on('download', () => (downloadCount += 1));
-  await openExport(phone);
-  await chooseOption(phone, 'Learners');
+  await openFromOffice(phone, 'Export');
+  await phone.tapChoice('Learners');
   await phone.refuseRequests('/exports/**', 500, 'internal');
 
   await phone.tapButton('Export and share');
@@ -67,14 +59,14 @@ test('a file fills an existing and a new class, and a second import of it adds n
 }) => {
   const file =
     "Elever 2027;;\r\nNavn;Hold;Telefon\r\nÅse Møller;QUR'AN 2;0001\r\nÅse Møller;Hifz;\r\nزينب علي;Hifz;0002\r\n;;";
-  await openImport(phone);
+  await openFromOffice(phone, 'ImportLearners');
   await pickImportFile(phone, file);
   await phone.tapButton('Next');
   await toggleSaturday(phone);
   await phone.tapButton('Next');
   await expect(phone.getButton('Import')).toBeDisabled();
   await phone.tapButton('Åse Møller, Row 4 · Hifz');
-  await chooseOption(phone, 'This is the same learner');
+  await phone.tapChoice('This is the same learner');
   await confirmImport(phone);
   expect(await fetchLearnerCounts(school)).toEqual({ 'Qur’an 2': 13, Hifz: 2 });
 
@@ -90,11 +82,11 @@ test('pasted names join a chosen class once, although the first response is lost
   phone,
   school,
 }) => {
-  await openImport(phone);
+  await openFromOffice(phone, 'ImportLearners');
   await pasteImportRows(phone, 'Khan, Aisha\nAli, Omar');
   await phone.tapButton('Next');
   await phone.tapButton('No class given');
-  await chooseOption(phone, 'Qur’an 2');
+  await phone.tapChoice('Qur’an 2');
   await phone.tapButton('Next');
   await expect(phone.getText('Khan, Aisha')).toBeVisible();
   await phone.context.route(
@@ -111,13 +103,13 @@ test('pasted names join a chosen class once, although the first response is lost
 });
 
 test('the admin corrects the header and a column', async ({ phone }) => {
-  await openImport(phone);
+  await openFromOffice(phone, 'ImportLearners');
   await pasteImportRows(phone, 'Who\tShoe size\nLejla Begić\tEU 33');
 
   await phone.tapButton('First learner');
-  await chooseOption(phone, 'Row 2');
+  await phone.tapChoice('Row 2');
   await phone.tapButton('Shoe size');
-  await chooseOption(phone, 'Not imported');
+  await phone.tapChoice('Not imported');
   await phone.getField('Class for these learners').fill('quran 2');
   await phone.tapButton('Next');
   await phone.tapButton('Next');

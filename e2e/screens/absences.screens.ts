@@ -11,7 +11,7 @@ test('a teacher follows up absences', async ({ phone, demo, capture }) => {
   await capture('absences-home-teacher');
   await phone.openFromMenu(t('absence.title'));
   await phone.tapButton(t('absence.overview.filter'));
-  await phone.page.getByRole('radio', { name: 'Qur’an 2' }).click();
+  await phone.tapChoice('Qur’an 2');
   await capture('absences-overview-class');
   await phone.tapButton('Omar Rahman');
   await capture('absences-learner');

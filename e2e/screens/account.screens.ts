@@ -1,13 +1,7 @@
 import { t } from 'i18next';
 
 import type { Account, Membership } from '../../src/services/generated';
-import {
-  chooseOption,
-  createInviteUrl,
-  createJoinUrl,
-  openLink,
-  openSwitcher,
-} from '../support/accounts';
+import { createInviteUrl, createJoinUrl, openLink, openSwitcher } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { expect, test } from '../support/fixtures';
 import { waitForMailedLink } from '../support/mail';
@@ -53,7 +47,7 @@ test('joining with a link', async ({ phone, demo, capture }) => {
   await capture('join-form');
   await phone.tapButton(t('join.class'));
   await capture('join-form-classes');
-  await chooseOption(phone, 'Seerah');
+  await phone.tapChoice('Seerah');
   await phone.getField(t('account.email')).fill(demo.parent.email);
   await phone.getField(t('account.password')).fill('not her password');
   await phone.tapButton(t('join.enrolment.submit'));
@@ -129,7 +123,7 @@ test('switching, suspension and no membership', async ({
   await phone.tapButton(t('join.invite.submit'));
   await openSwitcher(phone);
   await capture('membership-switcher');
-  await chooseOption(phone, school.admin.displayName);
+  await phone.tapChoice(school.admin.displayName);
   await capture('membership-switcher-password');
   await phone.getField(t('account.password')).fill(school.admin.password);
   await phone.tapDialogButton(t('account.switcher.submit'));

@@ -1,11 +1,11 @@
 import { t } from 'i18next';
 
-import { openFromOffice } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { openFromOffice } from '../support/office';
 
 test('invites and join links', async ({ phone, demo, capture }) => {
   await phone.signIn(demo.admin);
-  await openFromOffice(phone, t('invite.title'));
+  await openFromOffice(phone, 'Invites');
   await capture('invites');
   await phone.tapButton(`${t('common.moreActions')}, Fatima Noor`);
   await capture('invites-actions');
@@ -25,7 +25,7 @@ test('invites and join links', async ({ phone, demo, capture }) => {
 
 test('a masjid’s first invite', async ({ phone, school, capture }) => {
   await phone.signIn(school.admin);
-  await openFromOffice(phone, t('invite.links.title'));
+  await openFromOffice(phone, 'JoinLinks');
   await capture('invite-links-empty');
   await phone.tapButton(t('common.back'));
   await phone.tapButton(t('invite.title'));

@@ -42,7 +42,7 @@ test('writing a notice', async ({ phone, school, capture }) => {
     );
   await phone.tapButton(t('notice.fields.audience'));
   await capture('notice-editor-audience');
-  await phone.page.getByRole('radio', { name: 'Qur’an 2' }).click();
+  await phone.tapChoice('Qur’an 2');
   await phone.setServerReachable(false);
   await phone.tapButton(t('notice.post'));
   await capture('notice-editor-error');

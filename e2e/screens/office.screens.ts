@@ -3,12 +3,7 @@ import { t } from 'i18next';
 import { changeEnrolments } from '../../src/services/generated';
 import { addDays } from '../../src/utils/dates';
 import { expect, test } from '../support/fixtures';
-import {
-  createEmptyMasjid,
-  openMembers,
-  openMembersTab,
-  tapChoice,
-} from '../support/office';
+import { createEmptyMasjid, openMembersTab, openFromOffice } from '../support/office';
 import { actAs, getToday } from '../support/server';
 
 test('a new masjid', async ({ phone, capture }) => {
@@ -20,7 +15,7 @@ test('a new masjid', async ({ phone, capture }) => {
   await phone.tapButton(t('common.save'));
   await capture('class-editor-invalid');
   await phone.tapButton(t('common.close'));
-  await openMembers(phone);
+  await openFromOffice(phone, 'Members');
   await capture('members-empty');
   await phone.tapButton(t('member.add.one'));
   await capture('member-new');
@@ -67,7 +62,7 @@ test('place requests', async ({ phone, demo, capture }) => {
 
 test('members', async ({ phone, demo, capture }) => {
   await phone.signIn(demo.admin);
-  await openMembers(phone);
+  await openFromOffice(phone, 'Members');
   await capture('members');
   await phone.getField(t('member.search.label')).fill('%');
   await expect(phone.getText(t('member.empty.search.title'))).toBeVisible();
@@ -105,12 +100,12 @@ test('managing a class', async ({ phone, demo, capture }) => {
   await openMembersTab(phone, 'Qa’idah 1');
   await capture('class-members');
   await phone.tapButton(t('member.tab.select'));
-  await tapChoice(phone, 'Idris Khan');
-  await tapChoice(phone, 'Anas Jama');
+  await phone.tapChoice('Idris Khan');
+  await phone.tapChoice('Anas Jama');
   await capture('class-members-selected');
   await phone.tapButton(t('member.enrolment.move.action'));
   await phone.tapButton(t('member.enrolment.newClass'));
-  await tapChoice(phone, 'Hifz');
+  await phone.tapChoice('Hifz');
   await capture('class-members-move');
   await phone.tapButton(t('member.enrolment.move.action'));
   await expect(
@@ -120,7 +115,7 @@ test('managing a class', async ({ phone, demo, capture }) => {
   await phone.tapButton(t('member.add.several'));
   await capture('class-members-add');
   await phone.tapButton(t('member.add.existing'));
-  await tapChoice(phone, 'Adam Nielsen');
+  await phone.tapChoice('Adam Nielsen');
   await capture('class-members-picker');
   await phone.tapButton(t('member.add.selected', { count: 1 }));
   await expect(phone.getButton('Adam Nielsen')).toBeVisible();

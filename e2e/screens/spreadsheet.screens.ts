@@ -4,15 +4,8 @@ import type { ImportSheet } from '../../src/services/generated';
 import { addDays } from '../../src/utils/dates';
 import { expect, test } from '../support/fixtures';
 import { getToday } from '../support/server';
-import {
-  chooseOption,
-  confirmImport,
-  openExport,
-  openImport,
-  pasteImportRows,
-  pickImportFile,
-  toggleSaturday,
-} from '../support/spreadsheet';
+import { confirmImport, pasteImportRows, pickImportFile, toggleSaturday } from '../support/spreadsheet';
+import { openFromOffice } from '../support/office';
 
 const LEARNER_LIST = `Weekend school
 First name,Surname,Class,Mother’s phone,Date of birth
@@ -27,7 +20,7 @@ Nuh,Kaya,,+45 00 00 00 15,2019-02-09`;
 test.beforeEach(({ phone, school }) => phone.signIn(school.admin));
 
 test('importing a file', async ({ phone, capture }) => {
-  await openImport(phone);
+  await openFromOffice(phone, 'ImportLearners');
   await capture('import-file');
   await pickImportFile(phone, Buffer.alloc(5 * 1024 * 1024 + 1));
   await expect(
@@ -47,13 +40,13 @@ test('importing a file', async ({ phone, capture }) => {
   await capture('import-classes');
   await phone.tapButton('Tajwid');
   await capture('import-class-options');
-  await chooseOption(phone, t('importer.classes.options.create'));
+  await phone.tapChoice(t('importer.classes.options.create'));
 
   await phone.tapButton(t('common.next'));
   await capture('import-review');
   await phone.tapButton('Bilal Ahmed');
   await capture('import-duplicate');
-  await chooseOption(phone, t('importer.review.options.merge'));
+  await phone.tapChoice(t('importer.review.options.merge'));
   await phone.refuseRequests('/imports', 500, 'internal');
   await phone.tapButton(t('importer.review.submit'));
   await expect(phone.getText(t('common.sendFailed'))).toBeVisible();
@@ -78,7 +71,7 @@ test('importing a workbook, and pasted rows', async ({ phone, capture }) => {
   await phone.context.route('**/imports/file', route =>
     route.fulfill({ json: { sheets } }),
   );
-  await openImport(phone);
+  await openFromOffice(phone, 'ImportLearners');
   await pickImportFile(phone, 'workbook');
   await expect(phone.getText('Notes')).toBeVisible();
   await capture('import-sheets');
@@ -95,7 +88,7 @@ test('importing a workbook, and pasted rows', async ({ phone, capture }) => {
 });
 
 test('exporting', async ({ phone, capture }) => {
-  await openExport(phone);
+  await openFromOffice(phone, 'Export');
   await capture('export');
   await phone.tapButton(t('exporter.range.to'));
   await phone.pickDateTime(addDays(getToday(), -40));
@@ -104,7 +97,7 @@ test('exporting', async ({ phone, capture }) => {
     .getText(t('common.errors.ends_before_start'))
     .scrollIntoViewIfNeeded();
   await capture('export-invalid');
-  await chooseOption(phone, t('exporter.kinds.learners'));
+  await phone.tapChoice(t('exporter.kinds.learners'));
   await phone.setServerReachable(false);
   await phone.tapButton(t('exporter.submit'));
   await expect(phone.getText(t('exporter.failed'))).toBeVisible();

@@ -169,6 +169,15 @@ export class Phone {
     await this.page.getByRole('tab', { name: label, exact: true }).click();
   }
 
+  /** Taps the first checkbox or radio button whose label contains `text`. */
+  async tapChoice(text: string): Promise<void> {
+    await this.page
+      .getByRole('checkbox', { name: text })
+      .or(this.page.getByRole('radio', { name: text }))
+      .first()
+      .click();
+  }
+
   async openFromMenu(label: string): Promise<void> {
     await this.tapButton(t('common.openMenu'));
     await this.page.getByRole('link', { name: label, exact: true }).click();

@@ -69,19 +69,8 @@ export async function createInviteUrl(
   return waitForMailedLink(email);
 }
 
-export async function chooseOption(phone: Phone, label: string): Promise<void> {
-  await phone.page.getByRole('radio', { name: label }).click();
-}
-
 export async function openSwitcher(phone: Phone): Promise<void> {
   await phone.tapButton(t('common.openMenu'));
   await phone.tapButton(t('account.switcher.title'));
 }
 
-export async function openFromOffice(
-  phone: Phone,
-  title: string,
-): Promise<void> {
-  await phone.openFromMenu(t('common.roles.admin'));
-  await phone.tapButton(title);
-}

@@ -5,6 +5,7 @@ import {
   eraseMember,
   removeMember,
 } from '../../src/services/generated';
+import type office from '../../src/i18n/locales/en/office.json';
 import type { Phone } from './Phone';
 import { actAs, createSchool, type Member } from './server';
 
@@ -22,18 +23,12 @@ export async function createEmptyMasjid(): Promise<Member> {
   return admin;
 }
 
-/** Taps the checkbox or radio button whose label contains `text`. */
-export async function tapChoice(phone: Phone, text: string): Promise<void> {
-  const { page } = phone;
-  await page
-    .getByRole('checkbox', { name: text })
-    .or(page.getByRole('radio', { name: text }))
-    .click();
-}
-
-export async function openMembers(phone: Phone): Promise<void> {
+export async function openFromOffice(
+  phone: Phone,
+  screen: keyof typeof office.links,
+): Promise<void> {
   await phone.openFromMenu(t('office.title'));
-  await phone.tapButton(t('office.links.Members.title'));
+  await phone.tapButton(t(`office.links.${screen}.title`));
 }
 
 export async function openMembersTab(

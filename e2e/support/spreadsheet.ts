@@ -5,14 +5,6 @@ import { t } from 'i18next';
 
 import type { Phone } from './Phone';
 
-export async function openImport(phone: Phone): Promise<void> {
-  await phone.openFromMenu(t('importer.title'));
-}
-
-export async function openExport(phone: Phone): Promise<void> {
-  await phone.openFromMenu(t('exporter.title'));
-}
-
 export async function pickImportFile(
   phone: Phone,
   content: string | Buffer,
@@ -36,11 +28,6 @@ export async function pasteImportRows(
   await phone.getField(t('importer.paste.label')).fill(text);
   await phone.tapButton(t('common.next'));
   await expect(phone.getText(t('importer.columns.intro'))).toBeVisible();
-}
-
-/** Chooses the first radio button whose label contains `label`. */
-export async function chooseOption(phone: Phone, label: string): Promise<void> {
-  await phone.page.getByRole('radio', { name: label }).first().click();
 }
 
 export async function toggleSaturday(phone: Phone): Promise<void> {

@@ -68,8 +68,8 @@ components:
       description: A name or title in a request.
       type: string
       maxLength: 200
-      # One character that is not a space. Go's \s is ASCII only, so the others are listed.
-      pattern: '[^\s\u000B\u0085\u00A0\u1680\u2000-\u200A\u2028\u2029\u202F\u205F\u3000\uFEFF]'
+      # At least one visible character. Go's \S would match a non-ASCII space.
+      pattern: '[^\p{Z}\p{Cc}\p{Cf}]'
     LongText:
       description: Instructions, a notice, an answer or feedback in a request.
       type: string

@@ -9,6 +9,8 @@ import type { QueryState } from '../types/query';
 export const cursorPaging = {
   initialPageParam: {} as never,
   getNextPageParam: (page: { nextCursor?: string }) => page.nextCursor,
+  // The generated options type `select` for another page parameter.
+  select: undefined,
 };
 
 /** Joins the loaded pages. Pass `loadNextPage` to a list's `onEndReached`. */

@@ -49,7 +49,6 @@ export function useAbsenceReports(filter: {
   const query = useInfiniteQuery({
     ...listAbsenceReportsInfiniteOptions({ query: filter }),
     ...cursorPaging,
-    select: undefined,
   });
   return joinPages(query);
 }

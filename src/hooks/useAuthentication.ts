@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { deleteUserRows } from '../services/database/deleteUserRows';
+import { deleteUserRows, listDraftPhotoNames } from '../services/database/deleteUserRows';
 import {
   type AccountChange,
   changePassword,
@@ -40,7 +40,7 @@ export function usePasswordReset() {
 }
 
 export function useAccountActions() {
-  const { auth, database } = useServices();
+  const { auth, database, platform } = useServices();
   const userId = useAccount().id;
   return {
     updateAccount: async (body: AccountChange) =>
@@ -49,8 +49,10 @@ export function useAccountActions() {
     verifyPassword: (body: PasswordConfirmation) => verifyPassword({ body }),
     deleteAccount: async (body: PasswordConfirmation) => {
       await deleteAccount({ body });
+      const photoNames = listDraftPhotoNames(database, userId);
       deleteUserRows(database, userId);
       await auth.signOut();
+      await Promise.all(photoNames.map(name => platform.photos.deleteDraftPhoto(name)));
     },
   };
 }

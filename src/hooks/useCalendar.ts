@@ -61,7 +61,6 @@ export function useCancellations() {
   const query = useInfiniteQuery({
     ...listCancellationsInfiniteOptions(),
     ...cursorPaging,
-    select: undefined,
   });
   return joinPages(query);
 }

@@ -21,6 +21,13 @@ export function useClasses(): QueryState<SchoolClass[]> {
   return { ...query, data: query.data?.items };
 }
 
+/** Returns the classes that are not archived: all of them, or only `classId`. */
+export function useActiveClasses(classId?: string): SchoolClass[] {
+  return (useClasses().data ?? []).filter(
+    ({ id, isArchived }) => !isArchived && (!classId || id === classId),
+  );
+}
+
 /** Returns a class from the cached list, with no request. */
 export function useClass(classId: string | undefined): SchoolClass | undefined {
   const classes = useCachedValue(getClassesResource(useMembership().id));

@@ -30,7 +30,6 @@ export function useHomeworkList(classId?: string) {
   const query = useInfiniteQuery({
     ...listHomeworkInfiniteOptions({ query: { classId } }),
     ...cursorPaging,
-    select: undefined,
   });
   return joinPages(query);
 }

@@ -32,7 +32,6 @@ export function useMembers(group: MemberGroup, searchText: string) {
       query: { group, search: search || undefined },
     }),
     ...cursorPaging,
-    select: undefined,
     placeholderData: previousData => previousData,
   });
   return joinPages(query);

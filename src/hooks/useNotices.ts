@@ -9,14 +9,13 @@ import {
 } from '../services/generated/@tanstack/react-query.gen';
 import { useMembership } from '../store/AccountContext';
 import { cursorPaging, joinPages } from './paging';
-import { useClasses } from './useClasses';
+import { useActiveClasses } from './useClasses';
 
 /** Returns one class's notices, or without `classId` all that the membership may see. */
 export function useNotices(classId?: string) {
   const query = useInfiniteQuery({
     ...listNoticesInfiniteOptions({ query: { classId } }),
     ...cursorPaging,
-    select: undefined,
   });
   return joinPages(query);
 }
@@ -36,9 +35,7 @@ export function useNoticeMutations() {
 /** Returns whether the membership can post to `classId`, or without it to any audience. */
 export function useCanPostNotice(classId?: string): boolean {
   const { role } = useMembership();
-  const hasActiveClass = !!useClasses().data?.some(
-    ({ id, isArchived }) => !isArchived && (!classId || id === classId),
-  );
+  const hasActiveClass = useActiveClasses(classId).length > 0;
   return (
     (role === 'admin' && !classId) || (role !== 'learner' && hasActiveClass)
   );

@@ -5,9 +5,10 @@ import * as v from 'valibot';
 import type { NotificationData, Role } from '../services/generated';
 import { vNotificationData } from '../services/generated/valibot.gen';
 import { useAccount, useMembership } from '../store/AccountContext';
-import { usePlatform, useServices } from '../store/ServicesContext';
+import { usePlatform } from '../store/ServicesContext';
 import type { RouteParams, ScreenName } from '../types/navigation';
 import { usePushRegistration } from './usePushRegistration';
+import { useSwitcher } from '../store/SwitcherContext';
 
 /** Registers this phone, and opens the screen of each tapped notification. */
 export function usePushNotifications(): void {
@@ -16,7 +17,7 @@ export function usePushNotifications(): void {
   const { memberships } = useAccount();
   const membership = useMembership();
   const navigation = useNavigation();
-  const switchMembership = useSwitchMembership();
+  const { switchMembership } = useSwitcher();
 
   const openNotification = useEffectEvent(async (data: unknown) => {
     if (
@@ -37,11 +38,6 @@ export function usePushNotifications(): void {
     () => pushGateway.onMessage(data => void openNotification(data)),
     [pushGateway],
   );
-}
-
-function useSwitchMembership(): (membershipId: string) => Promise<boolean> {
-  const { auth } = useServices();
-  return membershipId => auth.selectMembership(membershipId).then(() => true);
 }
 
 /** It pushes, so that an open screen of the same name keeps its parameters and unsaved input. */

@@ -31,7 +31,6 @@ export function useClassQuizzes(classId: string) {
   const query = useInfiniteQuery({
     ...listClassQuizzesInfiniteOptions({ path: { classId } }),
     ...cursorPaging,
-    select: undefined,
     refetchInterval: ({ state }) =>
       getRefetchDelay(
         state.data?.pages.flatMap(page => page.items) ?? [],

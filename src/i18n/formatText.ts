@@ -33,3 +33,10 @@ export function formatLearnerName(displayName: string): string {
 export function formatStaffName(displayName: string): string {
   return displayName || i18next.t('common.formerStaff');
 }
+
+/** Formats a fraction from 0 to 1, or a dash if it is unknown. */
+export function formatPercent(fraction: number | undefined): string {
+  return fraction === undefined
+    ? '–'
+    : i18next.t('common.percent', { value: Math.round(100 * fraction) });
+}

@@ -117,7 +117,7 @@ export class AuthService {
     this.publishState({ token: state.token, account });
   }
 
-  /** Screens call `useSwitchMembership`, which first checks who holds the phone. */
+  /** Screens call the switcher's `switchMembership`, which first checks who holds the phone. */
   async selectMembership(membershipId: string): Promise<void> {
     await this.saveSelection(this.getSignedInState()?.account, membershipId);
     const state = this.getSignedInState();

@@ -10,6 +10,10 @@ import { useServices } from './ServicesContext';
 
 interface Switcher {
   openSwitcher: () => void;
+  /**
+   * Puts a membership on screen, after authentication where a child may hold the phone. Resolves to
+   * false if that fails. A switch remounts navigation, and so unmounts the caller.
+   */
   switchMembership: (membershipId: string) => Promise<boolean>;
 }
 

@@ -298,7 +298,7 @@ components:
         reason:
           type: string
           maxLength: 2000
-          pattern: '[^\s\u000B\u0085\u00A0\u1680\u2000-\u200A\u2028\u2029\u202F\u205F\u3000\uFEFF]'
+          pattern: '[^\p{Z}\p{Cc}\p{Cf}]'
     AbsenceReport:
       type: object
       description: A teacher receives neither reason nor reviewerNote.

@@ -18,7 +18,6 @@ import { Banner } from '../common/Banner';
 import { FormScreen } from '../form/FormScreen';
 import { FormSelectField } from '../form/FormSelectField';
 import { FormTextField } from '../form/FormTextField';
-import { listClassOptions } from './classOptions';
 
 const formSchema = v.object({
   ...v.pick(vNewAbsenceReport, ['fromDate', 'toDate', 'reason']).entries,
@@ -106,7 +105,7 @@ export function AbsenceReportForm({
         control={form.control}
         name="classId"
         label={t('absence.class')}
-        options={listClassOptions(t('absence.allClasses'), classes)}
+        options={[{ value: '', label: t('absence.allClasses') }, ...classes.map(({ id, name }) => ({ value: id, label: name }))]}
       />
       <FormTextField
         control={form.control}

@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { Card, RowGroup } from '../common/Card';
 import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
+import { formatPercent } from '../../i18n/formatText';
 
 interface AttendanceCardProps {
   label: string;
@@ -45,19 +45,13 @@ export function AttendanceCard({
           <AppText variant="caption" color="textMuted">
             {label}
           </AppText>
-          <AppText variant="display">{formatRate(t, rate)}</AppText>
+          <AppText variant="display">{formatPercent(rate)}</AppText>
         </View>
         {!!flagLabel && <Pill icon="flag" tone="danger" label={flagLabel} />}
       </View>
       {children}
     </Card>
   );
-}
-
-export function formatRate(t: TFunction, rate: number | undefined): string {
-  return rate === undefined
-    ? '–'
-    : t('absence.percent', { value: Math.round(100 * rate) });
 }
 
 const styles = StyleSheet.create({

@@ -13,7 +13,6 @@ import type {
 } from '../../services/generated';
 import { invalidateTags } from '../../services/queryClient';
 import { useMembership } from '../../store/AccountContext';
-import { isolatePhoneNumbers } from '../../utils/guardianContact';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -28,6 +27,7 @@ import { AbsenceReportRow } from './AbsenceReportRow';
 import { AttendanceCard } from './AttendanceCard';
 import { AttendanceMonth } from './AttendanceMonth';
 import { GuardianContactButton } from './GuardianContactButton';
+import { isolatePhoneNumbers } from '../../utils/guardianContact';
 
 /** A learner's totals, months and reports, for themselves or for staff. */
 export function AttendancePage({ learnerId }: { learnerId: string }) {

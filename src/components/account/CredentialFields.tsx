@@ -12,15 +12,6 @@ type CredentialFieldProps<Input extends FieldValues, Output> = FormFieldProps<
 > &
   Partial<Omit<TextFieldProps, 'value'>>;
 
-/** Returns the props with which a field's enter key calls `focusNextField` and keeps the keyboard open. */
-export function getNextKeyProps(focusNextField: () => void) {
-  return {
-    enterKeyHint: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: focusNextField,
-  } as const;
-}
-
 export function EmailField<Input extends FieldValues, Output>(
   props: CredentialFieldProps<Input, Output>,
 ) {

@@ -7,8 +7,7 @@ import { joinDetails } from '../../i18n/formatText';
 import type { JoinLinkPreview, Membership } from '../../services/generated';
 import { SelectField } from '../common/SelectField';
 import { FormSelectField } from '../form/FormSelectField';
-import { FormTextField } from '../form/FormTextField';
-import { getNextKeyProps } from './CredentialFields';
+import { FormTextField, getNextKeyProps } from '../form/FormTextField';
 
 interface JoinEnrolmentFieldsProps {
   form: UseFormReturn<JoinFormValues>;

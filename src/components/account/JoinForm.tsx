@@ -12,14 +12,13 @@ import type { AppLink } from '../../services/generated';
 import { useServices } from '../../store/ServicesContext';
 import { useToast } from '../../store/ToastContext';
 import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
-import { HeroBackground } from '../common/HeroBackground';
 import { Pill } from '../common/Pill';
 import { FormScreen } from '../form/FormScreen';
 import { Section } from '../layout/Section';
 import { IntroCard } from './IntroCard';
 import { JoinCredentialFields } from './JoinCredentialFields';
 import { JoinEnrolmentFields } from './JoinEnrolmentFields';
+import { HeroPanel } from '../common/HeroPanel';
 
 /** Redeems an invite or a join link, signed in or not. */
 export function JoinForm({
@@ -63,8 +62,7 @@ export function JoinForm({
       submission={submission}
       submitButton={{ label: t(`join.${kind}.submit`) }}
     >
-      <Card style={styles.hero}>
-        <HeroBackground />
+      <HeroPanel style={styles.hero}>
         <AppText color="onHeroMuted">{t(`join.${kind}.caption`)}</AppText>
         <AppText variant="display" color="onHero" role="heading">
           {masjidName}
@@ -80,7 +78,7 @@ export function JoinForm({
             style={styles.invitee}
           />
         )}
-      </Card>
+      </HeroPanel>
       {join && (
         <JoinEnrolmentFields
           form={form}
@@ -109,6 +107,6 @@ export function JoinForm({
 }
 
 const styles = StyleSheet.create({
-  hero: { overflow: 'hidden', borderWidth: 0, padding: spacing.xl, gap: 0 },
+  hero: { gap: 0 },
   invitee: { alignSelf: 'flex-start', marginTop: spacing.md },
 });

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '../../hooks/useAction';
 import { useClassMutations } from '../../hooks/useClasses';
 import type { SchoolClass } from '../../services/generated';
-import { ActionSheet, type SheetAction } from '../common/ActionSheet';
-import { IconButton } from '../common/IconButton';
+import { type SheetAction } from '../common/ActionSheet';
+import { ActionMenu } from '../common/ActionMenu';
 
 /** An admin's buttons in the header of a class. */
 export function ClassActions({ schoolClass }: { schoolClass: SchoolClass }) {
@@ -14,7 +13,6 @@ export function ClassActions({ schoolClass }: { schoolClass: SchoolClass }) {
   const navigation = useNavigation();
   const { archiveClass, restoreClass, deleteClass } = useClassMutations();
   const { runAction, isBusy } = useAction();
-  const [isOpen, setIsOpen] = useState(false);
   const { id: classId, name, isArchived } = schoolClass;
 
   const editAction: SheetAction = {
@@ -70,24 +68,13 @@ export function ClassActions({ schoolClass }: { schoolClass: SchoolClass }) {
   };
 
   return (
-    <>
-      <IconButton
-        icon="dots-vertical"
-        label={t('common.moreActions')}
-        isDisabled={isBusy}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ActionSheet
+    <ActionMenu
           title={name}
           actions={[
             editAction,
             isArchived ? restoreAction : archiveAction,
             deleteAction,
           ]}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+          isDisabled={isBusy} />
   );
 }

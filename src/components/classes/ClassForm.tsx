@@ -9,11 +9,11 @@ import type { ClassInput } from '../../services/generated';
 import { useToast } from '../../store/ToastContext';
 import { FormDateTimeField } from '../form/FormDateTimeField';
 import { FormScreen } from '../form/FormScreen';
-import { FormTextField } from '../form/FormTextField';
+import { FormTextField, getNextKeyProps } from '../form/FormTextField';
 import { Columns } from '../layout/Columns';
 import { classFormSchema } from './classFormSchema';
 import { TeachersField } from './TeachersField';
-import { WeekdaysField } from './WeekdaysField';
+import { FormWeekdaysField } from '../form/FormWeekdaysField';
 
 interface ClassFormProps {
   mode: 'create' | 'edit';
@@ -56,16 +56,14 @@ export function ClassForm({
         control={control}
         name="name"
         label={t('classes.form.name')}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('room')}
+        {...getNextKeyProps(() => form.setFocus('room'))}
       />
       <FormTextField
         control={control}
         name="room"
         label={t('classes.form.room')}
       />
-      <WeekdaysField control={control} />
+      <FormWeekdaysField control={control} name="schedule.weekdays" />
       <Columns>
         <FormDateTimeField
           control={control}

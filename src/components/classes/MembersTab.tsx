@@ -18,12 +18,9 @@ import { GroupedList } from '../layout/GroupedList';
 import { QueryContent } from '../layout/QueryContent';
 import { ScreenBody } from '../layout/Screen';
 import { AddLearnersSheet } from '../office/AddLearnersSheet';
-import {
-  describePeriod,
-  getStaffRowProps,
-  isolatePhoneNumbers,
-} from '../office/memberFormat';
+import { describePeriod, getStaffRowProps } from '../office/memberFormat';
 import { LearnersHeader, SelectionActions } from './LearnerSelection';
+import { isolatePhoneNumbers } from '../../utils/guardianContact';
 
 /** A class's teachers and learners. An admin can select learners, to move them or end their places. */
 export function MembersTab({ classId }: ClassTabProps) {

@@ -1,16 +1,15 @@
-import { useClasses } from '../../hooks/useClasses';
+import { useActiveClasses } from '../../hooks/useClasses';
 import { useDates } from '../../store/DatesContext';
 import type { Option } from '../common/OptionSheet';
 import { describeSchedule } from './ClassRow';
 
-/** Returns the classes that accept enrolments, as the options of a select field. */
-export function useClassOptions(): Option<string>[] {
+/** Returns the active classes as options, after one whose value is '' if `emptyLabel` is given. */
+export function useClassOptions(emptyLabel?: string): Option<string>[] {
   const dates = useDates();
-  return (useClasses().data ?? [])
-    .filter(({ isArchived }) => !isArchived)
-    .map(schoolClass => ({
-      value: schoolClass.id,
-      label: schoolClass.name,
-      description: describeSchedule(dates, schoolClass),
-    }));
+  const options = useActiveClasses().map(schoolClass => ({
+    value: schoolClass.id,
+    label: schoolClass.name,
+    description: describeSchedule(dates, schoolClass),
+  }));
+  return emptyLabel ? [{ value: '', label: emptyLabel }, ...options] : options;
 }

@@ -1,14 +1,17 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, type Ref, use, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../store/ThemeContext';
 import { AppText } from './AppText';
+import { ScrollToViewContext } from '../layout/ScrollBody';
 
 export interface FieldFrameProps {
   label: string;
   hint?: string;
   error?: string;
+  /** A form's ref for a control that cannot take the focus. Focusing it scrolls to the field. */
+  focusRef?: Ref<{ focus: () => void }>;
 }
 
 /** The label above a control, and its error or hint below. */
@@ -16,12 +19,18 @@ export function FieldFrame({
   label,
   hint,
   error,
+  focusRef,
   children,
 }: PropsWithChildren<FieldFrameProps>) {
   const styles = useStyles();
+  const frameRef = useRef<View>(null);
+  const scrollToView = use(ScrollToViewContext);
+  useImperativeHandle(focusRef, () => ({
+    focus: () => frameRef.current && scrollToView?.(frameRef.current),
+  }));
   const note = error ?? hint;
   return (
-    <View style={styles.frame}>
+    <View ref={frameRef} collapsable={false} style={styles.frame}>
       <AppText variant="label">{label}</AppText>
       {children}
       {!!note && (

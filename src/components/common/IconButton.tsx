@@ -5,7 +5,7 @@ import { useTheme } from '../../store/ThemeContext';
 import { PressableScale } from '../animations/PressableScale';
 import { Icon, type IconName } from './Icon';
 
-interface IconButtonProps {
+export interface IconButtonProps {
   icon: IconName;
   /** The accessibility label. */
   label: string;

@@ -6,6 +6,7 @@ import { useTheme } from '../../store/ThemeContext';
 import { EntranceView } from '../animations/EntranceView';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useIsLargeText } from '../../hooks/useLayout';
 
 const ACTION_BAR_CLEARANCE = 92;
 
@@ -16,7 +17,9 @@ export interface ToastProps {
 
 export function Toast({ message, tone }: ToastProps) {
   const backgroundColor = useTheme().colors[tone];
-  const bottom = useSafeAreaInsets().bottom + ACTION_BAR_CLEARANCE;
+  // Large text stacks the buttons of an action bar.
+  const clearance = ACTION_BAR_CLEARANCE * (useIsLargeText() ? 2 : 1);
+  const bottom = useSafeAreaInsets().bottom + clearance;
   return (
     <EntranceView
       role="status"

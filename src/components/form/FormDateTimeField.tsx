@@ -24,7 +24,7 @@ export function FormDateTimeField<Input extends FieldValues, Output>({
   PickerOptions & { hint?: string; onValueChange?: (value: string) => void }) {
   const { t } = useTranslation();
   const dates = useDates();
-  const { field, fieldState } = useController({ control, name });
+  const { field: { ref, ...field }, fieldState } = useController({ control, name });
   const [isPicking, setIsPicking] = useState(false);
   const value: string = field.value;
   const isDate = options.mode === 'date';
@@ -35,6 +35,7 @@ export function FormDateTimeField<Input extends FieldValues, Output>({
       <PickerField
         label={options.label}
         hint={hint}
+        focusRef={ref}
         error={fieldState.error?.message}
         text={valueText || t('common.choose')}
         isPlaceholder={!value}

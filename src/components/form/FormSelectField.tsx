@@ -9,12 +9,13 @@ export function FormSelectField<Input extends FieldValues, Output>({
   ...props
 }: FormFieldProps<Input, Output> &
   Omit<SelectFieldProps<string | number>, 'value' | 'onSelect'>) {
-  const { field, fieldState } = useController({ control, name });
+  const { field: { ref, value, onChange }, fieldState } = useController({ control, name });
   return (
     <SelectField
       {...props}
-      value={field.value}
-      onSelect={field.onChange}
+      focusRef={ref}
+      value={value}
+      onSelect={onChange}
       error={fieldState.error?.message}
     />
   );

@@ -33,3 +33,13 @@ export function FormTextField<Input extends FieldValues, Output>({
     />
   );
 }
+
+/** Returns the props with which a field's enter key calls `focusNextField` and keeps the keyboard open. */
+export function getNextKeyProps(focusNextField: () => void) {
+  return {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: focusNextField,
+  } as const;
+}
+

@@ -1,14 +1,13 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { radius, spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useLayout';
 import { useMembership } from '../../store/AccountContext';
 import { useDates } from '../../store/DatesContext';
 import { getGivenName } from '../../utils/text';
 import { AppText } from '../common/AppText';
-import { HeroBackground } from '../common/HeroBackground';
+import { HeroPanel } from '../common/HeroPanel';
 
 /** The date and greeting at the top of Home, over what matters most to the role. */
 export function HeroCard({ children }: PropsWithChildren) {
@@ -17,8 +16,7 @@ export function HeroCard({ children }: PropsWithChildren) {
   const isLargeText = useIsLargeText();
   const name = getGivenName(useMembership().displayName);
   return (
-    <View style={styles.hero}>
-      <HeroBackground />
+    <HeroPanel>
       <View>
         <AppText variant="caption" color="onHeroMuted">
           {dates.formatLongDate(dates.today)}
@@ -28,15 +26,6 @@ export function HeroCard({ children }: PropsWithChildren) {
         </AppText>
       </View>
       {children}
-    </View>
+    </HeroPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  hero: {
-    overflow: 'hidden',
-    gap: spacing.md,
-    padding: spacing.xl,
-    borderRadius: radius.sheet,
-  },
-});

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useClasses } from '../../hooks/useClasses';
 import { useHomeworkList } from '../../hooks/useHomework';
 import { useMembership } from '../../store/AccountContext';
 import { useNow } from '../../store/DatesContext';
@@ -13,6 +12,7 @@ import { HomeworkCard } from './HomeworkCard';
 import { HomeworkRow } from './HomeworkRow';
 import { HOMEWORK_ICON } from './homeworkStatus';
 import { isPastDue } from './useDueState';
+import { useActiveClasses } from '../../hooks/useClasses';
 
 /** The open and past homework of one class, or of all the membership's classes. */
 export function HomeworkList({ classId }: { classId?: string }) {
@@ -21,9 +21,7 @@ export function HomeworkList({ classId }: { classId?: string }) {
   const now = useNow();
   const query = useHomeworkList(classId);
   const isStaff = useMembership().role !== 'learner';
-  const hasActiveClass = useClasses().data?.some(
-    ({ id, isArchived }) => !isArchived && (!classId || id === classId),
-  );
+  const hasActiveClass = useActiveClasses(classId).length > 0;
   const HomeworkItem = isStaff ? HomeworkCard : HomeworkRow;
 
   return (

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '../../hooks/useAction';
-import { ActionSheet } from '../common/ActionSheet';
-import { IconButton } from '../common/IconButton';
+import { ActionMenu } from '../common/ActionMenu';
 
 interface RecordActionsProps {
   title: string;
@@ -26,7 +24,6 @@ export function RecordActions({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { runAction, isBusy } = useAction();
-  const [isOpen, setIsOpen] = useState(false);
 
   const confirmDeletion = () =>
     runAction({
@@ -43,15 +40,7 @@ export function RecordActions({
     });
 
   return (
-    <>
-      <IconButton
-        icon="dots-vertical"
-        label={t('common.moreActions')}
-        isDisabled={isBusy}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ActionSheet
+    <ActionMenu
           title={title}
           actions={[
             { icon: 'pencil-outline', label: editLabel, onPress: onEdit },
@@ -62,9 +51,6 @@ export function RecordActions({
               onPress: confirmDeletion,
             },
           ]}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+          isDisabled={isBusy} />
   );
 }

@@ -1,14 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '../../i18n/formatText';
-import type {
-  ImportClass,
-  ImportClassDecision,
-  SchoolClass,
-} from '../../services/generated';
-import { useDates } from '../../store/DatesContext';
+import type { ImportClass, ImportClassDecision } from '../../services/generated';
 import { IconBox } from '../common/IconBox';
 import { OptionRow } from './OptionRow';
+import type { Option } from '../common/OptionSheet';
 
 const appearancesByAction = {
   create: { icon: 'plus', tone: 'primary' },
@@ -19,7 +14,7 @@ const appearancesByAction = {
 
 interface ClassDecisionRowProps {
   importClass: ImportClass;
-  storedClasses: SchoolClass[];
+  classOptions: Option<string>[];
   onDecide: (decision: ImportClassDecision) => void;
 }
 
@@ -32,24 +27,16 @@ function parseDecision(value: string): ImportClassDecision {
 
 export function ClassDecisionRow({
   importClass: { name, rowCount, canCreate, decision },
-  storedClasses,
+  classOptions,
   onDecide,
 }: ClassDecisionRowProps) {
   const { t } = useTranslation();
-  const dates = useDates();
   const { action, classId } = decision;
   const appearance = appearancesByAction[action];
   const buildOption = (value: 'create' | 'none' | 'skip') => ({
     value,
     label: t(`importer.classes.options.${value}`),
   });
-  const classOptions = storedClasses
-    .filter(({ isArchived }) => !isArchived)
-    .map(({ id, name: label, weekdays, startTime }) => ({
-      value: id,
-      label,
-      description: joinDetails(dates.formatWeekdays(weekdays), startTime),
-    }));
   const mappedClass = classOptions.find(({ value }) => value === classId);
 
   return (

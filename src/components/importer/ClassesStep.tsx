@@ -1,17 +1,17 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useClasses } from '../../hooks/useClasses';
 import { GroupedList } from '../layout/GroupedList';
 import { QueryContent } from '../layout/QueryContent';
 import { ClassDecisionRow } from './ClassDecisionRow';
 import { ScheduleCard } from './ScheduleCard';
 import { StepBody, type StepProps } from './StepBody';
+import { useClassOptions } from '../classes/useClassOptions';
 
 export function ClassesStep({ editor, onBack, onNext }: StepProps) {
   const { t } = useTranslation();
   const { draft, updateDraft, preview, scheduleForm } = editor;
-  const storedClasses = useClasses().data ?? [];
+  const classOptions = useClassOptions();
   const hasNewClasses = !!preview.data?.summary.newClassCount;
   const weekdays = useWatch({
     control: scheduleForm.control,
@@ -40,7 +40,7 @@ export function ClassesStep({ editor, onBack, onNext }: StepProps) {
             renderItem={importClass => (
               <ClassDecisionRow
                 importClass={importClass}
-                storedClasses={storedClasses}
+                classOptions={classOptions}
                 onDecide={decision =>
                   updateDraft({
                     classDecisions: {

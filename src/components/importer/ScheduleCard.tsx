@@ -1,14 +1,12 @@
-import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { ImportSchedule } from '../../services/generated';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { FormDateTimeField } from '../form/FormDateTimeField';
 import { FormSelectField } from '../form/FormSelectField';
 import { Columns } from '../layout/Columns';
 import { Section } from '../layout/Section';
-import { WeekdayChips } from './WeekdayChips';
+import { FormWeekdaysField } from '../form/FormWeekdaysField';
 
 const DURATIONS_MIN = [30, 45, 60, 75, 90, 120, 150, 180, 240];
 
@@ -19,21 +17,16 @@ export function ScheduleCard({
   control: Control<ImportSchedule>;
 }) {
   const { t } = useTranslation();
-  const { field } = useController({ control, name: 'weekdays' });
   return (
     <Section title={t('importer.schedule.title')}>
       <Card>
-        <WeekdayChips
-          label={t('importer.schedule.weekdays')}
-          value={field.value}
-          onChange={field.onChange}
-        />
+        <FormWeekdaysField control={control} name="weekdays" />
         <Columns>
           <FormDateTimeField
             control={control}
             name="startTime"
             mode="time"
-            label={t('importer.schedule.startTime')}
+            label={t('classes.form.startTime')}
           />
           <FormSelectField
             control={control}

@@ -2,13 +2,12 @@ import i18next from 'i18next';
 
 import { joinDetails } from '../../i18n/formatText';
 import type { ImportPosition } from '../../services/generated';
-
-const PHONE_NUMBERS = /^\+?[\d ()+,-]{7,}/;
+import { isolatePhoneNumbers } from '../../utils/guardianContact';
 
 /** Like `joinDetails`, but keeps the groups of a phone number in order beside right-to-left text. */
 export function joinCells(cells: (string | undefined)[]): string {
   return joinDetails(
-    ...cells.map(cell => cell?.replace(PHONE_NUMBERS, '\u2066$&\u2069')),
+    ...cells.map(cell => cell && isolatePhoneNumbers(cell)),
   );
 }
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,11 +8,10 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Invite } from '../../services/generated';
 import { useDates } from '../../store/DatesContext';
 import { getLocalDate } from '../../utils/dates';
-import { ActionSheet } from '../common/ActionSheet';
 import { Avatar } from '../common/Avatar';
-import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { Pill, type PillProps } from '../common/Pill';
+import { ActionMenu } from '../common/ActionMenu';
 
 export function InviteRow({ invite }: { invite: Invite }) {
   const { t } = useTranslation();
@@ -21,7 +19,6 @@ export function InviteRow({ invite }: { invite: Invite }) {
   const { runAction, isBusy } = useAction();
   const isOnline = useIsOnline();
   const statusPill = useStatusPill(invite);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { displayName, email, role } = invite;
   const path = { inviteId: invite.id };
 
@@ -44,29 +41,16 @@ export function InviteRow({ invite }: { invite: Invite }) {
     });
 
   return (
-    <>
       <ListRow
         title={displayName}
         subtitle={email}
         leading={<Avatar name={displayName} />}
         action={
-          <IconButton
-            icon="dots-vertical"
+          <ActionMenu
             color="textMuted"
             label={`${t('common.moreActions')}, ${displayName}`}
             isDisabled={isBusy || !isOnline}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        }
-      >
-        <View style={styles.pills}>
-          <Pill tone="neutral" label={t(`common.roles.${role}`)} />
-          <Pill {...statusPill} />
-        </View>
-      </ListRow>
-      {isSheetOpen && (
-        <ActionSheet
-          title={displayName}
+            title={displayName}
           actions={[
             {
               icon: 'email-fast-outline',
@@ -81,10 +65,14 @@ export function InviteRow({ invite }: { invite: Invite }) {
               onPress: handleRevoke,
             },
           ]}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+          />
+        }
+      >
+        <View style={styles.pills}>
+          <Pill tone="neutral" label={t(`common.roles.${role}`)} />
+          <Pill {...statusPill} />
+        </View>
+      </ListRow>
   );
 }
 

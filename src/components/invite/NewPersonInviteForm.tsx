@@ -4,19 +4,17 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import {
-  useInviteActions,
-  useOptionalClassOptions,
-} from '../../hooks/useInvites';
+import { useInviteActions } from '../../hooks/useInvites';
 import { useNewRecordId } from '../../hooks/useNewRecordId';
 import { vInviteDraft } from '../../services/generated/valibot.gen';
-import { EmailField, getNextKeyProps } from '../account/CredentialFields';
+import { EmailField } from '../account/CredentialFields';
 import { RowGroup } from '../common/Card';
 import { ChoiceRow } from '../common/ChoiceRow';
 import { IconBox } from '../common/IconBox';
 import { FormScreen } from '../form/FormScreen';
 import { FormSelectField } from '../form/FormSelectField';
-import { FormTextField } from '../form/FormTextField';
+import { FormTextField, getNextKeyProps } from '../form/FormTextField';
+import { useClassOptions } from '../classes/useClassOptions';
 
 const vInviteForm = v.object({ ...vInviteDraft.entries, classId: v.string() });
 
@@ -29,7 +27,7 @@ const roleChoices = [
 export function NewPersonInviteForm({ onSent }: { onSent: () => void }) {
   const { t } = useTranslation();
   const { createInvite } = useInviteActions();
-  const classOptions = useOptionalClassOptions(t('invite.editor.noClass'));
+  const classOptions = useClassOptions(t('invite.editor.noClass'));
   const form = useForm({
     resolver: valibotResolver(vInviteForm),
     defaultValues: {

@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
-import { useClasses } from '../../hooks/useClasses';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useNewRecordId } from '../../hooks/useNewRecordId';
 import { useNoticeMutations } from '../../hooks/useNotices';
@@ -12,11 +11,11 @@ import type { NewNotice, Notice } from '../../services/generated';
 import { vNoticeText } from '../../services/generated/valibot.gen';
 import { useMembership } from '../../store/AccountContext';
 import { useToast } from '../../store/ToastContext';
-import type { Option } from '../common/OptionSheet';
 import { FormScreen } from '../form/FormScreen';
 import { FormSelectField } from '../form/FormSelectField';
-import { FormTextField } from '../form/FormTextField';
+import { FormTextField, getNextKeyProps } from '../form/FormTextField';
 import { AudiencePill } from './AudiencePill';
+import { useClassOptions } from '../classes/useClassOptions';
 
 /** Any other audience is a class's id. */
 const MASJID_AUDIENCE = 'masjid';
@@ -87,9 +86,7 @@ export function NoticeForm({
         control={form.control}
         name="title"
         label={t('notice.fields.title')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('body')}
+        {...getNextKeyProps(() => form.setFocus('body'))}
       />
       <FormTextField
         multiline
@@ -106,12 +103,8 @@ export function NoticeForm({
 function useAudiences() {
   const { t } = useTranslation();
   const isAdmin = useMembership().role === 'admin';
-  const options: Option<string>[] = (useClasses().data ?? [])
-    .filter(({ isArchived }) => !isArchived)
-    .map(({ id, name }) => ({ value: id, label: name }));
-  if (isAdmin) {
-    options.unshift({ value: MASJID_AUDIENCE, label: t('notice.wholeMasjid') });
-  }
+  const classOptions = useClassOptions();
+  const options = isAdmin ? [{ value: MASJID_AUDIENCE, label: t('notice.wholeMasjid') }, ...classOptions] : classOptions;
   const defaultOption =
     isAdmin || options.length === 1 ? options[0] : undefined;
   return { options, defaultAudience: defaultOption?.value ?? '' };

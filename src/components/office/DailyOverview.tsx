@@ -10,6 +10,7 @@ import { HeroCard } from '../home/HeroCard';
 import { Columns } from '../layout/Columns';
 import { computeDailyTotals } from './dailyTotals';
 import { HeroProgress } from './HeroProgress';
+import { formatPercent } from '../../i18n/formatText';
 
 const UNKNOWN_VALUE = '–';
 
@@ -24,7 +25,6 @@ export function DailyOverview({
   const { today } = useDates();
   const sessions = useSessions().data;
   const totals = sessions && computeDailyTotals(sessions, today);
-  const percent = totals?.attendancePercent;
   const openRegisters = () => navigation.navigate('DailyRegisters');
   return (
     <>
@@ -50,11 +50,7 @@ export function DailyOverview({
         <StatTile
           {...markAppearances.present}
           label={t('office.hereToday')}
-          value={
-            percent === undefined
-              ? UNKNOWN_VALUE
-              : t('office.percent', { percent })
-          }
+          value={formatPercent(totals?.attendanceRate)}
           onPress={openRegisters}
         />
         <StatTile

@@ -5,7 +5,8 @@ import type { MemberDetails } from '../../services/generated';
 import { RowGroup } from '../common/Card';
 import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
-import { isolatePhoneNumbers } from './memberFormat';
+import { isolatePhoneNumbers } from '../../utils/guardianContact';
+import { GuardianContactButton } from '../absence/GuardianContactButton';
 
 export function MemberFacts({ member }: { member: MemberDetails }) {
   const { t } = useTranslation();
@@ -20,7 +21,8 @@ export function MemberFacts({ member }: { member: MemberDetails }) {
             isolatePhoneNumbers(member.guardianContact) ||
             t('member.details.noContact')
           }
-          leading={<IconBox icon="phone-outline" tone="success" />}
+          leading={<IconBox icon="account-child-outline" tone="success" />}
+ action={!!member.guardianContact && <GuardianContactButton name={member.displayName} contact={member.guardianContact} />}
         />
       )}
       <LoginRow member={member} />

@@ -7,15 +7,11 @@ import { DailyOverview } from './DailyOverview';
 import { countPendingWork, PendingWork } from './PendingWork';
 import { QuickActions } from './QuickActions';
 import { SetupChecklist } from './SetupChecklist';
-import { isSuspensionError, SuspendedOffice } from './SuspendedOffice';
 
 export function OfficeDashboard() {
   const { t } = useTranslation();
   const summaryQuery = useOfficeSummary();
   const summary = summaryQuery.data;
-  if (isSuspensionError(summaryQuery.error)) {
-    return <SuspendedOffice />;
-  }
   const isNewMasjid = summary?.hasRegisters === false;
   return (
     <>

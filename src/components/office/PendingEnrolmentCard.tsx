@@ -17,7 +17,7 @@ import { ListRow } from '../common/ListRow';
 import { TextButton } from '../common/TextButton';
 import { OfflineNote } from '../form/SubmitButton';
 import { Columns } from '../layout/Columns';
-import { isolatePhoneNumbers } from './memberFormat';
+import { isolatePhoneNumbers } from '../../utils/guardianContact';
 
 export function PendingEnrolmentCard({
   enrolment,

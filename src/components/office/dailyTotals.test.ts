@@ -26,11 +26,11 @@ test('late counts as attended, and excused as neither attended nor absent', () =
   ];
 
   expect(computeDailyTotals(takenSessions, TODAY)).toMatchObject({
-    attendancePercent: 80,
+    attendanceRate: 0.8,
     absentCount: 1,
   });
 });
 
 test('attendance is unknown before the first register', () => {
-  expect(computeDailyTotals(sessions, TODAY).attendancePercent).toBeUndefined();
+  expect(computeDailyTotals(sessions, TODAY).attendanceRate).toBeUndefined();
 });

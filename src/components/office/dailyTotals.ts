@@ -1,11 +1,11 @@
-import type { MarkStatus, Session } from '../../services/generated';
+import type { Session } from '../../services/generated';
+import { computeAttendanceRate, sumStatusCounts } from '../../services/attendance';
 
 export interface DailyTotals {
   sessionCount: number;
   registerCount: number;
   absentCount: number;
-  /** The share of the marked learners who are present or late. Undefined with no marks. */
-  attendancePercent: number | undefined;
+  attendanceRate: number | undefined;
 }
 
 /** Totals the sessions of `date` that are not cancelled. */
@@ -18,16 +18,11 @@ export function computeDailyTotals(
       session.date === date && session.cancellationReason === undefined,
   );
   const registers = heldSessions.flatMap(({ register }) => register ?? []);
-  const countMarks = (status: MarkStatus) =>
-    registers.reduce((sum, { counts }) => sum + counts[status], 0);
-  const attendedCount = countMarks('present') + countMarks('late');
-  const markCount =
-    attendedCount + countMarks('absent') + countMarks('excused');
+  const counts = sumStatusCounts(registers);
   return {
     sessionCount: heldSessions.length,
     registerCount: registers.length,
-    absentCount: countMarks('absent'),
-    attendancePercent:
-      markCount > 0 ? Math.round((100 * attendedCount) / markCount) : undefined,
+    absentCount: counts.absent,
+    attendanceRate: computeAttendanceRate(counts),
   };
 }

@@ -10,13 +10,6 @@ import type {
 import { Avatar } from '../common/Avatar';
 import type { ListRowProps } from '../common/ListRow';
 
-const PHONE_NUMBER = /\+?\d[\d ()-]*\d/g;
-
-/** Without the isolates, a right-to-left line reverses the groups of a phone number. */
-export function isolatePhoneNumbers(text: string): string {
-  return text.replace(PHONE_NUMBER, '\u2066$&\u2069');
-}
-
 /** "Since Sat 9 Jan", "From Sat 16 Jan", "Until Sat 30 Jan", or both dates. */
 export function describePeriod(
   t: TFunction,

@@ -5,7 +5,7 @@ import { AppText } from '../common/AppText';
 import { Pill } from '../common/Pill';
 import { ProgressBar } from '../common/ProgressBar';
 import { describeState } from './describeQuiz';
-import { SplitRow } from './SplitRow';
+import { SplitRow } from '../layout/SplitRow';
 
 /** How many of the class have taken a quiz, for staff. */
 export function AttemptProgress({ quiz }: { quiz: QuizSummary }) {

@@ -6,7 +6,7 @@ import { spacing } from '../../constants/theme';
 import type { QuizQuestion } from '../../services/generated';
 import { AppText } from '../common/AppText';
 import { Pill, type PillProps } from '../common/Pill';
-import { SplitRow } from './SplitRow';
+import { SplitRow } from '../layout/SplitRow';
 
 export interface QuestionProps {
   question: QuizQuestion;

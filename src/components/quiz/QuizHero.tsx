@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useLayout';
-import { HeroBackground } from '../common/HeroBackground';
+import { HeroPanel } from '../common/HeroPanel';
 
 /** A gradient card. Large text takes the space of `decoration`. */
 export function QuizHero({
@@ -12,22 +12,13 @@ export function QuizHero({
 }: PropsWithChildren<{ decoration?: ReactNode }>) {
   const isLargeText = useIsLargeText();
   return (
-    <View style={styles.hero}>
-      <HeroBackground />
+    <HeroPanel isRow>
       <View style={styles.content}>{children}</View>
       {!isLargeText && decoration && <View aria-hidden>{decoration}</View>}
-    </View>
+    </HeroPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    overflow: 'hidden',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    padding: spacing.xl,
-    borderRadius: radius.sheet,
-  },
   content: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
 });

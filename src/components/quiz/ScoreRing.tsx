@@ -3,7 +3,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { useTheme } from '../../store/ThemeContext';
 import { AppText } from '../common/AppText';
-import { formatPercent } from './describeQuiz';
+import { formatPercent } from '../../i18n/formatText';
 
 const SIZE = 96;
 const STROKE_WIDTH = 9;

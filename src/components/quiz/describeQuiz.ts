@@ -77,7 +77,3 @@ export function describeLaterClosing(
     ? describeTiming(dates, { ...quiz, status: 'open' })
     : undefined;
 }
-
-export function formatPercent(fraction: number): string {
-  return t('quiz.percent', { number: Math.round(100 * fraction) });
-}

@@ -11,13 +11,5 @@ export const spreadsheetRoutes: RouteGroup[] = [
   {
     roles: ['admin'],
     screens: { ImportLearners: ImportLearnersScreen, Export: ExportScreen },
-    drawerItems: [
-      {
-        screen: 'ImportLearners',
-        icon: 'table-arrow-up',
-        labelKey: 'importer.title',
-      },
-      { screen: 'Export', icon: 'tray-arrow-down', labelKey: 'exporter.title' },
-    ],
   },
 ];

@@ -4,20 +4,19 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
-import { listClassOptions } from '../../components/absence/classOptions';
 import { CancellationSavedPage } from '../../components/calendar/CancellationSavedPage';
 import { DateRangeFields } from '../../components/calendar/DateRangeFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormSelectField } from '../../components/form/FormSelectField';
 import { FormTextField } from '../../components/form/FormTextField';
 import { useCreateCancellation } from '../../hooks/useCalendar';
-import { useClasses } from '../../hooks/useClasses';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useNewRecordId } from '../../hooks/useNewRecordId';
 import type { Cancellation } from '../../services/generated';
 import { vNewCancellation } from '../../services/generated/valibot.gen';
 import { useDates } from '../../store/DatesContext';
 import type { ScreenProps } from '../../types/navigation';
+import { useClassOptions } from '../../components/classes/useClassOptions';
 
 const formSchema = v.object({
   ...vNewCancellation.entries,
@@ -30,7 +29,7 @@ export function CancellationEditorScreen({
 }: ScreenProps<'CancellationEditor'>) {
   const { t } = useTranslation();
   const { today } = useDates();
-  const classes = useClasses().data;
+  const classOptions = useClassOptions(t('calendar.cancellations.wholeSchool'));
   const createCancellation = useCreateCancellation();
   const [saved, setSaved] = useState<Cancellation>();
   const date = route.params?.date ?? today;
@@ -67,10 +66,7 @@ export function CancellationEditorScreen({
         control={form.control}
         name="classId"
         label={t('absence.class')}
-        options={listClassOptions(
-          t('calendar.cancellations.wholeSchool'),
-          classes,
-        )}
+        options={classOptions}
       />
       <FormProvider {...form}>
         <DateRangeFields />

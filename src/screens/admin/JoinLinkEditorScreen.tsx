@@ -6,13 +6,11 @@ import { ChoiceRow } from '../../components/common/ChoiceRow';
 import { FormScreen } from '../../components/form/FormScreen';
 import { Section } from '../../components/layout/Section';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import {
-  useJoinLinkActions,
-  useOptionalClassOptions,
-} from '../../hooks/useInvites';
+import { useJoinLinkActions } from '../../hooks/useInvites';
 import { useNewRecordId } from '../../hooks/useNewRecordId';
 import { useToast } from '../../store/ToastContext';
 import type { ScreenProps } from '../../types/navigation';
+import { useClassOptions } from '../../components/classes/useClassOptions';
 
 export function JoinLinkEditorScreen({
   navigation,
@@ -21,7 +19,7 @@ export function JoinLinkEditorScreen({
   const showToast = useToast();
   const id = useNewRecordId();
   const { createJoinLink } = useJoinLinkActions();
-  const options = useOptionalClassOptions(t('invite.links.anyClass'));
+  const options = useClassOptions(t('invite.links.anyClass'));
   const form = useForm({ defaultValues: { classId: '' } });
   const selectedId = useWatch({ control: form.control, name: 'classId' });
   const submission = useFormSubmission(form, async ({ classId }) => {

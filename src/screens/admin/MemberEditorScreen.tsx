@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
-import { EditorPlaceholder } from '../../components/office/EditorPlaceholder';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useMember, useMemberMutations } from '../../hooks/useMembers';
 import type { MemberDetails } from '../../services/generated';
 import { vMemberInput } from '../../services/generated/valibot.gen';
 import { useToast } from '../../store/ToastContext';
 import type { ScreenProps } from '../../types/navigation';
+import { EditorPlaceholder } from '../../components/form/EditorPlaceholder';
 
 export function MemberEditorScreen({ route }: ScreenProps<'MemberEditor'>) {
   const { t } = useTranslation();

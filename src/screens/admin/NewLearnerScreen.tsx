@@ -9,7 +9,7 @@ import { RowGroup } from '../../components/common/Card';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormSelectField } from '../../components/form/FormSelectField';
-import { FormTextField } from '../../components/form/FormTextField';
+import { FormTextField, getNextKeyProps } from '../../components/form/FormTextField';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useMemberMutations } from '../../hooks/useMembers';
 import { useNewRecordId } from '../../hooks/useNewRecordId';
@@ -87,9 +87,7 @@ export function NewLearnerScreen({
         autoFocus
         autoCapitalize="words"
         autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('guardianContact')}
+        {...getNextKeyProps(() => form.setFocus('guardianContact'))}
       />
       <FormTextField
         control={form.control}

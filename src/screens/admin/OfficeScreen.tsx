@@ -6,10 +6,6 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Section } from '../../components/layout/Section';
 import { OfficeLinks } from '../../components/office/OfficeLinks';
 import { PendingWork } from '../../components/office/PendingWork';
-import {
-  isSuspensionError,
-  SuspendedOffice,
-} from '../../components/office/SuspendedOffice';
 import { useOfficeSummary } from '../../hooks/useOffice';
 
 export function OfficeScreen() {
@@ -18,11 +14,7 @@ export function OfficeScreen() {
   return (
     <Screen title={t('office.title')}>
       <ScrollBody onRefresh={query.refetch}>
-        {isSuspensionError(query.error) ? (
-          <SuspendedOffice />
-        ) : (
-          <>
-            <SectionQuery query={query}>
+                    <SectionQuery query={query}>
               {summary => <PendingWork summary={summary} />}
             </SectionQuery>
             <Section title={t('office.sections.people')}>
@@ -40,8 +32,7 @@ export function OfficeScreen() {
             <Section title={t('office.sections.masjid')}>
               <OfficeLinks tone="info" screens={['Export', 'MasjidEditor']} />
             </Section>
-          </>
-        )}
+          
       </ScrollBody>
     </Screen>
   );

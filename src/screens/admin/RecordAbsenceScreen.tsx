@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { AbsenceReportForm } from '../../components/absence/AbsenceReportForm';
-import { QueryContent } from '../../components/layout/QueryContent';
-import { Screen } from '../../components/layout/Screen';
 import { useLearnerAttendance } from '../../hooks/useAbsences';
 import { formatLearnerName } from '../../i18n/formatText';
 import type { ScreenProps } from '../../types/navigation';
+import { EditorPlaceholder } from '../../components/form/EditorPlaceholder';
 
 export function RecordAbsenceScreen({
   route,
@@ -21,8 +20,6 @@ export function RecordAbsenceScreen({
       onSent={reportId => navigation.replace('AbsenceReport', { reportId })}
     />
   ) : (
-    <Screen title={t('absence.form.record')} hasCloseButton>
-      <QueryContent query={query}>{() => null}</QueryContent>
-    </Screen>
+    <EditorPlaceholder title={t('absence.form.record')} query={query} />
   );
 }

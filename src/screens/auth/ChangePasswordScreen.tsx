@@ -2,12 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ForgotPasswordButton,
-  getNextKeyProps,
-  NewPasswordField,
-  PasswordField,
-} from '../../components/account/CredentialFields';
+import { ForgotPasswordButton, NewPasswordField, PasswordField } from '../../components/account/CredentialFields';
 import { IntroCard } from '../../components/account/IntroCard';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useAccountActions } from '../../hooks/useAuthentication';
@@ -16,6 +11,7 @@ import { vPasswordChange } from '../../services/generated/valibot.gen';
 import { useAccount } from '../../store/AccountContext';
 import { useToast } from '../../store/ToastContext';
 import type { ScreenProps } from '../../types/navigation';
+import { getNextKeyProps } from '../../components/form/FormTextField';
 
 export function ChangePasswordScreen({
   navigation,

@@ -3,12 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { BrandedPage } from '../../components/account/BrandedPage';
-import {
-  EmailField,
-  ForgotPasswordButton,
-  getNextKeyProps,
-  PasswordField,
-} from '../../components/account/CredentialFields';
+import { EmailField, ForgotPasswordButton, PasswordField } from '../../components/account/CredentialFields';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
@@ -22,6 +17,7 @@ import { useObservable } from '../../hooks/useObservable';
 import { vCredentials } from '../../services/generated/valibot.gen';
 import { useServices } from '../../store/ServicesContext';
 import type { ScreenProps } from '../../types/navigation';
+import { getNextKeyProps } from '../../components/form/FormTextField';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();

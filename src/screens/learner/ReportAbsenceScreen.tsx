@@ -1,14 +1,14 @@
 import { AbsenceReportForm } from '../../components/absence/AbsenceReportForm';
-import { useClasses } from '../../hooks/useClasses';
 import { useMembership } from '../../store/AccountContext';
 import type { ScreenProps } from '../../types/navigation';
+import { useActiveClasses } from '../../hooks/useClasses';
 
 export function ReportAbsenceScreen({
   route,
   navigation,
 }: ScreenProps<'AbsenceReportEditor'>) {
   const { displayName } = useMembership();
-  const classes = useClasses().data ?? [];
+  const classes = useActiveClasses();
   return (
     <AbsenceReportForm
       {...route.params}

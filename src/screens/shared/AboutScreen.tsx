@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { RowGroup } from '../../components/common/Card';
-import { HeroBackground } from '../../components/common/HeroBackground';
 import type { IconName } from '../../components/common/Icon';
 import { IconBox } from '../../components/common/IconBox';
 import { ListRow } from '../../components/common/ListRow';
@@ -12,9 +11,9 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Section } from '../../components/layout/Section';
 import { VerseSources } from '../../components/verse/VerseSources';
-import { radius, spacing } from '../../constants/theme';
 import { useDailyVerse } from '../../hooks/useDailyVerse';
 import { usePlatform } from '../../store/ServicesContext';
+import { HeroPanel } from '../../components/common/HeroPanel';
 
 const privacyStatements = [
   { name: 'access', icon: 'eye-outline' },
@@ -31,8 +30,7 @@ export function AboutScreen() {
   return (
     <Screen title={t('settings.about.title')}>
       <ScrollBody>
-        <View style={styles.hero}>
-          <HeroBackground />
+        <HeroPanel isRow>
           <View>
             <Logo height={56} />
           </View>
@@ -44,7 +42,7 @@ export function AboutScreen() {
               {t('settings.about.version', { version })}
             </AppText>
           </View>
-        </View>
+</HeroPanel>
         <RowGroup>
           <ListRow
             leading={<IconBox icon="hand-heart-outline" tone="success" />}
@@ -78,14 +76,5 @@ export function AboutScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  hero: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    overflow: 'hidden',
-    gap: spacing.lg,
-    padding: spacing.xl,
-    borderRadius: radius.sheet,
-  },
-  heroText: { flex: 1 },
+const styles = StyleSheet.create({  heroText: { flex: 1 },
 });

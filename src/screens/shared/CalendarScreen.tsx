@@ -1,16 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AgendaView } from '../../components/calendar/AgendaView';
 import { entryAppearances } from '../../components/calendar/CalendarEntryRow';
 import { MonthView } from '../../components/calendar/MonthView';
-import { ActionSheet } from '../../components/common/ActionSheet';
 import { IconButton } from '../../components/common/IconButton';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import { useMembership } from '../../store/AccountContext';
 import { useDates } from '../../store/DatesContext';
 import type { ScreenProps } from '../../types/navigation';
+import { ActionMenu } from '../../components/common/ActionMenu';
 
 const VIEWS = ['month', 'agenda'] as const;
 
@@ -18,7 +17,6 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
   const { t } = useTranslation();
   const { today } = useDates();
   const { role } = useMembership();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { date = today, view = 'month' } = route.params ?? {};
   const selectDate = (selectedDate: string) =>
     navigation.setParams({ date: selectedDate });
@@ -36,10 +34,28 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
             />
           )}
           {role === 'admin' && (
-            <IconButton
-              icon="plus"
+            <ActionMenu icon="plus"
               label={t('calendar.change')}
-              onPress={() => setIsMenuOpen(true)}
+              title={t('calendar.change')}
+          actions={[
+            {
+              ...entryAppearances.event,
+              label: t('calendar.event.create'),
+              onPress: () =>
+                navigation.navigate('CalendarEventEditor', { date }),
+            },
+            {
+              ...entryAppearances.cancelled,
+              label: t('calendar.cancellations.create'),
+              onPress: () =>
+                navigation.navigate('CancellationEditor', { date }),
+            },
+            {
+              icon: 'calendar-text-outline',
+              label: t('calendar.cancellations.title'),
+              onPress: () => navigation.navigate('Cancellations'),
+            },
+          ]}
             />
           )}
         </>
@@ -61,31 +77,6 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
         <MonthView selectedDate={date} onSelectDate={selectDate} />
       ) : (
         <AgendaView />
-      )}
-      {isMenuOpen && (
-        <ActionSheet
-          title={t('calendar.change')}
-          actions={[
-            {
-              ...entryAppearances.event,
-              label: t('calendar.event.create'),
-              onPress: () =>
-                navigation.navigate('CalendarEventEditor', { date }),
-            },
-            {
-              ...entryAppearances.cancelled,
-              label: t('calendar.cancellations.create'),
-              onPress: () =>
-                navigation.navigate('CancellationEditor', { date }),
-            },
-            {
-              icon: 'calendar-text-outline',
-              label: t('calendar.cancellations.title'),
-              onPress: () => navigation.navigate('Cancellations'),
-            },
-          ]}
-          onClose={() => setIsMenuOpen(false)}
-        />
       )}
     </Screen>
   );

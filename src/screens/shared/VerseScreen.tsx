@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/common/EmptyState';
-import { HeroBackground } from '../../components/common/HeroBackground';
 import { Pill } from '../../components/common/Pill';
 import { SkeletonBlock, SkeletonRows } from '../../components/common/Skeleton';
 import { QueryContent } from '../../components/layout/QueryContent';
@@ -13,11 +12,11 @@ import { ArabicText } from '../../components/verse/ArabicText';
 import { RecitationBar } from '../../components/verse/RecitationBar';
 import { TranslationCard } from '../../components/verse/TranslationCard';
 import { VerseSources } from '../../components/verse/VerseSources';
-import { radius, spacing } from '../../constants/theme';
 import { useDailyVerse } from '../../hooks/useDailyVerse';
 import type { DailyVerse } from '../../services/generated';
 import { formatVerseReference } from '../../services/verse/dailyVerse';
 import { useDates } from '../../store/DatesContext';
+import { HeroPanel } from '../../components/common/HeroPanel';
 
 const skeleton = (
   <>
@@ -67,11 +66,10 @@ function VerseDetails({ verse }: { verse: DailyVerse }) {
   }
   return (
     <>
-      <View style={styles.hero}>
-        <HeroBackground />
+      <HeroPanel style={styles.hero}>
         <ArabicText arabic={verse.arabic} fontSize={32} color="onHero" />
         <Pill tone="onHero" label={reference} style={styles.reference} />
-      </View>
+      </HeroPanel>
       <TranslationCard verse={verse} />
       <Section title={t('verse.sources')}>
         <VerseSources verse={verse} />
@@ -81,14 +79,6 @@ function VerseDetails({ verse }: { verse: DailyVerse }) {
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    minHeight: 220,
-    justifyContent: 'center',
-    overflow: 'hidden',
-    gap: spacing.lg,
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.xxl,
-    borderRadius: radius.sheet,
-  },
+  hero: { minHeight: 220, justifyContent: 'center' },
   reference: { alignSelf: 'center' },
 });

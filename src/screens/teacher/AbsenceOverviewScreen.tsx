@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AdminShortcuts } from '../../components/absence/AdminShortcuts';
 import { AttendanceCard } from '../../components/absence/AttendanceCard';
-import { listClassOptions } from '../../components/absence/classOptions';
 import { OverviewRow } from '../../components/absence/OverviewRow';
 import { WeeklyChart } from '../../components/absence/WeeklyChart';
 import { IconButton } from '../../components/common/IconButton';
@@ -19,6 +18,7 @@ import { sumStatusCounts } from '../../services/attendance';
 import type { AbsenceOverview } from '../../services/generated';
 import { useMembership } from '../../store/AccountContext';
 import type { ScreenProps } from '../../types/navigation';
+import { useClassOptions } from '../../components/classes/useClassOptions';
 
 export function AbsenceOverviewScreen({
   route,
@@ -29,6 +29,7 @@ export function AbsenceOverviewScreen({
   const [isFiltering, setIsFiltering] = useState(false);
   const classId = route.params?.classId;
   const classes = useClasses().data ?? [];
+  const classOptions = useClassOptions(t('absence.allClasses'));
   const className = classes.find(({ id }) => id === classId)?.name;
   const query = useAbsenceOverview(classId);
 
@@ -100,7 +101,7 @@ export function AbsenceOverviewScreen({
       {isFiltering && (
         <OptionSheet
           title={t('absence.overview.filter')}
-          options={listClassOptions(t('absence.allClasses'), classes)}
+          options={classOptions}
           value={classId ?? ''}
           onSelect={selectedId =>
             navigation.setParams({ classId: selectedId || undefined })

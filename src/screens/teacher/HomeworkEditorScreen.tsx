@@ -9,9 +9,9 @@ import { SwitchRow } from '../../components/common/SwitchRow';
 import { FormDateTimeField } from '../../components/form/FormDateTimeField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormSelectField } from '../../components/form/FormSelectField';
-import { FormTextField } from '../../components/form/FormTextField';
+import { FormTextField, getNextKeyProps } from '../../components/form/FormTextField';
 import { Columns } from '../../components/layout/Columns';
-import { useClass, useClasses } from '../../hooks/useClasses';
+import { useClass } from '../../hooks/useClasses';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useCreateHomework, useUpdateHomework } from '../../hooks/useHomework';
 import { useNewRecordId } from '../../hooks/useNewRecordId';
@@ -28,6 +28,7 @@ import {
   getLocalDate,
   getLocalTime,
 } from '../../utils/dates';
+import { useClassOptions } from '../../components/classes/useClassOptions';
 
 const DEFAULT_DAYS_UNTIL_DUE = 7;
 const DEFAULT_DUE_TIME = '18:00';
@@ -51,9 +52,8 @@ export function HomeworkEditorScreen({
   const updateHomework = useUpdateHomework();
   const { homework, classId: fixedClassId = homework?.classId } = route.params;
   const fixedClass = useClass(fixedClassId);
-  const classes =
-    useClasses().data?.filter(({ isArchived }) => !isArchived) ?? [];
-  const onlyClass = classes.length === 1 ? classes[0] : undefined;
+  const classOptions = useClassOptions();
+  const onlyOption = classOptions.length === 1 ? classOptions[0] : undefined;
   const initialDueAt =
     homework?.dueAt ??
     getInstant(
@@ -65,7 +65,7 @@ export function HomeworkEditorScreen({
   const form = useForm({
     resolver: valibotResolver(vHomeworkForm),
     defaultValues: {
-      classId: fixedClassId ?? onlyClass?.id ?? '',
+      classId: fixedClassId ?? onlyOption?.value ?? '',
       title: homework?.title ?? '',
       instructions: homework?.instructions ?? '',
       dueDate: getLocalDate(initialDueAt, timezone),
@@ -111,19 +111,14 @@ export function HomeworkEditorScreen({
           control={control}
           name="classId"
           label={t('homework.editor.class')}
-          options={classes.map(({ id: value, name: label }) => ({
-            value,
-            label,
-          }))}
+          options={classOptions}
         />
       )}
       <FormTextField
         control={control}
         name="title"
         label={t('homework.editor.title')}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('instructions')}
+        {...getNextKeyProps(() => form.setFocus('instructions'))}
       />
       <FormTextField
         control={control}

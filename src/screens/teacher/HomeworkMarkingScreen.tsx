@@ -4,11 +4,8 @@ import { Card } from '../../components/common/Card';
 import { CardHeader } from '../../components/common/CardHeader';
 import { IconBox } from '../../components/common/IconBox';
 import { FormScreen } from '../../components/form/FormScreen';
-import { FormTextField } from '../../components/form/FormTextField';
-import { DetailSkeleton } from '../../components/homework/InstructionsCard';
+import { FormTextField, getNextKeyProps } from '../../components/form/FormTextField';
 import { SubmissionCard } from '../../components/homework/SubmissionCard';
-import { QueryContent } from '../../components/layout/QueryContent';
-import { Screen } from '../../components/layout/Screen';
 import {
   type MarkingTask,
   useHomework,
@@ -18,6 +15,7 @@ import { useMarkingForm } from '../../hooks/useMarkingForm';
 import type { Submission } from '../../services/generated';
 import { useToast } from '../../store/ToastContext';
 import type { ScreenProps } from '../../types/navigation';
+import { EditorPlaceholder } from '../../components/form/EditorPlaceholder';
 
 export function HomeworkMarkingScreen(props: ScreenProps<'HomeworkMarking'>) {
   const { homeworkId, learnerId, displayName } = props.route.params;
@@ -29,11 +27,7 @@ export function HomeworkMarkingScreen(props: ScreenProps<'HomeworkMarking'>) {
       reloadSubmission={async () => (await query.refetch()).data?.submission}
     />
   ) : (
-    <Screen hasCloseButton title={displayName}>
-      <QueryContent query={query} skeleton={<DetailSkeleton />}>
-        {() => null}
-      </QueryContent>
-    </Screen>
+    <EditorPlaceholder title={displayName} query={query} />
   );
 }
 
@@ -109,9 +103,7 @@ function MarkingForm({
         label={t('homework.marking.mark')}
         icon="star-outline"
         inputMode="numeric"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('feedback')}
+        {...getNextKeyProps(() => form.setFocus('feedback'))}
       />
       <FormTextField
         control={form.control}

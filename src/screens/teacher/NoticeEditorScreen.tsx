@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '../../components/layout/QueryContent';
-import { Screen } from '../../components/layout/Screen';
 import { NoticeForm } from '../../components/notice/NoticeForm';
 import { useNotice } from '../../hooks/useNotices';
 import type { ScreenProps } from '../../types/navigation';
+import { EditorPlaceholder } from '../../components/form/EditorPlaceholder';
 
 export function NoticeEditorScreen({ route }: ScreenProps<'NoticeEditor'>) {
   return route.params?.noticeId ? (
@@ -21,8 +20,6 @@ function ExistingNoticeEditor({ noticeId }: { noticeId: string }) {
   return query.data ? (
     <NoticeForm notice={query.data} />
   ) : (
-    <Screen hasCloseButton title={t('notice.edit')}>
-      <QueryContent query={query}>{() => null}</QueryContent>
-    </Screen>
+    <EditorPlaceholder title={t('notice.edit')} query={query} />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconNote } from '../../components/common/IconNote';
 import { FormScreen } from '../../components/form/FormScreen';
-import { FormTextField } from '../../components/form/FormTextField';
+import { FormTextField, getNextKeyProps } from '../../components/form/FormTextField';
 import { FileField } from '../../components/resource/FileField';
 import { TopicField } from '../../components/resource/TopicField';
 import { useClass } from '../../hooks/useClasses';
@@ -68,8 +68,7 @@ export function ResourceEditorScreen({
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('title')}
+          {...getNextKeyProps(() => form.setFocus('title'))}
         />
       )}
       {edit.mode === 'version' ? (
@@ -80,9 +79,7 @@ export function ResourceEditorScreen({
             control={form.control}
             name="title"
             label={t('resource.editor.title')}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('topic')}
+            {...getNextKeyProps(() => form.setFocus('topic'))}
           />
           <TopicField control={form.control} classId={classId} />
         </>

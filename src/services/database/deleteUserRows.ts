@@ -19,3 +19,16 @@ export function deleteUserRows(database: SqlDatabase, userId: string): void {
     }
   });
 }
+
+/** Returns the names of the photo files that the homework drafts of `userId` keep on the phone. */
+export function listDraftPhotoNames(
+  database: SqlDatabase,
+  userId: string,
+): string[] {
+  const rows = database.selectRows<{ name: string }>(
+    `SELECT photo.value ->> 'id' AS name FROM form_drafts, json_each(body, '$.photos') AS photo
+     WHERE user_id = ? AND photo.value ->> 'storage' = 'draft'`,
+    [userId],
+  );
+  return rows.map(({ name }) => name);
+}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { QuizEditor } from '../../../hooks/useQuizEditor';
 import { Card } from '../../common/Card';
-import { FormTextField } from '../../form/FormTextField';
+import { FormTextField, getNextKeyProps } from '../../form/FormTextField';
 import { ScrollBody } from '../../layout/ScrollBody';
 
 export function DetailsStep({ editor: { form } }: { editor: QuizEditor }) {
@@ -14,9 +14,7 @@ export function DetailsStep({ editor: { form } }: { editor: QuizEditor }) {
           control={form.control}
           name="details.title"
           label={t('quiz.editor.title')}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('details.instructions')}
+          {...getNextKeyProps(() => form.setFocus('details.instructions'))}
         />
         <FormTextField
           control={form.control}

@@ -14,11 +14,11 @@ import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { IconNote } from '../../common/IconNote';
 import { ScrollBody } from '../../layout/ScrollBody';
-import { SplitRow } from '../SplitRow';
 import { AnswerKeyFields } from './AnswerKeyFields';
 import { CollapsedQuestion } from './CollapsedQuestion';
 import { QuestionFields } from './QuestionFields';
 import { QuestionToolbar } from './QuestionToolbar';
+import { SplitRow } from '../../layout/SplitRow';
 
 /** Keeps the collapsed question above the expanded one in view. */
 const PREVIOUS_ROW_INSET = 96;

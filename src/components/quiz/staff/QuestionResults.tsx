@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '../../../i18n/formatText';
+import { joinDetails, formatPercent } from '../../../i18n/formatText';
 import type {
   Quiz,
   QuizQuestion,
@@ -10,7 +10,6 @@ import type {
 } from '../../../services/generated';
 import { AppText } from '../../common/AppText';
 import { ProgressBar } from '../../common/ProgressBar';
-import { formatPercent } from '../describeQuiz';
 import { OptionTile } from '../OptionTile';
 import { QuestionBlock, type QuestionProps } from '../QuestionBlock';
 import { QuestionList } from '../QuestionList';

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '../../../hooks/useAction';
 import { useCloseQuiz, useDeleteQuiz } from '../../../hooks/useQuizzes';
 import type { Quiz } from '../../../services/generated';
 import type { EditorStep } from '../../../services/quiz/quizForm';
-import { ActionSheet, type SheetAction } from '../../common/ActionSheet';
-import { IconButton } from '../../common/IconButton';
+import { type SheetAction } from '../../common/ActionSheet';
+import { ActionMenu } from '../../common/ActionMenu';
 
 export function QuizMenu({ quiz: { summary, questions } }: { quiz: Quiz }) {
   const { t } = useTranslation();
@@ -15,7 +14,6 @@ export function QuizMenu({ quiz: { summary, questions } }: { quiz: Quiz }) {
   const { runAction, isBusy } = useAction();
   const closeQuiz = useCloseQuiz();
   const deleteQuiz = useDeleteQuiz();
-  const [isOpen, setIsOpen] = useState(false);
   const { id: quizId, classId, status, title } = summary;
   const awaitsRelease = status === 'open' || status === 'closed';
   const canRescore = awaitsRelease && !!summary.progress?.attemptCount;
@@ -88,20 +86,9 @@ export function QuizMenu({ quiz: { summary, questions } }: { quiz: Quiz }) {
   ];
 
   return (
-    <>
-      <IconButton
-        icon="dots-vertical"
-        label={t('common.moreActions')}
-        isDisabled={isBusy}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ActionSheet
+    <ActionMenu
           title={title}
-          actions={actions.filter(action => !!action)}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+          actions={actions}
+          isDisabled={isBusy} />
   );
 }

@@ -7,9 +7,9 @@ import { IconNote } from '../../common/IconNote';
 import { StatTile } from '../../common/StatTile';
 import { Columns } from '../../layout/Columns';
 import { ScrollBody } from '../../layout/ScrollBody';
-import { formatPercent } from '../describeQuiz';
 import { QuizStatusCard } from './QuizStatusCard';
 import { ScoreDistribution } from './ScoreDistribution';
+import { formatPercent } from '../../../i18n/formatText';
 
 export function QuizOverview({
   quiz,

@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,34 +9,34 @@ import { toggleValue } from '../../utils/selection';
 import { PressableScale } from '../animations/PressableScale';
 import { AppText } from '../common/AppText';
 import { FieldFrame } from '../common/FieldFrame';
-import type { ClassFormControl } from './classFormSchema';
+import type { FormFieldProps } from './FormTextField';
 
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
-export function WeekdaysField({ control }: { control: ClassFormControl }) {
+/** Binds a list of ISO weekdays of a form to seven toggles. */
+export function FormWeekdaysField<Input extends FieldValues, Output>({control, name}: FormFieldProps<Input, Output>) {
   const { t } = useTranslation();
   const dates = useDates();
   const styles = useStyles();
-  const { field, fieldState } = useController({
-    control,
-    name: 'schedule.weekdays',
-  });
+  const { field: { ref, value, onChange }, fieldState } = useController({ control, name });
+  const weekdays: number[] = value;
   return (
     <FieldFrame
       label={t('classes.form.days')}
+      focusRef={ref}
       error={fieldState.error?.message}
     >
       <View style={styles.options}>
         {ISO_WEEKDAYS.map(weekday => {
           const label = dates.formatWeekdays([weekday]);
-          const isChecked = field.value.includes(weekday);
+          const isChecked = weekdays.includes(weekday);
           return (
             <PressableScale
               key={weekday}
               role="checkbox"
               label={label}
               aria-checked={isChecked}
-              onPress={() => field.onChange(toggleValue(field.value, weekday))}
+              onPress={() => onChange(toggleValue(weekdays, weekday))}
               style={[styles.option, isChecked && styles.checked]}
             >
               <AppText
