@@ -3,29 +3,27 @@ import { useEffect } from 'react';
 
 import { LiveConnection } from '../services/live/LiveConnection';
 import { createRefetcher } from '../services/live/refetchChanges';
-import { useMembership } from '../store/AccountContext';
 import { useServices } from '../store/ServicesContext';
 
-/** Refetches what the server reports as changed, for the membership on screen. */
+/** Refetches what the server reports as changed. Remount it when the membership changes. */
 export function useLiveUpdates(): void {
   const { platform, auth, cache } = useServices();
-  const { id, role } = useMembership();
   const queryClient = useQueryClient();
   useEffect(() => {
-    const token = auth.getSignedInState()?.token;
-    if (!token) {
+    const { token, membership } = auth.getSignedInState() ?? {};
+    if (!token || !membership) {
       return;
     }
     const refetchChanges = createRefetcher({
       auth,
       cache,
       queryClient,
-      membership: { id, role },
+      membership,
     });
     return new LiveConnection(
       platform,
-      { token, membershipId: id },
+      { token, membershipId: membership.id },
       changes => void refetchChanges(changes),
     ).start();
-  }, [platform, auth, cache, queryClient, id, role]);
+  }, [platform, auth, cache, queryClient]);
 }

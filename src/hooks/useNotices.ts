@@ -16,6 +16,7 @@ export function useNotices(classId?: string) {
   const query = useInfiniteQuery({
     ...listNoticesInfiniteOptions({ query: { classId } }),
     ...cursorPaging,
+    select: undefined,
   });
   return joinPages(query);
 }

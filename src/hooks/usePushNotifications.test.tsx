@@ -2,13 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../dev/fakes/fakePlatform';
 import { advanceTime, launchSignedIn } from '../../dev/fakes/launchApp';
-import { GET_REGISTER_ROUTE } from '../../dev/fakes/SeededServer';
 import {
   type FakeUser,
   quranClass,
   TODAY,
   users,
 } from '../../dev/fakes/seedData';
+import { GET_REGISTER_ROUTE } from '../../dev/fakes/SeededServer';
 import type { NotificationData } from '../services/generated';
 
 async function tapReminder(signedInUser: FakeUser, recipient = signedInUser) {

@@ -17,11 +17,10 @@ import (
 	"hudur.app/server/internal/schedule"
 )
 
-const (
-	// eventClassReminder has a row of class_reminders as its subject.
-	eventClassReminder  jobs.Event = "class_reminder"
-	reminderLeadMinutes            = 60
-)
+// eventClassReminder has a row of class_reminders as its subject.
+const eventClassReminder jobs.Event = "class_reminder"
+
+const reminderLeadMinutes = 60
 
 // enqueueReminders runs a fixed number of queries for each time zone, however many masjids it has.
 // Each run covers the whole next hour, so a missed run only delays a reminder.

@@ -50,7 +50,7 @@ export function LatestNoticesSection() {
           </RowGroup>
         )}
       </SectionQuery>
-      {canPost && (
+      {role === 'teacher' && canPost && (
         <Button
           isCompact
           variant="secondary"

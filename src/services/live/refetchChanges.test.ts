@@ -68,6 +68,14 @@ test.each([
   },
 );
 
+test('a register change with no class refreshes every snapshot', async () => {
+  const { server, refetchChanges } = await startRefetcher(users.teacher);
+
+  await refetchChanges([{ tag: 'register' }]);
+
+  expect(server.listRequests('GET /classes/*/snapshot')).toHaveLength(1);
+});
+
 test('a failed refetch does not block the next', async () => {
   const { server, fetchNotices, refetchChanges } = await startRefetcher(
     users.teacher,

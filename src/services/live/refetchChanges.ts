@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { prefetchOfflineData } from '../cache/prefetch';
 import { getSnapshotResource } from '../cache/resources';
 import type { LiveChange, Membership } from '../generated';
 import { invalidateTags } from '../queryClient';
@@ -11,7 +12,7 @@ const SNAPSHOT_TAGS = ['register', 'class'];
 
 interface RefetchTarget extends Pick<Services, 'auth' | 'cache'> {
   queryClient: QueryClient;
-  membership: Pick<Membership, 'id' | 'role'>;
+  membership: Membership;
 }
 
 /**
@@ -50,11 +51,16 @@ function refetchChanges(
     requests.push(auth.refreshAccount());
   }
   if (membership.role !== 'learner') {
-    const classIds = changes.flatMap(({ tag, classId }) =>
-      classId && SNAPSHOT_TAGS.includes(tag) ? classId : [],
-    );
+    const classIds = changes
+      .filter(({ tag }) => SNAPSHOT_TAGS.includes(tag))
+      .map(({ classId }) => classId);
     for (const classId of new Set(classIds)) {
-      requests.push(cache.refresh(getSnapshotResource(membership.id, classId)));
+      // A change with no class, such as an import, can affect every class.
+      requests.push(
+        classId
+          ? cache.refresh(getSnapshotResource(membership.id, classId))
+          : prefetchOfflineData(cache, membership),
+      );
     }
   }
   return Promise.allSettled(requests);
