@@ -133,7 +133,7 @@ test('taking a quiz', async ({ phone, demo, capture }) => {
   await tapOption(phone, 'Qaf');
   await tapOption(phone, 'Ba');
   await capture('quiz-question');
-  await phone.tapButton(t('quiz.take.allQuestions'));
+  await phone.tapButton(t('quiz.allQuestions'));
   await capture('quiz-grid');
   await phone.tapButton(t('quiz.questionNumber', { number: 4 }));
   await phone

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,23 +7,17 @@ import type { QuestionValues } from '../../../services/quiz/quizForm';
 import { createThemedStyles } from '../../../store/ThemeContext';
 import { parseWholeNumber } from '../../../utils/numbers';
 import { AppText } from '../../common/AppText';
-import { RowGroup } from '../../common/Card';
 import { Icon } from '../../common/Icon';
 import { ListRow } from '../../common/ListRow';
 
-/** The props are primitives because the form mutates and clones its values. */
-interface CollapsedQuestionProps extends Pick<
-  QuestionValues,
-  'type' | 'prompt' | 'points'
-> {
+interface CollapsedQuestionProps {
+  question: QuestionValues;
   index: number;
   onExpand: (index: number) => void;
 }
 
-export const CollapsedQuestion = memo(function CollapsedQuestion({
-  type,
-  prompt,
-  points,
+export function CollapsedQuestion({
+  question: { type, prompt, points },
   index,
   onExpand,
 }: CollapsedQuestionProps) {
@@ -32,26 +25,24 @@ export const CollapsedQuestion = memo(function CollapsedQuestion({
   const styles = useStyles();
   const pointCount = parseWholeNumber(points);
   return (
-    <RowGroup>
-      <ListRow
-        title={prompt.trim() || t('quiz.editor.blankQuestion')}
-        subtitle={joinDetails(
-          t(`quiz.types.${type}`),
-          pointCount > 0 && t('quiz.pointCount', { count: pointCount }),
-        )}
-        leading={
-          <View style={styles.number}>
-            <AppText variant="pill" color="primary" align="center">
-              {index + 1}
-            </AppText>
-          </View>
-        }
-        trailing={<Icon name="chevron-down" color="textMuted" />}
-        onPress={() => onExpand(index)}
-      />
-    </RowGroup>
+    <ListRow
+      title={prompt.trim() || t('quiz.editor.blankQuestion')}
+      subtitle={joinDetails(
+        t(`quiz.types.${type}`),
+        pointCount > 0 && t('quiz.pointCount', { count: pointCount }),
+      )}
+      leading={
+        <View style={styles.number}>
+          <AppText variant="pill" color="primary" align="center">
+            {index + 1}
+          </AppText>
+        </View>
+      }
+      trailing={<Icon name="chevron-down" color="textMuted" />}
+      onPress={() => onExpand(index)}
+    />
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   number: {

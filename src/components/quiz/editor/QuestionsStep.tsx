@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -11,8 +11,10 @@ import {
 import { AppText } from '../../common/AppText';
 import { Banner } from '../../common/Banner';
 import { Button } from '../../common/Button';
-import { Card } from '../../common/Card';
+import { Card, RowGroup } from '../../common/Card';
 import { IconNote } from '../../common/IconNote';
+import { Sheet } from '../../common/Sheet';
+import { TextButton } from '../../common/TextButton';
 import { ScrollBody } from '../../layout/ScrollBody';
 import { SplitRow } from '../SplitRow';
 import { AnswerKeyFields } from './AnswerKeyFields';
@@ -22,6 +24,8 @@ import { QuestionToolbar } from './QuestionToolbar';
 
 /** Keeps the collapsed question above the expanded one in view. */
 const PREVIOUS_ROW_INSET = 96;
+/** The collapsed questions on each side of the expanded one. A keystroke's layout cost grows with them. */
+const NEIGHBOUR_COUNT = 7;
 
 /** Only the expanded question has mounted fields, so a keystroke renders no other question. */
 export function QuestionsStep({
@@ -31,6 +35,7 @@ export function QuestionsStep({
 }) {
   const { t } = useTranslation();
   const questions = useFieldArray({ control: form.control, name: 'questions' });
+  const [isListOpen, setIsListOpen] = useState(false);
   const scrollView = useRef<ScrollView>(null);
   const expandedOffset = useRef<number>(undefined);
 
@@ -51,6 +56,38 @@ export function QuestionsStep({
     setExpandedIndex(questions.fields.length);
   }
 
+  function expandQuestion(index: number) {
+    setIsListOpen(false);
+    setExpandedIndex(index);
+  }
+
+  function renderCollapsed(startIndex: number, endIndex: number) {
+    const rows = questions.fields
+      .slice(startIndex, endIndex)
+      .map(({ id }, offset) => {
+        const index = startIndex + offset;
+        return (
+          <CollapsedQuestion
+            key={id}
+            index={index}
+            question={form.getValues(`questions.${index}`)}
+            onExpand={expandQuestion}
+          />
+        );
+      });
+    return rows.length > 0 && <RowGroup>{rows}</RowGroup>;
+  }
+
+  const windowStart = Math.max(0, expandedIndex - NEIGHBOUR_COUNT);
+  const windowEnd = expandedIndex + NEIGHBOUR_COUNT + 1;
+  const listButton = (
+    <TextButton
+      icon="format-list-numbered"
+      label={t('quiz.allQuestions')}
+      onPress={() => setIsListOpen(true)}
+    />
+  );
+  const Fields = hasAttempts ? AnswerKeyFields : QuestionFields;
   return (
     <ScrollBody ref={scrollView}>
       {hasAttempts && (
@@ -62,43 +99,29 @@ export function QuestionsStep({
           message={t('quiz.editor.fixedMessage')}
         />
       )}
-      {questions.fields.map(({ id }, index) => {
-        const { type, prompt, points } = form.getValues(`questions.${index}`);
-        return index === expandedIndex ? (
-          <Card
-            key={`${id}.${index}`}
-            onLayout={event => scrollToExpanded(event.nativeEvent.layout.y)}
-          >
-            <SplitRow>
-              <AppText variant="heading" role="heading">
-                {t('quiz.questionNumber', { number: index + 1 })}
-              </AppText>
-              {!hasAttempts && (
-                <QuestionToolbar
-                  form={form}
-                  questions={questions}
-                  index={index}
-                  onExpand={setExpandedIndex}
-                />
-              )}
-            </SplitRow>
-            {hasAttempts ? (
-              <AnswerKeyFields form={form} index={index} />
-            ) : (
-              <QuestionFields form={form} index={index} />
-            )}
-          </Card>
-        ) : (
-          <CollapsedQuestion
-            key={id}
-            index={index}
-            type={type}
-            prompt={prompt}
-            points={points}
-            onExpand={setExpandedIndex}
-          />
-        );
-      })}
+      {windowStart > 0 && listButton}
+      {renderCollapsed(windowStart, expandedIndex)}
+      <Card
+        key={`${questions.fields[expandedIndex]?.id}/${expandedIndex}`}
+        onLayout={event => scrollToExpanded(event.nativeEvent.layout.y)}
+      >
+        <SplitRow>
+          <AppText variant="heading" role="heading">
+            {t('quiz.questionNumber', { number: expandedIndex + 1 })}
+          </AppText>
+          {!hasAttempts && (
+            <QuestionToolbar
+              form={form}
+              questions={questions}
+              index={expandedIndex}
+              onExpand={setExpandedIndex}
+            />
+          )}
+        </SplitRow>
+        <Fields form={form} index={expandedIndex} />
+      </Card>
+      {renderCollapsed(expandedIndex + 1, windowEnd)}
+      {windowEnd < questions.fields.length && listButton}
       {!hasAttempts &&
         (questions.fields.length < MAX_QUESTION_COUNT ? (
           <Button
@@ -113,6 +136,14 @@ export function QuestionsStep({
             text={t('quiz.editor.questionLimit', { limit: MAX_QUESTION_COUNT })}
           />
         ))}
+      {isListOpen && (
+        <Sheet
+          title={t('quiz.allQuestions')}
+          onClose={() => setIsListOpen(false)}
+        >
+          {renderCollapsed(0, questions.fields.length)}
+        </Sheet>
+      )}
     </ScrollBody>
   );
 }

@@ -56,7 +56,7 @@ export function PagerProgress({
               icon="view-grid-outline"
               color="primary"
               background="primaryTint"
-              label={t('quiz.take.allQuestions')}
+              label={t('quiz.allQuestions')}
               onPress={onOpenGrid}
             />
           )

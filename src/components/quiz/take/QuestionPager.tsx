@@ -64,7 +64,7 @@ export function QuestionPager({
       </ScrollBody>
       {isGridOpen && (
         <Sheet
-          title={t('quiz.take.allQuestions')}
+          title={t('quiz.allQuestions')}
           onClose={() => setIsGridOpen(false)}
         >
           {!!quiz.instructions && (
