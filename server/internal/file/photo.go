@@ -5,7 +5,7 @@ import (
 	"context"
 	"fmt"
 	"image"
-	"image/color"
+	"image/draw"
 	"image/jpeg"
 	"image/png"
 	"io"
@@ -94,7 +94,18 @@ func decodePhoto(data []byte, mediaType string) (image.Image, error) {
 	if err != nil {
 		return nil, errNotAPhoto
 	}
-	return applyOrientation(imaging.PasteOntoBackground(photo, color.White), readOrientation(data)), nil
+	return applyOrientation(addWhiteBackground(photo), readOrientation(data)), nil
+}
+
+// addWhiteBackground copies a transparent photo once, where imaging.PasteOntoBackground copies it twice.
+func addWhiteBackground(photo image.Image) image.Image {
+	if imaging.IsOpaque(photo) {
+		return photo
+	}
+	canvas := image.NewRGBA(photo.Bounds())
+	draw.Draw(canvas, canvas.Rect, image.White, image.Point{}, draw.Src)
+	draw.Draw(canvas, canvas.Rect, photo, image.Point{}, draw.Over)
+	return canvas
 }
 
 // encodePhoto uses the highest quality that keeps the photo within photoLimit.
