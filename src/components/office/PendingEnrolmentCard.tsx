@@ -162,7 +162,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
   },
   contact: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  contactText: { flex: 1 },
+  contactText: { flex: 1, minWidth: 0 },
   decision: { gap: spacing.sm, marginTop: spacing.xs },
   existingLearner: { alignSelf: 'center', marginBottom: -spacing.sm },
 });
