@@ -1,4 +1,12 @@
-import { acceptInvite, approveRegistration, createJoinUrl, generateEmail, openLink, openSwitcher, submitRegistration } from './support/accounts';
+import {
+  acceptInvite,
+  approveRegistration,
+  createJoinUrl,
+  generateEmail,
+  openLink,
+  openSwitcher,
+  submitRegistration,
+} from './support/accounts';
 import { API_URL } from './support/addresses';
 import { expect, test } from './support/fixtures';
 import { waitForMailedLink } from './support/mail';

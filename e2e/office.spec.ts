@@ -1,7 +1,11 @@
 import { getAccount, listClassMembers } from '../src/services/generated';
 import { addDays } from '../src/utils/dates';
 import { expect, test } from './support/fixtures';
-import { createEmptyMasjid, openMembersTab, openFromOffice } from './support/office';
+import {
+  createEmptyMasjid,
+  openMembersTab,
+  openFromOffice,
+} from './support/office';
 import { getMarkButton } from './support/register';
 import { actAs, createSchool, getToday } from './support/server';
 

@@ -4,7 +4,13 @@ import { API_URL } from './support/addresses';
 import { expect, test } from './support/fixtures';
 import { markFromOffice } from './support/register';
 import { actAs, getToday, type School } from './support/server';
-import { confirmImport, pasteImportRows, pickImportFile, shareExport, toggleSaturday } from './support/spreadsheet';
+import {
+  confirmImport,
+  pasteImportRows,
+  pickImportFile,
+  shareExport,
+  toggleSaturday,
+} from './support/spreadsheet';
 import { openFromOffice } from './support/office';
 
 async function fetchLearnerCounts(school: School) {

@@ -71,7 +71,7 @@ test('the admin checks registers and reviews reports', async ({
   await capture('absence-report-review-error');
   await phone.tapButton(t('common.back'));
   await phone.tapButton(t('absence.form.record'));
-  await phone.getField(t('absence.picker.search')).fill('hodzic');
+  await phone.getField(t('member.search.label')).fill('hodzic');
   await capture('absence-learner-picker');
   await phone.tapButton('Hana Hodžić');
   await capture('absence-form-admin');

@@ -1,7 +1,12 @@
 import { t } from 'i18next';
 
 import type { Account, Membership } from '../../src/services/generated';
-import { createInviteUrl, createJoinUrl, openLink, openSwitcher } from '../support/accounts';
+import {
+  createInviteUrl,
+  createJoinUrl,
+  openLink,
+  openSwitcher,
+} from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { expect, test } from '../support/fixtures';
 import { waitForMailedLink } from '../support/mail';

@@ -4,7 +4,12 @@ import type { ImportSheet } from '../../src/services/generated';
 import { addDays } from '../../src/utils/dates';
 import { expect, test } from '../support/fixtures';
 import { getToday } from '../support/server';
-import { confirmImport, pasteImportRows, pickImportFile, toggleSaturday } from '../support/spreadsheet';
+import {
+  confirmImport,
+  pasteImportRows,
+  pickImportFile,
+  toggleSaturday,
+} from '../support/spreadsheet';
 import { openFromOffice } from '../support/office';
 
 const LEARNER_LIST = `Weekend school

@@ -73,4 +73,3 @@ export async function openSwitcher(phone: Phone): Promise<void> {
   await phone.tapButton(t('common.openMenu'));
   await phone.tapButton(t('account.switcher.title'));
 }
-

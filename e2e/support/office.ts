@@ -5,7 +5,7 @@ import {
   eraseMember,
   removeMember,
 } from '../../src/services/generated';
-import type office from '../../src/i18n/locales/en/office.json';
+import type english from '../../src/i18n/locales/en.json';
 import type { Phone } from './Phone';
 import { actAs, createSchool, type Member } from './server';
 
@@ -25,7 +25,7 @@ export async function createEmptyMasjid(): Promise<Member> {
 
 export async function openFromOffice(
   phone: Phone,
-  screen: keyof typeof office.links,
+  screen: keyof typeof english.office.links,
 ): Promise<void> {
   await phone.openFromMenu(t('office.title'));
   await phone.tapButton(t(`office.links.${screen}.title`));

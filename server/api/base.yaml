@@ -63,7 +63,8 @@ components:
           }
         code: { type: string }
         limit:
-          { type: integer, description: The bound that the value violates. }
+          type: integer
+          description: The bound that the value violates, or the line number of a syntax error.
     Name:
       description: A name or title in a request.
       type: string

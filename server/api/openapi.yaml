@@ -2328,7 +2328,7 @@ components:
           type: string
         limit:
           type: integer
-          description: The bound that the value violates.
+          description: The bound that the value violates, or the line number of a syntax error.
     Name:
       description: A name or title in a request.
       type: string

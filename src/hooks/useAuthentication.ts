@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { deleteUserRows, listDraftPhotoNames } from '../services/database/deleteUserRows';
+import {
+  deleteUserRows,
+  listDraftPhotoNames,
+} from '../services/database/deleteUserRows';
 import {
   type AccountChange,
   changePassword,
@@ -52,7 +55,9 @@ export function useAccountActions() {
       const photoNames = listDraftPhotoNames(database, userId);
       deleteUserRows(database, userId);
       await auth.signOut();
-      await Promise.all(photoNames.map(name => platform.photos.deleteDraftPhoto(name)));
+      await Promise.all(
+        photoNames.map(name => platform.photos.deleteDraftPhoto(name)),
+      );
     },
   };
 }

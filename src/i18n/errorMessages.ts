@@ -2,7 +2,7 @@ import i18next from 'i18next';
 import type { BaseIssue } from 'valibot';
 
 import { getRefusal } from '../services/apiErrors';
-import en from './locales/en';
+import en from './locales/en.json';
 
 const codesByIssueType: Partial<Record<string, string>> = {
   min_value: 'too_small',

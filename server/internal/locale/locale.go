@@ -10,7 +10,8 @@ import (
 	"golang.org/x/text/language"
 )
 
-// Catalogues holds messages/<feature>.<language>.json, each a flat object of message templates.
+// Catalogues holds messages/<language>.json, each a flat object of message templates. The
+// reviewer's mail is in English only.
 //
 //go:embed messages
 var Catalogues embed.FS

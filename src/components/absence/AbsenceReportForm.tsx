@@ -105,7 +105,10 @@ export function AbsenceReportForm({
         control={form.control}
         name="classId"
         label={t('absence.class')}
-        options={[{ value: '', label: t('absence.allClasses') }, ...classes.map(({ id, name }) => ({ value: id, label: name }))]}
+        options={[
+          { value: '', label: t('absence.allClasses') },
+          ...classes.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
       />
       <FormTextField
         control={form.control}

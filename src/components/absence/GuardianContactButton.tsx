@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '../../store/ServicesContext';
 import { useToast } from '../../store/ToastContext';
-import { type ContactAddress, parseGuardianContact, isolatePhoneNumbers } from '../../utils/guardianContact';
+import {
+  type ContactAddress,
+  parseGuardianContact,
+  isolatePhoneNumbers,
+} from '../../utils/guardianContact';
 import { ActionSheet, type SheetAction } from '../common/ActionSheet';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';

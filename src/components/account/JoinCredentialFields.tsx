@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { JoinFormValues } from '../../hooks/useJoin';
 import type { InvitePreview } from '../../services/generated';
-import { EmailField, ForgotPasswordButton, PasswordField } from './CredentialFields';
+import {
+  EmailField,
+  ForgotPasswordButton,
+  PasswordField,
+} from './CredentialFields';
 import { getNextKeyProps } from '../form/FormTextField';
 
 interface JoinCredentialFieldsProps {

@@ -69,12 +69,13 @@ export function ClassActions({ schoolClass }: { schoolClass: SchoolClass }) {
 
   return (
     <ActionMenu
-          title={name}
-          actions={[
-            editAction,
-            isArchived ? restoreAction : archiveAction,
-            deleteAction,
-          ]}
-          isDisabled={isBusy} />
+      title={name}
+      actions={[
+        editAction,
+        isArchived ? restoreAction : archiveAction,
+        deleteAction,
+      ]}
+      isDisabled={isBusy}
+    />
   );
 }

@@ -1,4 +1,10 @@
-import { type PropsWithChildren, type Ref, use, useImperativeHandle, useRef } from 'react';
+import {
+  type PropsWithChildren,
+  type Ref,
+  use,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 import { View } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';

@@ -24,7 +24,10 @@ export function FormDateTimeField<Input extends FieldValues, Output>({
   PickerOptions & { hint?: string; onValueChange?: (value: string) => void }) {
   const { t } = useTranslation();
   const dates = useDates();
-  const { field: { ref, ...field }, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isPicking, setIsPicking] = useState(false);
   const value: string = field.value;
   const isDate = options.mode === 'date';

@@ -9,7 +9,10 @@ export function FormSelectField<Input extends FieldValues, Output>({
   ...props
 }: FormFieldProps<Input, Output> &
   Omit<SelectFieldProps<string | number>, 'value' | 'onSelect'>) {
-  const { field: { ref, value, onChange }, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   return (
     <SelectField
       {...props}

@@ -42,4 +42,3 @@ export function getNextKeyProps(focusNextField: () => void) {
     onSubmitEditing: focusNextField,
   } as const;
 }
-

@@ -14,11 +14,17 @@ import type { FormFieldProps } from './FormTextField';
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** Binds a list of ISO weekdays of a form to seven toggles. */
-export function FormWeekdaysField<Input extends FieldValues, Output>({control, name}: FormFieldProps<Input, Output>) {
+export function FormWeekdaysField<Input extends FieldValues, Output>({
+  control,
+  name,
+}: FormFieldProps<Input, Output>) {
   const { t } = useTranslation();
   const dates = useDates();
   const styles = useStyles();
-  const { field: { ref, value, onChange }, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   const weekdays: number[] = value;
   return (
     <FieldFrame

@@ -41,16 +41,17 @@ export function RecordActions({
 
   return (
     <ActionMenu
-          title={title}
-          actions={[
-            { icon: 'pencil-outline', label: editLabel, onPress: onEdit },
-            {
-              icon: 'trash-can-outline',
-              tone: 'danger',
-              label: t('common.delete'),
-              onPress: confirmDeletion,
-            },
-          ]}
-          isDisabled={isBusy} />
+      title={title}
+      actions={[
+        { icon: 'pencil-outline', label: editLabel, onPress: onEdit },
+        {
+          icon: 'trash-can-outline',
+          tone: 'danger',
+          label: t('common.delete'),
+          onPress: confirmDeletion,
+        },
+      ]}
+      isDisabled={isBusy}
+    />
   );
 }

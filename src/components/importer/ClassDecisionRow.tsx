@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ImportClass, ImportClassDecision } from '../../services/generated';
+import type {
+  ImportClass,
+  ImportClassDecision,
+} from '../../services/generated';
 import { IconBox } from '../common/IconBox';
 import { OptionRow } from './OptionRow';
 import type { Option } from '../common/OptionSheet';

@@ -1,5 +1,7 @@
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { ImportSchedule } from '../../services/generated';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { FormDateTimeField } from '../form/FormDateTimeField';

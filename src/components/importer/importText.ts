@@ -6,9 +6,7 @@ import { isolatePhoneNumbers } from '../../utils/guardianContact';
 
 /** Like `joinDetails`, but keeps the groups of a phone number in order beside right-to-left text. */
 export function joinCells(cells: (string | undefined)[]): string {
-  return joinDetails(
-    ...cells.map(cell => cell && isolatePhoneNumbers(cell)),
-  );
+  return joinDetails(...cells.map(cell => cell && isolatePhoneNumbers(cell)));
 }
 
 export function formatPosition({

@@ -41,16 +41,16 @@ export function InviteRow({ invite }: { invite: Invite }) {
     });
 
   return (
-      <ListRow
-        title={displayName}
-        subtitle={email}
-        leading={<Avatar name={displayName} />}
-        action={
-          <ActionMenu
-            color="textMuted"
-            label={`${t('common.moreActions')}, ${displayName}`}
-            isDisabled={isBusy || !isOnline}
-            title={displayName}
+    <ListRow
+      title={displayName}
+      subtitle={email}
+      leading={<Avatar name={displayName} />}
+      action={
+        <ActionMenu
+          color="textMuted"
+          label={`${t('common.moreActions')}, ${displayName}`}
+          isDisabled={isBusy || !isOnline}
+          title={displayName}
           actions={[
             {
               icon: 'email-fast-outline',
@@ -65,14 +65,14 @@ export function InviteRow({ invite }: { invite: Invite }) {
               onPress: handleRevoke,
             },
           ]}
-          />
-        }
-      >
-        <View style={styles.pills}>
-          <Pill tone="neutral" label={t(`common.roles.${role}`)} />
-          <Pill {...statusPill} />
-        </View>
-      </ListRow>
+        />
+      }
+    >
+      <View style={styles.pills}>
+        <Pill tone="neutral" label={t(`common.roles.${role}`)} />
+        <Pill {...statusPill} />
+      </View>
+    </ListRow>
   );
 }
 

@@ -104,7 +104,12 @@ function useAudiences() {
   const { t } = useTranslation();
   const isAdmin = useMembership().role === 'admin';
   const classOptions = useClassOptions();
-  const options = isAdmin ? [{ value: MASJID_AUDIENCE, label: t('notice.wholeMasjid') }, ...classOptions] : classOptions;
+  const options = isAdmin
+    ? [
+        { value: MASJID_AUDIENCE, label: t('notice.wholeMasjid') },
+        ...classOptions,
+      ]
+    : classOptions;
   const defaultOption =
     isAdmin || options.length === 1 ? options[0] : undefined;
   return { options, defaultAudience: defaultOption?.value ?? '' };

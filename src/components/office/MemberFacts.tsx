@@ -22,7 +22,14 @@ export function MemberFacts({ member }: { member: MemberDetails }) {
             t('member.details.noContact')
           }
           leading={<IconBox icon="account-child-outline" tone="success" />}
- action={!!member.guardianContact && <GuardianContactButton name={member.displayName} contact={member.guardianContact} />}
+          action={
+            !!member.guardianContact && (
+              <GuardianContactButton
+                name={member.displayName}
+                contact={member.guardianContact}
+              />
+            )
+          }
         />
       )}
       <LoginRow member={member} />

@@ -1,5 +1,8 @@
 import type { Session } from '../../services/generated';
-import { computeAttendanceRate, sumStatusCounts } from '../../services/attendance';
+import {
+  computeAttendanceRate,
+  sumStatusCounts,
+} from '../../services/attendance';
 
 export interface DailyTotals {
   sessionCount: number;

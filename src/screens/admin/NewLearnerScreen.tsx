@@ -9,7 +9,10 @@ import { RowGroup } from '../../components/common/Card';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormSelectField } from '../../components/form/FormSelectField';
-import { FormTextField, getNextKeyProps } from '../../components/form/FormTextField';
+import {
+  FormTextField,
+  getNextKeyProps,
+} from '../../components/form/FormTextField';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useMemberMutations } from '../../hooks/useMembers';
 import { useNewRecordId } from '../../hooks/useNewRecordId';

@@ -14,25 +14,24 @@ export function OfficeScreen() {
   return (
     <Screen title={t('office.title')}>
       <ScrollBody onRefresh={query.refetch}>
-                    <SectionQuery query={query}>
-              {summary => <PendingWork summary={summary} />}
-            </SectionQuery>
-            <Section title={t('office.sections.people')}>
-              <OfficeLinks
-                tone="primary"
-                screens={['Members', 'Invites', 'JoinLinks', 'ImportLearners']}
-              />
-            </Section>
-            <Section title={t('office.sections.school')}>
-              <OfficeLinks
-                tone="success"
-                screens={['Classes', 'DailyRegisters', 'Cancellations']}
-              />
-            </Section>
-            <Section title={t('office.sections.masjid')}>
-              <OfficeLinks tone="info" screens={['Export', 'MasjidEditor']} />
-            </Section>
-          
+        <SectionQuery query={query}>
+          {summary => <PendingWork summary={summary} />}
+        </SectionQuery>
+        <Section title={t('office.sections.people')}>
+          <OfficeLinks
+            tone="primary"
+            screens={['Members', 'Invites', 'JoinLinks', 'ImportLearners']}
+          />
+        </Section>
+        <Section title={t('office.sections.school')}>
+          <OfficeLinks
+            tone="success"
+            screens={['Classes', 'DailyRegisters', 'Cancellations']}
+          />
+        </Section>
+        <Section title={t('office.sections.masjid')}>
+          <OfficeLinks tone="info" screens={['Export', 'MasjidEditor']} />
+        </Section>
       </ScrollBody>
     </Screen>
   );

@@ -2,7 +2,11 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ForgotPasswordButton, NewPasswordField, PasswordField } from '../../components/account/CredentialFields';
+import {
+  ForgotPasswordButton,
+  NewPasswordField,
+  PasswordField,
+} from '../../components/account/CredentialFields';
 import { IntroCard } from '../../components/account/IntroCard';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useAccountActions } from '../../hooks/useAuthentication';

@@ -3,7 +3,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { BrandedPage } from '../../components/account/BrandedPage';
-import { EmailField, ForgotPasswordButton, PasswordField } from '../../components/account/CredentialFields';
+import {
+  EmailField,
+  ForgotPasswordButton,
+  PasswordField,
+} from '../../components/account/CredentialFields';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';

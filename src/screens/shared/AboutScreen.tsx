@@ -42,7 +42,7 @@ export function AboutScreen() {
               {t('settings.about.version', { version })}
             </AppText>
           </View>
-</HeroPanel>
+        </HeroPanel>
         <RowGroup>
           <ListRow
             leading={<IconBox icon="hand-heart-outline" tone="success" />}
@@ -76,5 +76,4 @@ export function AboutScreen() {
   );
 }
 
-const styles = StyleSheet.create({  heroText: { flex: 1 },
-});
+const styles = StyleSheet.create({ heroText: { flex: 1 } });

@@ -34,28 +34,29 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>) {
             />
           )}
           {role === 'admin' && (
-            <ActionMenu icon="plus"
+            <ActionMenu
+              icon="plus"
               label={t('calendar.change')}
               title={t('calendar.change')}
-          actions={[
-            {
-              ...entryAppearances.event,
-              label: t('calendar.event.create'),
-              onPress: () =>
-                navigation.navigate('CalendarEventEditor', { date }),
-            },
-            {
-              ...entryAppearances.cancelled,
-              label: t('calendar.cancellations.create'),
-              onPress: () =>
-                navigation.navigate('CancellationEditor', { date }),
-            },
-            {
-              icon: 'calendar-text-outline',
-              label: t('calendar.cancellations.title'),
-              onPress: () => navigation.navigate('Cancellations'),
-            },
-          ]}
+              actions={[
+                {
+                  ...entryAppearances.event,
+                  label: t('calendar.event.create'),
+                  onPress: () =>
+                    navigation.navigate('CalendarEventEditor', { date }),
+                },
+                {
+                  ...entryAppearances.cancelled,
+                  label: t('calendar.cancellations.create'),
+                  onPress: () =>
+                    navigation.navigate('CancellationEditor', { date }),
+                },
+                {
+                  icon: 'calendar-text-outline',
+                  label: t('calendar.cancellations.title'),
+                  onPress: () => navigation.navigate('Cancellations'),
+                },
+              ]}
             />
           )}
         </>

@@ -9,7 +9,10 @@ import { SwitchRow } from '../../components/common/SwitchRow';
 import { FormDateTimeField } from '../../components/form/FormDateTimeField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormSelectField } from '../../components/form/FormSelectField';
-import { FormTextField, getNextKeyProps } from '../../components/form/FormTextField';
+import {
+  FormTextField,
+  getNextKeyProps,
+} from '../../components/form/FormTextField';
 import { Columns } from '../../components/layout/Columns';
 import { useClass } from '../../hooks/useClasses';
 import { useFormSubmission } from '../../hooks/useFormSubmission';

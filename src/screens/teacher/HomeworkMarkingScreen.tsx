@@ -4,7 +4,10 @@ import { Card } from '../../components/common/Card';
 import { CardHeader } from '../../components/common/CardHeader';
 import { IconBox } from '../../components/common/IconBox';
 import { FormScreen } from '../../components/form/FormScreen';
-import { FormTextField, getNextKeyProps } from '../../components/form/FormTextField';
+import {
+  FormTextField,
+  getNextKeyProps,
+} from '../../components/form/FormTextField';
 import { SubmissionCard } from '../../components/homework/SubmissionCard';
 import {
   type MarkingTask,

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { IconNote } from '../../components/common/IconNote';
 import { FormScreen } from '../../components/form/FormScreen';
-import { FormTextField, getNextKeyProps } from '../../components/form/FormTextField';
+import {
+  FormTextField,
+  getNextKeyProps,
+} from '../../components/form/FormTextField';
 import { FileField } from '../../components/resource/FileField';
 import { TopicField } from '../../components/resource/TopicField';
 import { useClass } from '../../hooks/useClasses';

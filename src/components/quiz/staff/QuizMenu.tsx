@@ -85,10 +85,5 @@ export function QuizMenu({ quiz: { summary, questions } }: { quiz: Quiz }) {
     },
   ];
 
-  return (
-    <ActionMenu
-          title={title}
-          actions={actions}
-          isDisabled={isBusy} />
-  );
+  return <ActionMenu title={title} actions={actions} isDisabled={isBusy} />;
 }
