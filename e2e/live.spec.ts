@@ -14,7 +14,10 @@ test('a register saved through one server process appears on an admin’s screen
   await expect.poll(() => phone.isSocketConnected).toBe(true);
   await phone.openFromMenu('Classes');
   await phone.tapButton('Qur’an 2');
-  await phone.tapButton('Today');
+  await Promise.all([
+    phone.page.waitForResponse(`**/sessions/${getToday()}`),
+    phone.tapButton('Today'),
+  ]);
   await expect(getMarkButton(phone, 'Adam Nielsen', 'present')).toBeChecked();
 
   await saveMarks({
