@@ -79,6 +79,7 @@ test('marking and releasing a quiz', async ({ phone, demo, capture }) => {
   await phone.tapButton('Bilal Ahmed');
   await capture('quiz-attempt');
   await phone.tapButton(t('common.back'));
+  await phone.tapTab(t('quiz.tabs.overview'));
   await phone.tapButton(t('quiz.marking.title'));
   await phone.tapButton('3');
   await capture('quiz-marking');
