@@ -30,8 +30,12 @@ function findChromium(): string {
 const screenVariants = {
   light: {},
   dark: { colorScheme: 'dark', viewport: { width: 430, height: 932 } },
-  'right-to-left': { locale: 'ar' },
-  'large-text': { fontScale: 2, viewport: { width: 320, height: 693 } },
+  'right-to-left': { locale: 'ur' },
+  'large-text': {
+    locale: String(process.env.LARGE_TEXT_LANGUAGE ?? 'de'),
+    fontScale: 2,
+    viewport: { width: 320, height: 693 },
+  },
 } as const;
 
 export default defineConfig<PhoneOptions>({

@@ -1,6 +1,15 @@
 import { fillPickerField } from './support/absences';
 import { expect, test } from './support/fixtures';
 import { signInAndPrefetch } from './support/register';
+import type { Phone } from './support/Phone';
+
+async function cancelTodaysClasses(phone: Phone, reason: string) {
+  await phone.openFromMenu('Calendar');
+  await phone.tapButton('Add or cancel');
+  await phone.tapButton('Cancel classes');
+  await phone.getField('Reason').fill(reason);
+  await phone.tapButton('Save cancellation');
+}
 
 test('the admin adds, edits and deletes an event', async ({
   phone,
@@ -32,12 +41,8 @@ test('a cancellation’s reason shows in the calendar and on Home', async ({
   school,
 }) => {
   await phone.signIn(school.admin);
-  await phone.openFromMenu('Calendar');
-  await phone.tapButton('Add or cancel');
-  await phone.tapButton('Cancel classes');
-  await phone.getField('Reason').fill('Heavy snow');
 
-  await phone.tapButton('Save cancellation');
+  await cancelTodaysClasses(phone, 'Heavy snow');
   await phone.tapButton('Not now');
 
   await expect(phone.getText('10:00–11:00 · Heavy snow')).toBeVisible();
@@ -55,4 +60,24 @@ test('offline, the calendar shows the cached sessions', async ({
   await phone.openFromMenu('Calendar');
 
   await expect(phone.getButton('Qur’an 2, 10:00–11:00')).toBeVisible();
+});
+
+test('a cancellation can be posted as a notice', async ({ phone, school }) => {
+  await phone.signIn(school.admin);
+  await cancelTodaysClasses(phone, 'Heavy snow');
+
+  await phone.tapButton('Post as a notice');
+  await phone.tapButton('Post notice');
+
+  await phone.openFromMenu('Notices');
+  await expect(phone.getText('All classes are cancelled')).toBeVisible();
+});
+
+test('homework opens from its due date', async ({ phone, demo }) => {
+  await phone.signIn(demo.learner);
+  await phone.openFromMenu('Calendar');
+
+  await phone.tapButton('Surah al-Mulk, verses 1–10');
+
+  await expect(phone.getField('Your answer')).toBeVisible();
 });

@@ -1,7 +1,6 @@
-import { acceptInvite, generateEmail, openLink } from './support/accounts';
+import { acceptInvite, generateEmail, openLink, shareNewJoinLink, submitTeacherInvite } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { waitForMail } from './support/mail';
-import { openFromOffice } from './support/office';
 
 test('a teacher who is invited to a class and reminded can take its register', async ({
   phone,
@@ -9,13 +8,7 @@ test('a teacher who is invited to a class and reminded can take its register', a
 }) => {
   const email = generateEmail();
   await phone.signIn(school.admin);
-  await openFromOffice(phone, 'Invites');
-  await phone.tapButton('Invite someone');
-  await phone.getField('Name').fill('Fatima Noor');
-  await phone.getField('Email').fill(email);
-  await phone.tapButton('Class (optional)');
-  await phone.tapChoice('Qur’an 2');
-  await phone.tapButton('Send invitation');
+  await submitTeacherInvite(phone, email, 'Qur’an 2');
   await phone.tapButton('More actions, Fatima Noor');
   await phone.tapButton('Send again');
   await waitForMail(email, 1);
@@ -32,13 +25,7 @@ test('a shared join link says so once it is withdrawn', async ({
   school,
 }) => {
   await phone.signIn(school.admin);
-  await openFromOffice(phone, 'JoinLinks');
-  await phone.tapButton('New join link');
-  await phone.tapButton('Create link');
-  await phone.tapButton('Share');
-  const sharedText = await phone.page.evaluate(() =>
-    String(localStorage.getItem('device.sharedText')),
-  );
+  const sharedText = await shareNewJoinLink(phone);
 
   await phone.tapButton('Withdraw');
   await phone.tapDialogButton('Withdraw');

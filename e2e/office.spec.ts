@@ -1,11 +1,7 @@
 import { getAccount, listClassMembers } from '../src/services/generated';
 import { addDays } from '../src/utils/dates';
 import { expect, test } from './support/fixtures';
-import {
-  createEmptyMasjid,
-  openMembersTab,
-  openFromOffice,
-} from './support/office';
+import { createEmptyMasjid, openMembersTab, openFromOffice, createDailyClass } from './support/office';
 import { getMarkButton } from './support/register';
 import { actAs, createSchool, getToday } from './support/server';
 
@@ -13,12 +9,7 @@ test('the checklist leads an empty masjid to its first register', async ({
   phone,
 }) => {
   await phone.signIn(await createEmptyMasjid());
-  await phone.tapButton('Create a class');
-  await phone.getField('Class name').fill('Hifz');
-  for (const weekday of ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun']) {
-    await phone.tapChoice(weekday);
-  }
-  await phone.tapButton('Save');
+  await createDailyClass(phone, 'Hifz');
   await expect(phone.getText('1 of 4')).toBeVisible();
 
   await phone.tapButton('Add your learners');
@@ -118,4 +109,29 @@ test('a new name and time zone apply at once', async ({ phone, school }) => {
   await expect(phone.getText('Masjid Quba')).toBeVisible();
   const { data } = await getAccount(actAs(school.teacher));
   expect(data.memberships[0]?.timezone).toBe('Asia/Karachi');
+});
+
+test('a removed learner can be restored', async ({ phone, school }) => {
+  await phone.signIn(school.admin);
+  await openFromOffice(phone, 'Members');
+  await phone.tapButton('Adam Nielsen');
+  await phone.tapButton('Remove from masjid');
+  await phone.tapDialogButton('Remove from masjid');
+
+  await phone.tapButton('Restore learner');
+  await phone.tapDialogButton('Restore learner');
+
+  await expect(phone.getButton('Add to a class')).toBeVisible();
+});
+
+test('a teacher becomes an administrator', async ({ phone, school }) => {
+  await phone.signIn(school.admin);
+  await openFromOffice(phone, 'Members');
+  await phone.tapTab('Staff');
+  await phone.tapButton(school.teacher.displayName);
+
+  await phone.tapButton('Make administrator');
+  await phone.tapDialogButton('Make administrator');
+
+  await expect(phone.getButton('Make teacher')).toBeVisible();
 });

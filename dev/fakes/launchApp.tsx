@@ -37,14 +37,6 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await advanceTime();
 }
 
-export async function openFromMenu(name: string): Promise<void> {
-  await pressButton('Open menu');
-  fireEvent.press(
-    screen.getByRole('link', { name, includeHiddenElements: true }),
-  );
-  await advanceTime();
-}
-
 export async function signIn(user: FakeUser): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('Email'), user.email);
   fireEvent.changeText(screen.getByLabelText('Password'), 'any password');

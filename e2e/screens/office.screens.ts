@@ -75,6 +75,11 @@ test('members', async ({ phone, demo, capture }) => {
   await capture('member-editor-offline');
   await phone.setOnline(true);
   await phone.tapButton(t('common.close'));
+  await phone.tapButton(t('member.actions.detach.label'));
+  await phone.tapDialogButton(t('member.actions.detach.label'));
+  await phone.tapButton(t('member.login.none'));
+  await capture('member-invite');
+  await phone.tapButton(t('common.close'));
   await phone.tapButton(t('common.back'));
 
   await phone.getField(t('member.search.label')).clear();

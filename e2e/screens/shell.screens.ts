@@ -19,6 +19,8 @@ test('signing in', async ({ phone, school, capture }) => {
 test('the office’s navigation', async ({ phone, demo, capture }) => {
   await phone.signIn(demo.admin);
   await capture('home-admin');
+  await phone.getText(t('verse.title')).scrollIntoViewIfNeeded();
+  await capture('home-admin-end');
   await phone.openFromMenu(t('classes.title'));
   await capture('classes-admin');
   await phone.tapButton(t('common.openMenu'));
@@ -28,6 +30,8 @@ test('the office’s navigation', async ({ phone, demo, capture }) => {
 test('a learner’s navigation', async ({ phone, demo, capture }) => {
   await phone.signIn(demo.learner);
   await capture('home-learner');
+  await phone.getButton(t('absence.form.report')).scrollIntoViewIfNeeded();
+  await capture('home-learner-end');
   await phone.openFromMenu(t('classes.title'));
   await capture('classes-learner');
 });

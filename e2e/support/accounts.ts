@@ -11,6 +11,7 @@ import {
 import { waitForMailedLink } from './mail';
 import type { Phone } from './Phone';
 import { actAs, devServer, type Member } from './server';
+import { openFromOffice } from './office';
 
 export function generateEmail(): string {
   return `${randomUUID().slice(0, 8)}@example.org`;
@@ -72,4 +73,29 @@ export async function createInviteUrl(
 export async function openSwitcher(phone: Phone): Promise<void> {
   await phone.tapButton(t('common.openMenu'));
   await phone.tapButton(t('account.switcher.title'));
+}
+
+export async function submitTeacherInvite(
+  phone: Phone,
+  email: string,
+  className: string,
+): Promise<void> {
+  await openFromOffice(phone, 'Invites');
+  await phone.tapButton('Invite someone');
+  await phone.getField('Name').fill('Fatima Noor');
+  await phone.getField('Email').fill(email);
+  await phone.tapButton('Class (optional)');
+  await phone.tapChoice(className);
+  await phone.tapButton('Send invitation');
+}
+
+/** Returns the text that the share sheet receives. */
+export async function shareNewJoinLink(phone: Phone): Promise<string> {
+  await openFromOffice(phone, 'JoinLinks');
+  await phone.tapButton('New join link');
+  await phone.tapButton('Create link');
+  await phone.tapButton('Share');
+  return phone.page.evaluate(() =>
+    String(localStorage.getItem('device.sharedText')),
+  );
 }

@@ -39,3 +39,13 @@ export async function openMembersTab(
   await phone.tapButton(className);
   await phone.tapTab(t('member.title'));
 }
+
+/** Starts from the checklist on a new masjid's Home. */
+export async function createDailyClass(phone: Phone, name: string): Promise<void> {
+  await phone.tapButton('Create a class');
+  await phone.getField('Class name').fill(name);
+  for (const weekday of ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun']) {
+    await phone.tapChoice(weekday);
+  }
+  await phone.tapButton('Save');
+}

@@ -90,7 +90,7 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	server.Handler = addDevRoutes(addDatabaseRoute(server.Handler, db), services, standIns, accounts)
+	server.Handler = addDevRoutes(addDatabaseRoute(server.Handler, db), services, standIns)
 	fmt.Println("API:", services.PublicURL)
 	printAccounts(accounts)
 	return server.Run(ctx, listener)

@@ -5,7 +5,6 @@ import (
 	"encoding/json"
 	"errors"
 	"net/http"
-	"slices"
 	"strconv"
 
 	"github.com/go-chi/cors"
@@ -18,18 +17,14 @@ import (
 )
 
 // addDevRoutes adds CORS for the browser preview, and the routes of the end-to-end tests.
-func addDevRoutes(apiHandler http.Handler, services *backend.Services, standIns standin.Set, accounts []seed.Account) http.Handler {
+func addDevRoutes(apiHandler http.Handler, services *backend.Services, standIns standin.Set) http.Handler {
 	mux := standIns.NewServeMux(apiHandler)
 	mux.HandleFunc("POST /dev/schools", func(w http.ResponseWriter, r *http.Request) {
 		learnerCount := factory.Must(strconv.Atoi(r.URL.Query().Get("learnerCount")))
 		writeJSON(w, factory.CreateSchool(services.DB, services.Now(), learnerCount))
 	})
 	mux.HandleFunc("POST /dev/demos", func(w http.ResponseWriter, r *http.Request) {
-		uniqueAccounts := slices.Clone(accounts)
-		for index := range uniqueAccounts {
-			uniqueAccounts[index].Credentials = factory.GenerateCredentials()
-		}
-		writeJSON(w, seed.CreateDemo(r.Context(), services, uniqueAccounts).Logins)
+		writeJSON(w, seed.CreateDemo(r.Context(), services, seed.GenerateAccounts()).Logins)
 	})
 	mux.HandleFunc("GET /dev/mail", func(w http.ResponseWriter, r *http.Request) {
 		writeJSON(w, standIns.Mailer.ListMessages(r.URL.Query().Get("to")))

@@ -1,6 +1,8 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { NotoNastaliqUrdu_400Regular } from '@expo-google-fonts/noto-nastaliq-urdu/400Regular';
+import { NotoNastaliqUrdu_700Bold } from '@expo-google-fonts/noto-nastaliq-urdu/700Bold';
 import { NotoSansArabic_400Regular } from '@expo-google-fonts/noto-sans-arabic/400Regular';
 import { NotoSansArabic_600SemiBold } from '@expo-google-fonts/noto-sans-arabic/600SemiBold';
 import { NotoSansArabic_800ExtraBold } from '@expo-google-fonts/noto-sans-arabic/800ExtraBold';
@@ -10,6 +12,8 @@ export const fontSources = {
   Inter_400Regular,
   Inter_600SemiBold,
   Inter_800ExtraBold,
+  NotoNastaliqUrdu_400Regular,
+  NotoNastaliqUrdu_700Bold,
   NotoSansArabic_400Regular,
   NotoSansArabic_600SemiBold,
   NotoSansArabic_800ExtraBold,
@@ -34,6 +38,12 @@ export const typefaces = {
     semibold: 'NotoSansArabic_600SemiBold',
     heavy: 'NotoSansArabic_800ExtraBold',
     lineHeightRatio: 1.6,
+  },
+  urdu: {
+    regular: 'NotoNastaliqUrdu_400Regular',
+    semibold: 'NotoNastaliqUrdu_700Bold',
+    heavy: 'NotoNastaliqUrdu_700Bold',
+    lineHeightRatio: 2.1,
   },
 } satisfies Record<string, Typeface>;
 

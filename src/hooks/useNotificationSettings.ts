@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { NotificationCategory } from '../services/generated';
 import { getNotificationAvailabilityOptions } from '../services/generated/@tanstack/react-query.gen';
-import { usePlatform } from '../store/ServicesContext';
+import { usePlatform, useServices } from '../store/ServicesContext';
 import { useObservable } from './useObservable';
-import { usePushRegistration } from './usePushRegistration';
 
 export function useNotificationSettings() {
   const { t } = useTranslation();
   const { pushGateway } = usePlatform();
-  const registration = usePushRegistration();
+  const registration = useServices().pushRegistration;
   const categories = useObservable(registration.categories);
   const [hasRequestedPermission, setHasRequestedPermission] = useState(false);
   const availability = useQuery(getNotificationAvailabilityOptions());

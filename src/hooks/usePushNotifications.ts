@@ -7,12 +7,10 @@ import { vNotificationData } from '../services/generated/valibot.gen';
 import { useAccount, useMembership } from '../store/AccountContext';
 import { usePlatform } from '../store/ServicesContext';
 import type { RouteParams, ScreenName } from '../types/navigation';
-import { usePushRegistration } from './usePushRegistration';
 import { useSwitcher } from '../store/SwitcherContext';
 
-/** Registers this phone, and opens the screen of each tapped notification. */
+/** Opens the screen of each tapped notification. */
 export function usePushNotifications(): void {
-  usePushRegistration();
   const { pushGateway } = usePlatform();
   const { memberships } = useAccount();
   const membership = useMembership();

@@ -97,20 +97,24 @@ test('the app’s language is saved on a user who has another', async () => {
   });
 });
 
-test('deleting an account removes only that user’s drafts and queued registers', async () => {
-  await storeUnsentWork(users.teacher);
-  await storeUnsentWork(users.otherTeacher);
-  platform.server.setHandler(SAVE_MARKS_ROUTE, stallRequest);
+async function deleteTeachersAccount() {
   platform.server.setHandler(
     'POST /me/deletion',
     () => new FakeResponse(204, ''),
   );
   await launchSignedIn(platform, users.teacher);
-
   await pressButton('Settings');
   await pressButton('Delete account');
   fireEvent.changeText(screen.getByLabelText('Password'), 'any password');
   await pressButton('Delete my account');
+}
+
+test('deleting an account removes only that user’s drafts and queued registers', async () => {
+  await storeUnsentWork(users.teacher);
+  await storeUnsentWork(users.otherTeacher);
+  platform.server.setHandler(SAVE_MARKS_ROUTE, stallRequest);
+
+  await deleteTeachersAccount();
 
   expect(
     platform.database.selectRows(
@@ -122,4 +126,15 @@ test('deleting an account removes only that user’s drafts and queued registers
       'SELECT DISTINCT register_id FROM pending_marks',
     ),
   ).toHaveLength(1);
+});
+
+test('deleting an account deletes the photos of its drafts', async () => {
+  await storeUnsentWork(users.teacher);
+  const draft = { photos: [{ storage: 'draft', id: 'page' }] };
+  platform.database.runStatement('UPDATE form_drafts SET body = ?', [JSON.stringify(draft)]);
+  await platform.photos.saveDraftPhoto('page', await platform.photos.compressPhoto('file:///page.jpg'));
+
+  await deleteTeachersAccount();
+
+  expect(platform.photos.draftPhotos.size).toBe(0);
 });

@@ -14,6 +14,7 @@ import { ResponseCache } from './cache/ResponseCache';
 import { migrateDatabase } from './database/migrations';
 import { loadPreference, type Preference } from './preferences';
 import { ServerClock } from './serverClock';
+import { PushRegistration } from './notification/PushRegistration';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
@@ -26,11 +27,12 @@ export interface Services {
   clock: ServerClock;
   auth: AuthService;
   appLock: AppLock;
+  pushRegistration: PushRegistration;
   language: Preference<LanguageCode>;
   appearance: Preference<(typeof APPEARANCES)[number]>;
 }
 
-/** Opens the phone's storage and restores the app's state. It makes no network request. */
+/** Opens the phone's storage and restores the app's state. It waits for no network request. */
 export async function startServices(platform: Platform): Promise<Services> {
   const { preferences, device } = platform;
   const language = await loadPreference(
@@ -56,6 +58,8 @@ export async function startServices(platform: Platform): Promise<Services> {
   const cache = new ResponseCache(database);
   const auth = await AuthService.load(platform, cache, clock);
   const appLock = await AppLock.load(platform, auth.state);
+  const pushRegistration = new PushRegistration(platform, auth);
+  pushRegistration.start();
   return {
     platform,
     deviceId,
@@ -64,6 +68,7 @@ export async function startServices(platform: Platform): Promise<Services> {
     clock,
     auth,
     appLock,
+    pushRegistration,
     language,
     appearance,
   };

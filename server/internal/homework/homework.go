@@ -5,7 +5,6 @@ import (
 	"context"
 	"fmt"
 	"strings"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -18,8 +17,6 @@ import (
 	"hudur.app/server/internal/live"
 )
 
-const minDueYear, maxDueYear = 2000, 2100
-
 // Handler implements the operations of api/features/homework.yaml.
 type Handler struct{ *backend.Services }
 
@@ -27,9 +24,6 @@ type Handler struct{ *backend.Services }
 func (h Handler) CreateHomework(ctx context.Context, request api.CreateHomeworkRequestObject) (api.CreateHomeworkResponseObject, error) {
 	caller, body := access.GetCaller(ctx), request.Body
 	if err := caller.RequireClassStaff(request.ClassID); err != nil {
-		return nil, err
-	}
-	if err := validateDueAt(body.DueAt); err != nil {
 		return nil, err
 	}
 	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
@@ -58,9 +52,6 @@ func (h Handler) UpdateHomework(ctx context.Context, request api.UpdateHomeworkR
 	caller, body := access.GetCaller(ctx), request.Body
 	classID, err := h.requireHomeworkStaff(ctx, caller, request.HomeworkID)
 	if err != nil {
-		return nil, err
-	}
-	if err := validateDueAt(body.DueAt); err != nil {
 		return nil, err
 	}
 	err = h.DB.UpdateHomework(ctx, query.UpdateHomeworkParams{
@@ -94,13 +85,6 @@ func (h Handler) requireHomeworkStaff(ctx context.Context, caller *access.Caller
 		return uuid.Nil, fmt.Errorf("get homework class: %w", err)
 	}
 	return classID, caller.RequireClassStaff(classID)
-}
-
-func validateDueAt(dueAt time.Time) error {
-	if year := dueAt.Year(); year < minDueYear || year > maxDueYear {
-		return api.NewFieldError("dueAt", "invalid", fmt.Sprintf("dueAt has year %d, outside %d to %d", year, minDueYear, maxDueYear))
-	}
-	return nil
 }
 
 func (h Handler) publishHomeworkChange(ctx context.Context, caller *access.Caller, classID uuid.UUID) {

@@ -12,7 +12,6 @@ import (
 
 	"hudur.app/server/internal/api"
 	"hudur.app/server/internal/factory"
-	"hudur.app/server/internal/jobs"
 	"hudur.app/server/internal/notification"
 	"hudur.app/server/internal/push"
 	"hudur.app/server/internal/testserver"
@@ -81,11 +80,9 @@ func (f *pushFixture) postNotice(author factory.Member, classID *uuid.UUID) uuid
 }
 
 func (f *pushFixture) postHomework() uuid.UUID {
-	homeworkID := uuid.New()
-	f.Exec(`INSERT INTO homework (id, masjid_id, class_id, title, instructions, due_at, allow_photo, created_by, created_at)
-		VALUES ($1, $2, $3, 'Read with Adam', '', $4, true, $5, $4)`, homeworkID, f.ID, f.ClassID, f.server.Now(), f.Teacher.ID)
-	f.insertJob(jobs.NotifyArgs{Event: jobs.EventHomeworkSet, SubjectID: homeworkID})
-	return homeworkID
+	homework := api.NewHomework{ID: uuid.New(), Title: "Read with Adam", DueAt: f.server.Now()}
+	f.server.Send(f.Teacher, http.MethodPost, "/classes/"+f.ClassID.String()+"/homework", homework).RequireStatus(http.StatusNoContent)
+	return homework.ID
 }
 
 func (f *pushFixture) listNotifiedTokens() []string {

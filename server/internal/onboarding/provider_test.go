@@ -11,7 +11,6 @@ import (
 	"hudur.app/server/dev/seed"
 	"hudur.app/server/internal/api"
 	"hudur.app/server/internal/database/query"
-	"hudur.app/server/internal/factory"
 	"hudur.app/server/internal/jobs"
 	"hudur.app/server/internal/onboarding"
 	"hudur.app/server/internal/testserver"
@@ -27,17 +26,6 @@ func createRequest(t *testing.T, server *testserver.Server) query.Masjid {
 	form := newForm()
 	submitForm(server, form)
 	return listRequests(t, server, form)[0]
-}
-
-// createDemo returns a masjid with records of every feature.
-func createDemo(t *testing.T, server *testserver.Server) *seed.Demo {
-	var accounts []seed.Account
-	for range 2 {
-		for _, role := range []api.Role{api.RoleAdmin, api.RoleTeacher, api.RoleLearner} {
-			accounts = append(accounts, seed.Account{Role: role, Credentials: factory.GenerateCredentials()})
-		}
-	}
-	return seed.CreateDemo(t.Context(), server.Services, accounts)
 }
 
 func TestRegistration_MailsTheReviewerTheCommandToRun(t *testing.T) {
@@ -123,7 +111,7 @@ func TestDeleteMasjid_KeepsOnlyLoginsWithAnotherMembership(t *testing.T) {
 
 func TestDeleteMasjid_LeavesOnlyFilesThatAreQueuedForDeletion(t *testing.T) {
 	server, provider := startProvider(t, testserver.NewIsolated)
-	demo := createDemo(t, server)
+	demo := seed.CreateDemo(t.Context(), server.Services, seed.GenerateAccounts())
 	demo.Exec(`INSERT INTO files (key, masjid_id, uploaded_by, name, mime, size_bytes, retain_until) VALUES ($1, $2, $3, 'page.jpg', 'image/jpeg', 1, $4)`,
 		uuid.New(), demo.ID, demo.Learner.ID, demo.Now.Add(time.Hour))
 

@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorName } from '../../constants/theme';
@@ -19,7 +20,8 @@ interface AppTextProps extends Omit<TextProps, 'children'> {
 /** The typeface follows the text's own script, so an Arabic name is set well in an English UI. */
 export function getFontStyle(variant: TextVariant, text: string): TextStyle {
   const { fontSize, weight } = textVariants[variant];
-  const typeface = hasArabicLetters(text) ? typefaces.arabic : typefaces.latin;
+  const arabicScriptTypeface = i18next.language === 'ur' ? typefaces.urdu : typefaces.arabic;
+  const typeface = hasArabicLetters(text) ? arabicScriptTypeface : typefaces.latin;
   return {
     fontSize,
     fontFamily: typeface[weight],

@@ -50,6 +50,16 @@ export function SkeletonRows({ rowCount }: { rowCount: number }) {
   );
 }
 
+/** The shape of a page that starts with a large card. */
+export function DetailSkeleton() {
+  return (
+    <>
+      <SkeletonBlock height={150} />
+      <SkeletonRows rowCount={3} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   page: { flex: 1, overflow: 'hidden', padding: spacing.lg, gap: spacing.md },
   row: {

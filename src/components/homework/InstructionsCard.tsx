@@ -4,7 +4,6 @@ import type { Homework } from '../../services/generated';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Pill } from '../common/Pill';
-import { SkeletonBlock, SkeletonRows } from '../common/Skeleton';
 import { ClassProgress } from './ClassProgress';
 import { useDueState } from './useDueState';
 
@@ -28,16 +27,6 @@ export function InstructionsCard({ homework }: { homework: Homework }) {
       )}
       <ClassProgress homework={homework} />
     </Card>
-  );
-}
-
-/** The shape of a page that starts with a large card. */
-export function DetailSkeleton() {
-  return (
-    <>
-      <SkeletonBlock height={150} />
-      <SkeletonRows rowCount={3} />
-    </>
   );
 }
 

@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
 import { IconNote } from '../../components/common/IconNote';
-import {
-  DetailSkeleton,
-  InstructionsCard,
-} from '../../components/homework/InstructionsCard';
+import { InstructionsCard } from '../../components/homework/InstructionsCard';
 import { ResultCard } from '../../components/homework/ResultCard';
 import { SubmissionCard } from '../../components/homework/SubmissionCard';
 import { SubmissionForm } from '../../components/homework/SubmissionForm';
@@ -16,6 +13,7 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useHomework } from '../../hooks/useHomework';
 import { useSubmissionDraft } from '../../hooks/useSubmissionDraft';
 import type { ScreenProps } from '../../types/navigation';
+import { DetailSkeleton } from '../../components/common/Skeleton';
 
 export function LearnerHomeworkScreen({
   route,

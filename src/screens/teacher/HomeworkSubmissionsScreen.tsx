@@ -2,11 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { EntryRow } from '../../components/homework/EntryRow';
-import {
-  DetailSkeleton,
-  InstructionsCard,
-} from '../../components/homework/InstructionsCard';
-import { RecordActions } from '../../components/homework/RecordActions';
+import { InstructionsCard } from '../../components/homework/InstructionsCard';
 import { GroupedList } from '../../components/layout/GroupedList';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
@@ -16,6 +12,8 @@ import {
 } from '../../hooks/useHomework';
 import type { HomeworkEntry } from '../../services/generated';
 import type { ScreenProps } from '../../types/navigation';
+import { DetailSkeleton } from '../../components/common/Skeleton';
+import { RecordActions } from '../../components/form/RecordActions';
 
 const sections = [
   { status: 'submitted', titleKey: 'homework.status.toMark' },

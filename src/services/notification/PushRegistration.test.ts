@@ -4,7 +4,6 @@ import {
 } from '../../../dev/fakes/fakePlatform';
 import { type FakeUser, users } from '../../../dev/fakes/seedData';
 import { startSignedInServices } from '../../../dev/fakes/startSignedInServices';
-import { PushRegistration } from './PushRegistration';
 
 let platform: FakePlatform;
 
@@ -15,9 +14,7 @@ beforeEach(async () => {
 const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 async function launchAs(user: FakeUser) {
-  const { auth } = await startSignedInServices(platform, user);
-  const registration = new PushRegistration(platform, auth);
-  registration.start();
+  const { auth, pushRegistration: registration } = await startSignedInServices(platform, user);
   await flushPromises();
   return { auth, registration };
 }

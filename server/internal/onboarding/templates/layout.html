@@ -20,9 +20,9 @@
 
 {{define "footer" -}}
 <nav aria-label="{{.Translate "page.language"}}">
-  {{- range .ListLanguages}}{{if .IsTranslated}}
+  {{- range .ListLanguages}}
   <a href="?lang={{.Code}}" lang="{{.Code}}" aria-current="{{eq .Code $.Language}}">{{.NativeName}}</a>
-  {{- end}}{{end}}
+  {{- end}}
 </nav>
 </html>
 {{- end}}
