@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"net"
 
-	"github.com/caarlos0/env/v11"
 	"github.com/spf13/cobra"
 
 	"hudur.app/server/internal/backend"
@@ -23,13 +22,13 @@ func newServeCommand() *cobra.Command {
 }
 
 func runServer(ctx context.Context, services *backend.Services, _ []string) error {
-	var address struct {
+	address, err := parseEnvironment[struct {
 		Host string `env:"HOST" envDefault:"127.0.0.1"`
 		Port string `env:"PORT" envDefault:"8080"`
-	}
-	err := errors.Join(
-		env.Parse(&address),
-		env.Parse(&services.Settings),
+	}]()
+	err = errors.Join(
+		err,
+		configureSettings(services),
 		configureMail(services),
 		configureMedia(services),
 		configurePush(services),

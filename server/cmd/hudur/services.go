@@ -5,7 +5,6 @@ import (
 	"log/slog"
 	"os"
 
-	"github.com/caarlos0/env/v11"
 	"github.com/spf13/cobra"
 
 	"hudur.app/server/internal/backend"
@@ -17,7 +16,7 @@ type commandFunc func(ctx context.Context, services *backend.Services, args []st
 // withServices adapts run to cobra. It passes the services that need only DATABASE_URL.
 func withServices(run commandFunc) func(*cobra.Command, []string) error {
 	return func(command *cobra.Command, args []string) error {
-		config, err := env.ParseAs[struct {
+		config, err := parseEnvironment[struct {
 			DatabaseURL string `env:"DATABASE_URL,notEmpty"`
 		}]()
 		if err != nil {

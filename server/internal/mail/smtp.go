@@ -15,7 +15,7 @@ const smtpTimeout = 20 * time.Second
 // SMTPSettings is the configuration of an SMTPSender.
 type SMTPSettings struct {
 	Host string `env:"SMTP_HOST,notEmpty"`
-	Port int    `env:"SMTP_PORT" envDefault:"587"`
+	Port uint16 `env:"SMTP_PORT" envDefault:"587"`
 	// Security is starttls, tls or none.
 	Security string `env:"SMTP_SECURITY" envDefault:"starttls"`
 	Username string `env:"SMTP_USERNAME"`
@@ -42,7 +42,7 @@ func NewSMTPSender(settings SMTPSettings) (*SMTPSender, error) {
 	if err := gomail.NewMsg().From(settings.From); err != nil {
 		return nil, fmt.Errorf("parse MAIL_FROM: %w", err)
 	}
-	options := []gomail.Option{securityOption, gomail.WithPort(settings.Port), gomail.WithTimeout(smtpTimeout)}
+	options := []gomail.Option{securityOption, gomail.WithPort(int(settings.Port)), gomail.WithTimeout(smtpTimeout)}
 	if settings.Username != "" {
 		options = append(options,
 			gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover), gomail.WithUsername(settings.Username), gomail.WithPassword(settings.Password))

@@ -24,7 +24,7 @@ type SMTPListener struct {
 func StartSMTPListener(t testing.TB) *SMTPListener {
 	socket := factory.Must(net.Listen("tcp", "127.0.0.1:0"))
 	listener := &SMTPListener{
-		Settings:     mail.SMTPSettings{Host: "127.0.0.1", Port: socket.Addr().(*net.TCPAddr).Port, Security: "none", From: "Hudur <hudur@example.org>"},
+		Settings:     mail.SMTPSettings{Host: "127.0.0.1", Port: socket.Addr().(*net.TCPAddr).AddrPort().Port(), Security: "none", From: "Hudur <hudur@example.org>"},
 		Messages:     make(chan string, 10),
 		RefusalCodes: make(chan int, 10),
 	}
