@@ -6,7 +6,7 @@ import type { Phone } from './support/Phone';
 import {
   fetchStatusCounts,
   getMarkButton,
-  markFromOffice,
+  saveMarkAsAdmin,
   signInAndPrefetch,
 } from './support/register';
 import { actAs, getToday, type School } from './support/server';
@@ -26,7 +26,7 @@ async function fetchReports(school: School) {
   return (await listAbsenceReports(actAs(school.admin))).data.items;
 }
 
-test('acceptance 8: an approved notice pre-marks Monday’s register as excused', async ({
+test('an approved notice pre-marks Monday’s register as excused', async ({
   phone,
   school,
 }) => {
@@ -54,7 +54,7 @@ test('acceptance 8: an approved notice pre-marks Monday’s register as excused'
   await expect(getMarkButton(phone, 'Adam Nielsen', 'excused')).toBeChecked();
 });
 
-test('acceptance 8: a cached approval pre-marks the register offline', async ({
+test('a cached approval pre-marks the register offline', async ({
   phone,
   school,
 }) => {
@@ -112,7 +112,7 @@ test('Explain files an explanation for that absence’s class and date', async (
   phone,
   school,
 }) => {
-  await markFromOffice(school, 'absent');
+  await saveMarkAsAdmin(school, 'absent');
   await phone.signIn(school.learner);
   await phone.openFromMenu('Absences');
 
@@ -169,7 +169,7 @@ test('the admin deletes a register from the daily registers', async ({
   phone,
   school,
 }) => {
-  await markFromOffice(school, 'absent');
+  await saveMarkAsAdmin(school, 'absent');
   await phone.signIn(school.admin);
   await phone.openFromMenu('Absences');
   await phone.tapButton('Registers');

@@ -1,7 +1,7 @@
 import { fillPickerField } from './support/absences';
 import { expect, test } from './support/fixtures';
-import { signInAndPrefetch } from './support/register';
 import type { Phone } from './support/Phone';
+import { signInAndPrefetch } from './support/register';
 
 async function cancelTodaysClasses(phone: Phone, reason: string) {
   await phone.openFromMenu('Calendar');
@@ -77,7 +77,7 @@ test('homework opens from its due date', async ({ phone, demo }) => {
   await phone.signIn(demo.learner);
   await phone.openFromMenu('Calendar');
 
-  await phone.tapButton('Surah al-Mulk, verses 1–10');
+  await phone.tapButton('Surah al-Mulk, 1–10');
 
   await expect(phone.getField('Your answer')).toBeVisible();
 });

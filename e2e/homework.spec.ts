@@ -10,7 +10,6 @@ import {
   addPhoto,
   drawCameraPhoto,
   expectNormalizedPhoto,
-  openClassTab,
 } from './support/media';
 import type { Phone } from './support/Phone';
 import { actAs } from './support/server';
@@ -27,7 +26,7 @@ async function submitDraft(phone: Phone) {
   await expect(phone.getButton('Change my work')).toBeVisible();
 }
 
-test('acceptance 3: a learner gets neither a classmate’s submission nor its photo', async ({
+test('a learner gets neither a classmate’s submission nor its photo', async ({
   phone,
   school,
 }) => {
@@ -56,7 +55,7 @@ test('acceptance 3: a learner gets neither a classmate’s submission nor its ph
   await expect(phone.getText('Photos · 0 of 5')).toBeVisible();
 });
 
-test('acceptance 4: a late photo is saved, flagged, and stored at 2 MB or less', async ({
+test('a late photo is saved, flagged, and stored at 2 MB or less', async ({
   phone,
   school,
 }) => {
@@ -75,11 +74,11 @@ test('acceptance 4: a late photo is saved, flagged, and stored at 2 MB or less',
   await expectNormalizedPhoto(phone.page, school.teacher, photoKeys[0]!);
 });
 
-test('the draft survives a file that is no photo, a failed upload and a restart', async ({
+test('a file that is no photo is refused, and the draft stays', async ({
   phone,
   school,
 }) => {
-  const homeworkId = await setHomework(school, 2);
+  await setHomework(school, 2);
   await phone.signIn(school.learner);
   await draftAnswerWithPhoto(phone, 'My answer');
 
@@ -88,7 +87,19 @@ test('the draft survives a file that is no photo, a failed upload and a restart'
     mimeType: 'image/jpeg',
     buffer: Buffer.from('<html></html>'),
   });
+
   await expect(phone.getText('That photo couldn’t be added')).toBeVisible();
+  await expect(phone.getButton('Photo 1 of 1')).toBeVisible();
+});
+
+test('the draft survives a failed upload and a restart', async ({
+  phone,
+  school,
+}) => {
+  const homeworkId = await setHomework(school, 2);
+  await phone.signIn(school.learner);
+  await draftAnswerWithPhoto(phone, 'My answer');
+
   await phone.setServerReachable(false);
   await phone.tapButton('Hand in');
   await expect(
@@ -125,31 +136,37 @@ test('a learner changes their answer and keeps its photo', async ({
   });
 });
 
-test('Return moves to the next submission, and the learner reads the result', async ({
-  phone,
-  school,
-}) => {
-  const homeworkId = await setHomework(school, 2);
-  await submitText(school.learner, homeworkId, 'First answer');
-  await submitText(school.classmate, homeworkId, 'Second answer');
-  await phone.signIn(school.teacher);
-  await phone.tapButton(HOMEWORK_TITLE);
+test.describe('returned work', () => {
+  test.beforeEach(async ({ phone, school }) => {
+    const homeworkId = await setHomework(school, 2);
+    await submitText(school.learner, homeworkId, 'First answer');
+    await submitText(school.classmate, homeworkId, 'Second answer');
+    await phone.signIn(school.teacher);
+    await phone.tapButton(HOMEWORK_TITLE);
+    await phone.tapButton('Start marking');
+    await phone.getField('Mark out of 100').fill('٨٥');
+    await phone.getField('Feedback').fill('Very neat.');
+    await phone.tapButton('Return and next');
+    await expect(phone.getText('Second answer')).toBeVisible();
+  });
 
-  await phone.tapButton('Start marking');
-  await phone.getField('Mark out of 100').fill('٨٥');
-  await phone.getField('Feedback').fill('Very neat.');
-  await phone.tapButton('Return and next');
-  await expect(phone.getText('Second answer')).toBeVisible();
-  await phone.getField('Mark out of 100').fill('70');
-  await phone.tapButton('Return');
-  await expect(phone.getText('All returned')).toBeVisible();
+  test('the last submission leads back to the class', async ({ phone }) => {
+    await phone.getField('Mark out of 100').fill('70');
+    await phone.tapButton('Return');
 
-  await phone.tapButton('Back');
-  await phone.signOut();
-  await phone.signIn(school.learner);
-  await phone.tapButton(HOMEWORK_TITLE);
-  await expect(phone.getText('85 out of 100')).toBeVisible();
-  await expect(phone.getText('Very neat.')).toBeVisible();
+    await expect(phone.getText('All returned')).toBeVisible();
+  });
+
+  test('the learner reads the mark and feedback', async ({ phone, school }) => {
+    await phone.restartApp();
+    await phone.signOut();
+    await phone.signIn(school.learner);
+
+    await phone.tapButton(HOMEWORK_TITLE);
+
+    await expect(phone.getText('85 out of 100')).toBeVisible();
+    await expect(phone.getText('Very neat.')).toBeVisible();
+  });
 });
 
 test('a teacher sets, edits and deletes homework', async ({
@@ -157,7 +174,7 @@ test('a teacher sets, edits and deletes homework', async ({
   school,
 }) => {
   await phone.signIn(school.teacher);
-  await openClassTab(phone, 'Homework');
+  await phone.openClassTab('Qur’an 2', 'Homework');
   await phone.tapButton('Set homework');
   await phone.getField('Title').fill('Qalqalah');
   await phone.tapButton('Set homework');

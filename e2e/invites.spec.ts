@@ -1,4 +1,10 @@
-import { acceptInvite, generateEmail, openLink, shareNewJoinLink, submitTeacherInvite } from './support/accounts';
+import {
+  acceptInvite,
+  generateEmail,
+  openLink,
+  shareNewJoinLink,
+  submitTeacherInvite,
+} from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { waitForMail } from './support/mail';
 

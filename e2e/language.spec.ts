@@ -19,7 +19,7 @@ async function switchToUrdu(phone: Phone) {
   await phone.tapChoice('اردو');
 }
 
-test('acceptance 10: Urdu mirrors the layout and translates the text', async ({
+test('Urdu mirrors the layout and translates the text', async ({
   phone,
   school,
 }) => {
@@ -68,4 +68,13 @@ test.describe('on an Arabic phone', () => {
 
     expect(await getButtonSide(phone, 'Open menu')).toBe('left');
   });
+});
+
+test('the language can be changed before signing in', async ({ phone }) => {
+  await phone.launchApp();
+
+  await phone.page.getByRole('button', { name: 'English' }).click();
+  await phone.tapChoice('اردو');
+
+  await expect(phone.getText(urdu.account.signIn.title)).toBeVisible();
 });

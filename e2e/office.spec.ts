@@ -1,7 +1,11 @@
 import { getAccount, listClassMembers } from '../src/services/generated';
 import { addDays } from '../src/utils/dates';
 import { expect, test } from './support/fixtures';
-import { createEmptyMasjid, openMembersTab, openFromOffice, createDailyClass } from './support/office';
+import {
+  createDailyClass,
+  createEmptyMasjid,
+  openFromOffice,
+} from './support/office';
 import { getMarkButton } from './support/register';
 import { actAs, createSchool, getToday } from './support/server';
 
@@ -36,7 +40,7 @@ test('several learners leave a class on a later date', async ({
   school,
 }) => {
   await phone.signIn(school.admin);
-  await openMembersTab(phone, 'Qur’an 2');
+  await phone.openClassTab('Qur’an 2', 'Members');
   await phone.tapButton('Select');
   await phone.tapChoice('Adam Nielsen');
   await phone.tapChoice('Bilal Ahmed');
@@ -76,7 +80,7 @@ test('a place request is attached to an existing learner', async ({
   await expect(phone.getButton('Detach login')).toBeVisible();
 });
 
-test('a learner beyond the first page is reached by scrolling, and erased', async ({
+test('a learner beyond the first page is reached by scrolling', async ({
   phone,
 }) => {
   await phone.signIn((await createSchool(43)).admin);
@@ -86,13 +90,18 @@ test('a learner beyond the first page is reached by scrolling, and erased', asyn
     await phone.page.mouse.wheel(0, 1500);
     await expect(phone.getButton('Zainab Osman')).toBeVisible({ timeout: 300 });
   }).toPass({ intervals: [100], timeout: 20_000 });
+});
 
-  await phone.tapButton('Zainab Osman');
+test('an erased learner leaves the list', async ({ phone, school }) => {
+  await phone.signIn(school.admin);
+  await openFromOffice(phone, 'Members');
+  await phone.tapButton('Adam Nielsen');
+
   await phone.tapButton('Erase learner');
   await phone.tapDialogButton('Erase learner');
 
-  await expect(phone.getButton('Yusuf Malik')).toBeVisible();
-  await expect(phone.getButton('Zainab Osman')).toBeHidden();
+  await expect(phone.getButton('Aisha Khan')).toBeVisible();
+  await expect(phone.getButton('Adam Nielsen')).toBeHidden();
 });
 
 test('a new name and time zone apply at once', async ({ phone, school }) => {

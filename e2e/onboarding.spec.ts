@@ -47,7 +47,10 @@ test('a new masjid gets from the public page to an exported register', async ({
   await test.step('the admin creates a class and imports its learners', async () => {
     await createDailyClass(officePhone, 'Hifz');
     await openFromOffice(officePhone, 'ImportLearners');
-    await pickImportFile(officePhone, 'Navn;Hold\nSøren Ærø;Hifz\nHana Ali;Hifz');
+    await pickImportFile(
+      officePhone,
+      'Navn;Hold\nSøren Ærø;Hifz\nHana Ali;Hifz',
+    );
     await officePhone.tapButton('Next');
     await expect(officePhone.getText('Classes in your list')).toBeVisible();
     await officePhone.tapButton('Next');
@@ -65,7 +68,9 @@ test('a new masjid gets from the public page to an exported register', async ({
     await officePhone.tapButton('Back');
     await officePhone.tapButton('Place requests');
     await officePhone.tapButton('Approve');
-    await expect(otherPhone.getText('Approved. You have a place.')).toBeVisible();
+    await expect(
+      otherPhone.getText('Approved. You have a place.'),
+    ).toBeVisible();
     await otherPhone.signOut();
   });
 

@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 import {
   fetchStatusCounts,
   getMarkButton,
-  markFromOffice,
+  saveMarkAsAdmin,
   signInAndPrefetch,
   takeRegister,
 } from './support/register';
@@ -13,7 +13,7 @@ const ABSENT_NAMES = ['Bilal Ahmed', 'Omar Rahman'];
 const TWO_ABSENT = { present: 10, absent: 2, late: 0, excused: 0 };
 const HOUR_MS = 3_600_000;
 
-test('acceptance 1: a register saved offline is sent on reconnection', async ({
+test('a register saved offline is sent on reconnection', async ({
   phone,
   school,
 }) => {
@@ -34,7 +34,7 @@ test('acceptance 1: a register saved offline is sent on reconnection', async ({
   expect(await fetchStatusCounts(school)).toEqual(TWO_ABSENT);
 });
 
-test('acceptance 2: a register queued before the app is killed is sent after launch', async ({
+test('a register queued before the app is killed is sent after launch', async ({
   phone,
   school,
 }) => {
@@ -87,7 +87,7 @@ test('a phone that is an hour slow beats an earlier mark that it has not seen', 
   await phone.context.clock.setSystemTime(Date.now() - HOUR_MS);
   await signInAndPrefetch(phone, school.teacher);
   await phone.setOnline(false);
-  await markFromOffice(school, 'absent');
+  await saveMarkAsAdmin(school, 'absent');
   await phone.context.clock.setSystemTime(Date.now() - HOUR_MS + 5_000);
   await phone.tapButton('Take register');
   await getMarkButton(phone, 'Adam Nielsen', 'late').click();
@@ -107,7 +107,7 @@ test('a mark that the office later changed is shown by name until dismissed', as
   await signInAndPrefetch(phone, school.teacher);
   await phone.setOnline(false);
   await takeRegister(phone, ['Adam Nielsen']);
-  await markFromOffice(school, 'late');
+  await saveMarkAsAdmin(school, 'late');
   await phone.setOnline(true);
 
   await phone.tapButton('1 mark was not applied');
@@ -124,7 +124,7 @@ test('the history shows a correction and the mark that it replaced', async ({
   phone,
   school,
 }) => {
-  await markFromOffice(school, 'absent');
+  await saveMarkAsAdmin(school, 'absent');
   await phone.signIn(school.teacher);
   await phone.tapButton('Qur’an 2');
   await getMarkButton(phone, 'Adam Nielsen', 'late').click();

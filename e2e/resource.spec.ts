@@ -8,9 +8,9 @@ import {
   downloadUrl,
   drawCameraPhoto,
   expectNormalizedPhoto,
-  openClassTab,
 } from './support/media';
 import type { Phone } from './support/Phone';
+import type { Member } from './support/server';
 import { actAs } from './support/server';
 
 const firstFile = createPdf('Chart.pdf');
@@ -32,10 +32,10 @@ async function addFile(phone: Phone, file: typeof firstFile) {
 
 test.beforeEach(async ({ phone, school }) => {
   await phone.signIn(school.teacher);
-  await openClassTab(phone, 'Resources');
+  await phone.openClassTab('Qur’an 2', 'Resources');
 });
 
-test('acceptance 11: a new upload shows v2, and v1 is listed under history and opens', async ({
+test('a new upload shows v2, and v1 is listed under history and opens', async ({
   phone,
 }) => {
   await addFile(phone, firstFile);
@@ -73,26 +73,39 @@ test('a photo added as a resource is stored within the photo limits', async ({
   );
 });
 
-test('a learner shares a file and opens a link', async ({ phone, school }) => {
+async function openResourceAsLearner(
+  phone: Phone,
+  learner: Member,
+  title: string,
+) {
+  await expect(phone.getButton(title)).toBeVisible();
+  await phone.tapButton('Back');
+  await phone.signOut();
+  await phone.signIn(learner);
+  await phone.openClassTab('Qur’an 2', 'Resources');
+  await phone.tapButton(title);
+}
+
+test('a learner shares a file', async ({ phone, school }) => {
   await addFile(phone, firstFile);
+  await openResourceAsLearner(phone, school.learner, 'Chart');
+  const download = phone.page.waitForEvent('download');
+
+  await phone.tapButton('Share');
+
+  expect(await readFile(await (await download).path())).toEqual(
+    firstFile.buffer,
+  );
+});
+
+test('a learner opens a link', async ({ phone, school }) => {
   await phone.tapButton('Add link');
   await phone.getField('Web address').fill('example.org/tajwid');
   await phone.getField('Title').fill('Listen');
   await phone.tapButton('Save');
-  await phone.tapButton('Back');
-  await phone.signOut();
-  await phone.signIn(school.learner);
-  await openClassTab(phone, 'Resources');
+  await openResourceAsLearner(phone, school.learner, 'Listen');
 
-  await phone.tapButton('Chart');
-  const download = phone.page.waitForEvent('download');
-  await phone.tapButton('Share');
-  expect(await readFile(await (await download).path())).toEqual(
-    firstFile.buffer,
-  );
-
-  await phone.tapButton('Back');
-  await phone.tapButton('Listen');
   await phone.tapButton('Open');
+
   expect(await waitForOpenedUrl(phone)).toBe('https://example.org/tajwid');
 });

@@ -2,7 +2,8 @@ import { listClasses } from '../src/services/generated';
 import { addDays } from '../src/utils/dates';
 import { API_URL } from './support/addresses';
 import { expect, test } from './support/fixtures';
-import { markFromOffice } from './support/register';
+import { openFromOffice } from './support/office';
+import { saveMarkAsAdmin } from './support/register';
 import { actAs, getToday, type School } from './support/server';
 import {
   confirmImport,
@@ -11,7 +12,6 @@ import {
   shareExport,
   toggleSaturday,
 } from './support/spreadsheet';
-import { openFromOffice } from './support/office';
 
 async function fetchLearnerCounts(school: School) {
   const { data } = await listClasses(actAs(school.admin));
@@ -22,14 +22,14 @@ async function fetchLearnerCounts(school: School) {
 
 test.beforeEach(({ phone, school }) => phone.signIn(school.admin));
 
-test('acceptance 9: 30 days of attendance are offered in the share sheet as CSV', async ({
+test('30 days of attendance are offered in the share sheet as CSV', async ({
   phone,
   school,
 }) => {
   const dates = Array.from({ length: 30 }, (_, index) =>
     addDays(getToday(), index - 29),
   );
-  await Promise.all(dates.map(date => markFromOffice(school, 'late', date)));
+  await Promise.all(dates.map(date => saveMarkAsAdmin(school, 'late', date)));
   await openFromOffice(phone, 'Export');
 
   const { name, lines } = await shareExport(phone);

@@ -1,7 +1,7 @@
 import type { AudioPlayer } from '../../src/platform/audio';
 
 /** Set `positionSeconds` or `isPlaying`, or call `onEnd`, to act as the phone. */
-export class FakeAudioPlayer implements AudioPlayer {
+class FakeAudioPlayer implements AudioPlayer {
   readonly durationSeconds = 10;
   positionSeconds = 0;
   isPlaying = false;

@@ -9,7 +9,7 @@ import { quranClass, START_TIME } from './seedData';
 
 export const QUIZ_DURATION_MS = 60_000;
 
-export function createFreeTextQuestion(prompt: string): QuizQuestion {
+function createFreeTextQuestion(prompt: string): QuizQuestion {
   return { id: randomUUID(), type: 'free', prompt, options: [], points: 4 };
 }
 

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { expect, test } from '../support/fixtures';
 import { HOMEWORK_TITLE, setHomework } from '../support/homework';
-import { addPhoto, drawCameraPhoto, openClassTab } from '../support/media';
+import { addPhoto, drawCameraPhoto } from '../support/media';
 
 const DEMO_TITLE = 'Surah al-Mulk, 1–10';
 
@@ -12,7 +12,7 @@ test('a teacher’s homework', async ({ phone, demo, capture }) => {
   await capture('homework-home-teacher');
   await phone.openFromMenu(t('homework.title'));
   await capture('homework-list-teacher');
-  await openClassTab(phone, t('homework.title'));
+  await phone.openClassTab('Qur’an 2', t('homework.title'));
   await capture('homework-tab-teacher');
   await phone.tapButton(DEMO_TITLE);
   await capture('homework-submissions');

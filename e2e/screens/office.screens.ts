@@ -3,11 +3,7 @@ import { t } from 'i18next';
 import { changeEnrolments } from '../../src/services/generated';
 import { addDays } from '../../src/utils/dates';
 import { expect, test } from '../support/fixtures';
-import {
-  createEmptyMasjid,
-  openMembersTab,
-  openFromOffice,
-} from '../support/office';
+import { createEmptyMasjid, openFromOffice } from '../support/office';
 import { actAs, getToday } from '../support/server';
 
 test('a new masjid', async ({ phone, capture }) => {
@@ -99,7 +95,7 @@ test('managing a class', async ({ phone, demo, capture }) => {
   }
 
   await phone.signIn(demo.admin);
-  await openMembersTab(phone, 'Qa’idah 1');
+  await phone.openClassTab('Qa’idah 1', t('member.title'));
   await capture('class-members');
   await phone.tapButton(t('member.tab.select'));
   await phone.tapChoice('Idris Khan');
@@ -153,6 +149,6 @@ test('a learner with no class', async ({ phone, school, capture }) => {
 
 test('a teacher’s view of the members', async ({ phone, school, capture }) => {
   await phone.signIn(school.teacher);
-  await openMembersTab(phone, 'Qur’an 2');
+  await phone.openClassTab('Qur’an 2', t('member.title'));
   await capture('class-members-teacher');
 });

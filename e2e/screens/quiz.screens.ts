@@ -9,7 +9,6 @@ import {
   confirmSubmit,
   createQuiz,
   freeTextQuestion,
-  openQuizzesTab,
   QUIZ_TITLE,
   submitAttempt,
   tapMenuAction,
@@ -19,7 +18,7 @@ import { actAs, getToday } from '../support/server';
 
 test('writing a quiz', async ({ phone, school, capture }) => {
   await phone.signIn(school.teacher);
-  await openQuizzesTab(phone);
+  await phone.openClassTab('Qur’an 2', t('quiz.title'));
   await capture('quiz-tab-empty');
   await phone.tapButton(t('quiz.editor.newTitle'));
   await phone.getField(t('quiz.editor.title')).fill(QUIZ_TITLE);
@@ -56,7 +55,7 @@ test('writing a quiz', async ({ phone, school, capture }) => {
 
 test('marking and releasing a quiz', async ({ phone, demo, capture }) => {
   await phone.signIn(demo.teacher);
-  await openQuizzesTab(phone);
+  await phone.openClassTab('Qur’an 2', t('quiz.title'));
   await capture('quiz-tab-teacher');
   await phone.tapButton(QUIZ_TITLE);
   await phone.tapButton(t('quiz.release.action'));
@@ -121,7 +120,7 @@ test('taking a quiz', async ({ phone, demo, capture }) => {
   await phone.signIn(demo.learner);
   await phone.getButton('Surah al-Fatihah').scrollIntoViewIfNeeded();
   await capture('quiz-home-learner');
-  await openQuizzesTab(phone);
+  await phone.openClassTab('Qur’an 2', t('quiz.title'));
   await capture('quiz-tab-learner');
   await phone.tapButton('Surah al-Fatihah');
   await capture('quiz-result');
@@ -190,7 +189,7 @@ test('a quiz that cannot be taken', async ({ phone, school, capture }) => {
     path: { quizId: quiz.summary.id },
   });
   await phone.signIn(school.learner);
-  await openQuizzesTab(phone);
+  await phone.openClassTab('Qur’an 2', t('quiz.title'));
   await phone.stallRequests('/quizzes/*');
   await captureQuiz(QUIZ_TITLE, 'quiz-loading');
   await phone.refuseRequests('/quizzes/*', 500, 'internal');

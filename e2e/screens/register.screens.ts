@@ -4,7 +4,7 @@ import { addDays } from '../../src/utils/dates';
 import { expect, test } from '../support/fixtures';
 import {
   getMarkButton,
-  markFromOffice,
+  saveMarkAsAdmin,
   signInAndPrefetch,
   takeRegister,
 } from '../support/register';
@@ -71,7 +71,7 @@ test('a register that needs attention', async ({ phone, school, capture }) => {
   await signInAndPrefetch(phone, school.teacher);
   await phone.setOnline(false);
   await takeRegister(phone, ['Adam Nielsen']);
-  await markFromOffice(school, 'late');
+  await saveMarkAsAdmin(school, 'late');
   await phone.setOnline(true);
   await expect(
     phone.getButton(t('register.queue.conflicts', { count: 1 })),

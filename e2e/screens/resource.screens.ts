@@ -2,11 +2,11 @@ import { t } from 'i18next';
 
 import { MAX_RESOURCE_BYTES } from '../../src/constants/uploadLimits';
 import { expect, test } from '../support/fixtures';
-import { chooseFile, createPdf, openClassTab } from '../support/media';
+import { chooseFile, createPdf } from '../support/media';
 
 test('a teacher’s resources', async ({ phone, demo, capture }) => {
   await phone.signIn(demo.teacher);
-  await openClassTab(phone, t('resource.title'));
+  await phone.openClassTab('Qur’an 2', t('resource.title'));
   await capture('resource-tab');
   await phone.tapButton('Noon sakinah chart');
   await capture('resource-detail');
@@ -27,7 +27,7 @@ test('a teacher’s resources', async ({ phone, demo, capture }) => {
 
 test('adding a resource', async ({ phone, school, capture }) => {
   await phone.signIn(school.teacher);
-  await openClassTab(phone, t('resource.title'));
+  await phone.openClassTab('Qur’an 2', t('resource.title'));
   await capture('resource-tab-empty');
   await phone.tapButton(t('resource.add.link'));
   await phone.tapButton(t('common.save'));
@@ -56,7 +56,7 @@ test('adding a resource', async ({ phone, school, capture }) => {
 
 test('a learner’s resources', async ({ phone, demo, capture }) => {
   await phone.signIn(demo.learner);
-  await openClassTab(phone, t('resource.title'));
+  await phone.openClassTab('Qur’an 2', t('resource.title'));
   await phone.tapButton('Listen and repeat');
   await capture('resource-link-learner');
   await phone.tapButton(t('common.back'));

@@ -35,3 +35,12 @@ test('a learner’s navigation', async ({ phone, demo, capture }) => {
   await phone.openFromMenu(t('classes.title'));
   await capture('classes-learner');
 });
+
+test('a failed start', async ({ phone, capture }) => {
+  await phone.context.addInitScript(() =>
+    localStorage.setItem('database', 'not base64!'),
+  );
+  await phone.launchApp();
+  await expect(phone.getText(t('common.startup.title'))).toBeVisible();
+  await capture('startup-error');
+});

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import type { ImportSheet } from '../../src/services/generated';
 import { addDays } from '../../src/utils/dates';
 import { expect, test } from '../support/fixtures';
+import { openFromOffice } from '../support/office';
 import { getToday } from '../support/server';
 import {
   confirmImport,
@@ -10,7 +11,6 @@ import {
   pickImportFile,
   toggleSaturday,
 } from '../support/spreadsheet';
-import { openFromOffice } from '../support/office';
 
 const LEARNER_LIST = `Weekend school
 First name,Surname,Class,Mother’s phone,Date of birth

@@ -183,6 +183,12 @@ export class Phone {
     await this.page.getByRole('link', { name: label, exact: true }).click();
   }
 
+  async openClassTab(className: string, tabLabel: string): Promise<void> {
+    await this.openFromMenu(t('classes.title'));
+    await this.tapButton(className);
+    await this.tapTab(tabLabel);
+  }
+
   /** Enters `value` in the open date or time picker, and confirms it. */
   async pickDateTime(value: string): Promise<void> {
     await this.page.locator('input[type=date], input[type=time]').fill(value);

@@ -9,9 +9,9 @@ import {
   type Role,
 } from '../../src/services/generated';
 import { waitForMailedLink } from './mail';
+import { openFromOffice } from './office';
 import type { Phone } from './Phone';
 import { actAs, devServer, type Member } from './server';
-import { openFromOffice } from './office';
 
 export function generateEmail(): string {
   return `${randomUUID().slice(0, 8)}@example.org`;

@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import type { Phone } from './Phone';
 
 /** The phone's authentication prompts so far, and the answer to the next. */
-export interface LockPrompts {
+interface LockPrompts {
   messages: string[];
   isAccepted: boolean;
 }

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { devServer } from './server';
 
 /** The JSON of `mail.Message` in the server. */
-export interface MailMessage {
+interface MailMessage {
   subject: string;
   text: string;
   html: string;
@@ -21,15 +21,12 @@ export async function waitForMail(
   return (await fetchMessage())!;
 }
 
-/** Returns the invite or reset link in that message. */
-export async function waitForMailedLink(
-  recipient: string,
-  index = 0,
-): Promise<string> {
-  const { text } = await waitForMail(recipient, index);
+/** Returns the invite or reset link in the first message to `recipient`. */
+export async function waitForMailedLink(recipient: string): Promise<string> {
+  const { text } = await waitForMail(recipient);
   const url = /^https?:\S+$/m.exec(text)?.[0];
   if (!url) {
-    throw new Error(`Message ${index} to ${recipient} has no link`);
+    throw new Error(`The first message to ${recipient} has no link`);
   }
   return url;
 }

@@ -84,15 +84,6 @@ export async function addPhoto(phone: Phone, file: ChosenFile): Promise<void> {
   await chooseFile(phone, t('homework.photos.library'), file);
 }
 
-export async function openClassTab(
-  phone: Phone,
-  tabLabel: string,
-): Promise<void> {
-  await phone.openFromMenu(t('classes.title'));
-  await phone.page.getByRole('button', { name: /^Qur’an 2,/ }).click();
-  await phone.tapTab(tabLabel);
-}
-
 export async function downloadUrl(url: string): Promise<Buffer> {
   return (
     await axios.get<Buffer>(url, { responseType: 'arraybuffer', proxy: false })

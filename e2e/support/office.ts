@@ -1,11 +1,11 @@
 import { t } from 'i18next';
 
+import type english from '../../src/i18n/locales/en.json';
 import {
   deleteClass,
   eraseMember,
   removeMember,
 } from '../../src/services/generated';
-import type english from '../../src/i18n/locales/en.json';
 import type { Phone } from './Phone';
 import { actAs, createSchool, type Member } from './server';
 
@@ -31,17 +31,11 @@ export async function openFromOffice(
   await phone.tapButton(t(`office.links.${screen}.title`));
 }
 
-export async function openMembersTab(
-  phone: Phone,
-  className: string,
-): Promise<void> {
-  await phone.openFromMenu(t('classes.title'));
-  await phone.tapButton(className);
-  await phone.tapTab(t('member.title'));
-}
-
 /** Starts from the checklist on a new masjid's Home. */
-export async function createDailyClass(phone: Phone, name: string): Promise<void> {
+export async function createDailyClass(
+  phone: Phone,
+  name: string,
+): Promise<void> {
   await phone.tapButton('Create a class');
   await phone.getField('Class name').fill(name);
   for (const weekday of ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun']) {

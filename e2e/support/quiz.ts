@@ -83,15 +83,6 @@ export async function submitAttempt(
   });
 }
 
-export async function openQuizzesTab(
-  phone: Phone,
-  className = 'Qur’an 2',
-): Promise<void> {
-  await phone.openFromMenu(t('classes.title'));
-  await phone.tapButton(className);
-  await phone.tapTab(t('quiz.title'));
-}
-
 export async function tapOption(phone: Phone, name: string): Promise<void> {
   await phone.page
     .getByRole('radio', { name, exact: true })

@@ -61,7 +61,7 @@ export async function fetchStatusCounts(school: School, date = getToday()) {
 }
 
 /** Saves an explicit mark for the first learner, Adam Nielsen, from the office's phone. */
-export async function markFromOffice(
+export async function saveMarkAsAdmin(
   school: School,
   status: MarkStatus,
   date = getToday(),

@@ -29,6 +29,8 @@ export type Demo = Record<
   Member
 >;
 
+export const TIMEZONE = 'Europe/Copenhagen';
+
 export const devServer = axios.create({
   baseURL: `${API_URL}/dev`,
   proxy: false,
@@ -58,5 +60,5 @@ export function actAs(member: Pick<Member, 'token' | 'membershipId'>) {
 
 /** Returns today's date in the fixtures' masjid. */
 export function getToday(): string {
-  return getLocalDate(Date.now(), 'Europe/Copenhagen');
+  return getLocalDate(Date.now(), TIMEZONE);
 }

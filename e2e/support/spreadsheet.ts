@@ -3,17 +3,14 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { t } from 'i18next';
 
+import { chooseFile } from './media';
 import type { Phone } from './Phone';
 
 export async function pickImportFile(
   phone: Phone,
   content: string | Buffer,
 ): Promise<void> {
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.tapButton(t('importer.file.pick'));
-  await (
-    await chooser
-  ).setFiles({
+  await chooseFile(phone, t('importer.file.pick'), {
     name: 'learners.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(content),

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import type { Confirmation } from '../components/common/ConfirmDialog';
@@ -9,12 +10,14 @@ interface Action {
   confirmation?: Confirmation;
   sendRequest: () => Promise<unknown>;
   successMessage?: string;
+  /** Skipped if the user has left the screen, where it would navigate from another one. */
   onSuccess?: () => void;
 }
 
 /** Runs a request that has no form, such as a delete, one at a time. A toast reports the result. */
 export function useAction() {
   const requestConfirmation = useConfirm();
+  const navigation = useNavigation();
   const showToast = useToast();
   const [isBusy, setIsBusy] = useState(false);
   const isInProgress = useRef(false);
@@ -38,7 +41,9 @@ export function useAction() {
       if (successMessage) {
         showToast(successMessage);
       }
-      onSuccess?.();
+      if (navigation.isFocused()) {
+        onSuccess?.();
+      }
     } catch (error) {
       showToast(describeError(error), 'danger');
     }

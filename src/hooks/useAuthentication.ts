@@ -1,9 +1,10 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import {
   deleteUserRows,
   listDraftPhotoNames,
-} from '../services/database/deleteUserRows';
+} from '../services/database/userRows';
 import {
   type AccountChange,
   changePassword,
@@ -62,6 +63,12 @@ export function useAccountActions() {
   };
 }
 
+export function describeSignOut(t: TFunction, queuedCount: number): string {
+  return queuedCount > 0
+    ? t('account.signOut.queuedWarning', { count: queuedCount })
+    : t('account.signOut.message');
+}
+
 /** Returns a function that signs out after a confirmation, which warns of unsent registers. */
 export function useConfirmedSignOut(): () => Promise<void> {
   const { t } = useTranslation();
@@ -69,18 +76,20 @@ export function useConfirmedSignOut(): () => Promise<void> {
   const { queue } = useRegisterSync();
   const requestConfirmation = useConfirm();
   return async () => {
-    const count = queue.registers.get().length;
     const isConfirmed = await requestConfirmation({
       icon: 'logout',
       title: t('account.signOut.title'),
-      message:
-        count > 0
-          ? t('account.signOut.queuedWarning', { count })
-          : t('account.signOut.message'),
+      message: describeSignOut(t, queue.registers.get().length),
       confirmLabel: t('account.signOut.action'),
     });
     if (isConfirmed) {
       await auth.signOut();
     }
   };
+}
+
+/** Returns the mutation options that refetch the account, which is outside the query cache. */
+export function useAccountRefetch() {
+  const { auth } = useServices();
+  return { onSuccess: () => void Promise.allSettled([auth.refreshAccount()]) };
 }

@@ -9,6 +9,8 @@ export interface FormSubmission {
   submit: () => void;
   isSubmitting: boolean;
   isDirty: boolean;
+  /** Whether the last submit was sent successfully. */
+  isSent: boolean;
   /** The last failure, unless it is shown under a field. */
   error: unknown;
 }
@@ -19,6 +21,7 @@ export function useFormSubmission<Input extends FieldValues, Output>(
   sendValues: (values: Output) => Promise<unknown>,
 ): FormSubmission {
   const [error, setError] = useState<unknown>();
+  const [isSent, setIsSent] = useState(false);
   const isInProgress = useRef(false);
 
   function showFailure(failure: unknown) {
@@ -38,7 +41,10 @@ export function useFormSubmission<Input extends FieldValues, Output>(
     }
     isInProgress.current = true;
     setError(undefined);
-    await form.handleSubmit(values => sendValues(values).catch(showFailure))();
+    setIsSent(false);
+    await form.handleSubmit(values =>
+      sendValues(values).then(() => setIsSent(true), showFailure),
+    )();
     isInProgress.current = false;
   }
 
@@ -46,6 +52,7 @@ export function useFormSubmission<Input extends FieldValues, Output>(
     submit: () => void submitForm(),
     isSubmitting: form.formState.isSubmitting,
     isDirty: form.formState.isDirty,
+    isSent,
     error,
   };
 }

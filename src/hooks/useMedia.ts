@@ -1,19 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { LocalFile } from '../platform/files';
-import {
-  getFileUrl,
-  type uploadFile,
-  type uploadPhoto,
-} from '../services/generated';
-import { buildUploadOptions } from '../services/uploads';
+import { getFileUrl } from '../services/generated';
 import { usePlatform } from '../store/ServicesContext';
 
 /** A signed URL lasts 15 minutes. */
 const URL_REUSE_DURATION_MS = 10 * 60_000;
-/** The server deletes an upload that is not attached within a day. */
-const KEY_REUSE_DURATION_MS = 60 * 60_000;
 
 /** A photo on the server, where `id` is its file key, or of a draft, where `id` is its name on the phone. */
 export interface PhotoReference {
@@ -48,30 +40,5 @@ export function usePhotoUri({ storage, id }: PhotoReference) {
     error: hasLoadFailed ? new Error(`Photo ${id} did not load`) : error,
     refetch,
     reportLoadError: () => setFailedUpdateTime(dataUpdatedAt),
-  };
-}
-
-/** Returns a function that uploads a file and resolves to its key. A retry with the same `id` reuses the key. */
-export function useUpload(operation: typeof uploadFile | typeof uploadPhoto) {
-  const { files } = usePlatform();
-  const [uploadsById] = useState(
-    () => new Map<string, { key: string; expiresAt: number }>(),
-  );
-  return async (
-    id: string,
-    file: LocalFile,
-    onProgress: (fraction: number) => void,
-  ): Promise<string> => {
-    let upload = uploadsById.get(id);
-    if (!upload || upload.expiresAt < Date.now()) {
-      onProgress(0);
-      const { data } = await operation(
-        await buildUploadOptions(files, file, onProgress),
-      );
-      upload = { key: data.key, expiresAt: Date.now() + KEY_REUSE_DURATION_MS };
-      uploadsById.set(id, upload);
-    }
-    onProgress(1);
-    return upload.key;
   };
 }

@@ -16,7 +16,7 @@ import {
   updateMemberMutation,
 } from '../services/generated/@tanstack/react-query.gen';
 import { cursorPaging, joinPages } from './paging';
-import { useAccountRefetch } from './useOffice';
+import { useAccountRefetch } from './useAuthentication';
 
 const SEARCH_DELAY_MS = 200;
 

@@ -16,7 +16,6 @@ export function useNotices(classId?: string) {
   const query = useInfiniteQuery({
     ...listNoticesInfiniteOptions({ query: { classId } }),
     ...cursorPaging,
-    select: undefined,
   });
   return joinPages(query);
 }

@@ -4,16 +4,10 @@ import {
   getOfficeSummaryOptions,
   updateMasjidMutation,
 } from '../services/generated/@tanstack/react-query.gen';
-import { useServices } from '../store/ServicesContext';
+import { useAccountRefetch } from './useAuthentication';
 
 export function useOfficeSummary() {
   return useQuery(getOfficeSummaryOptions());
-}
-
-/** Returns the mutation options that refetch the account, which is outside the query cache. */
-export function useAccountRefetch() {
-  const { auth } = useServices();
-  return { onSuccess: () => void Promise.allSettled([auth.refreshAccount()]) };
 }
 
 export function useUpdateMasjid() {

@@ -6,8 +6,8 @@ import type { NotificationData, Role } from '../services/generated';
 import { vNotificationData } from '../services/generated/valibot.gen';
 import { useAccount, useMembership } from '../store/AccountContext';
 import { usePlatform } from '../store/ServicesContext';
-import type { RouteParams, ScreenName } from '../types/navigation';
 import { useSwitcher } from '../store/SwitcherContext';
+import type { RouteParams, ScreenName } from '../types/navigation';
 
 /** Opens the screen of each tapped notification. */
 export function usePushNotifications(): void {
@@ -16,6 +16,15 @@ export function usePushNotifications(): void {
   const membership = useMembership();
   const navigation = useNavigation();
   const { switchMembership } = useSwitcher();
+
+  /** A switch bypasses discard guards. This returns false if one has kept its editor open. */
+  function closePushedScreens(): boolean {
+    const hasPushedScreen = () => !!navigation.getState()?.index;
+    if (hasPushedScreen()) {
+      navigation.dispatch(StackActions.popToTop());
+    }
+    return !hasPushedScreen();
+  }
 
   const openNotification = useEffectEvent(async (data: unknown) => {
     if (
@@ -26,7 +35,10 @@ export function usePushNotifications(): void {
     } else if (data.membershipId === membership.id) {
       pushGateway.clearMessage();
       navigation.dispatch(getOpenAction(data, membership.role));
-    } else if (!(await switchMembership(data.membershipId))) {
+    } else if (
+      !closePushedScreens() ||
+      !(await switchMembership(data.membershipId))
+    ) {
       // After a switch the message stays, and this hook receives it again under the new membership.
       pushGateway.clearMessage();
     }

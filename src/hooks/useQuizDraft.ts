@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import type { Quiz, QuizAnswerInput } from '../services/generated';
 import { vQuizAnswer } from '../services/generated/valibot.gen';
+import { matchAnswers } from '../services/quiz/answers';
 import { useNewRecordId } from './useNewRecordId';
 import { useSubmitQuizAttempt } from './useQuizzes';
 import { useStoredDraft } from './useStoredDraft';
@@ -11,7 +12,7 @@ const draftSchema = v.object({
   attemptId: v.string(),
   /** The index of the question on screen. The review follows the last question. */
   pageIndex: v.number(),
-  answersByQuestionId: v.record(v.string(), vQuizAnswer),
+  answers: v.array(vQuizAnswer),
   /** Whether a submit was started, and so may have reached the server. */
   wasSent: v.boolean(),
 });
@@ -40,17 +41,10 @@ export function useQuizDraft({ summary, questions }: Quiz) {
   const draft = startedDraft ?? {
     attemptId: newAttemptId,
     pageIndex: 0,
-    answersByQuestionId: {},
+    answers: [],
     wasSent: false,
   };
-  const answers = questions.map(
-    ({ id }) =>
-      draft.answersByQuestionId[id] ?? {
-        questionId: id,
-        selectedOptions: [],
-        text: '',
-      },
-  );
+  const answers = matchAnswers(questions, draft.answers);
 
   function updateDraft(changes: Partial<Draft>) {
     const nextDraft = { ...draft, ...changes };
@@ -79,10 +73,9 @@ export function useQuizDraft({ summary, questions }: Quiz) {
     showPage: (pageIndex: number) => updateDraft({ pageIndex }),
     setAnswer: (answer: QuizAnswerInput) =>
       updateDraft({
-        answersByQuestionId: {
-          ...draft.answersByQuestionId,
-          [answer.questionId]: answer,
-        },
+        answers: answers.map(other =>
+          other.questionId === answer.questionId ? answer : other,
+        ),
       }),
     submitAnswers: () => {
       updateDraft({ wasSent: true });

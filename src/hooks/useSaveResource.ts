@@ -12,8 +12,8 @@ import {
   updateResourceMutation,
 } from '../services/generated/@tanstack/react-query.gen';
 import type { ResourceValues } from '../services/resourceForm';
-import { useUpload } from './useMedia';
 import { useNewRecordId } from './useNewRecordId';
+import { useUpload } from './useUpload';
 
 /** What the editor saves: a new resource, a new title and topic, or a new version. */
 export type ResourceEdit =

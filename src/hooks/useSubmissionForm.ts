@@ -10,8 +10,9 @@ import { usePlatform } from '../store/ServicesContext';
 import { useToast } from '../store/ToastContext';
 import { useFormSubmission } from './useFormSubmission';
 import { useSubmitHomework } from './useHomework';
-import { createServerPhoto, type PhotoReference, useUpload } from './useMedia';
+import { createServerPhoto, type PhotoReference } from './useMedia';
 import { useSubmissionDraft, vSubmissionDraft } from './useSubmissionDraft';
+import { useUpload } from './useUpload';
 
 const vSubmissionForm = v.pipe(
   v.object({ ...vSubmissionDraft.entries, text: vLongText }),
@@ -24,7 +25,7 @@ const vSubmissionForm = v.pipe(
   ),
 );
 
-/** The hand-in form. Each change is stored at once, because Android may end the app while the camera is open. */
+/** The submission form. Each change is stored at once, because Android may end the app while the camera is open. */
 export function useSubmissionForm(homework: Homework, onSubmitted: () => void) {
   const platform = usePlatform();
   const showToast = useToast();

@@ -5,7 +5,7 @@ import moment from 'moment';
 import { DateFormatter } from './DateFormatter';
 import { LANGUAGE_CODES } from './languages';
 
-test('every language has its own month and weekday names', () => {
+test('every language has a moment locale', () => {
   expect(moment.locales().sort()).toEqual([...LANGUAGE_CODES].sort());
 });
 

@@ -131,8 +131,13 @@ test('deleting an account removes only that user’s drafts and queued registers
 test('deleting an account deletes the photos of its drafts', async () => {
   await storeUnsentWork(users.teacher);
   const draft = { photos: [{ storage: 'draft', id: 'page' }] };
-  platform.database.runStatement('UPDATE form_drafts SET body = ?', [JSON.stringify(draft)]);
-  await platform.photos.saveDraftPhoto('page', await platform.photos.compressPhoto('file:///page.jpg'));
+  platform.database.runStatement('UPDATE form_drafts SET body = ?', [
+    JSON.stringify(draft),
+  ]);
+  await platform.photos.saveDraftPhoto(
+    'page',
+    await platform.photos.compressPhoto('file:///page.jpg'),
+  );
 
   await deleteTeachersAccount();
 

@@ -1,4 +1,4 @@
-export interface AudioStatus {
+interface AudioStatus {
   /** The phone can change this itself, as for a call. */
   isPlaying: boolean;
   positionSeconds: number;

@@ -5,7 +5,7 @@ export type PhotoSource = 'camera' | 'library';
 /** `permission` means that the camera was refused, or may have been where the phone does not say. */
 export type CameraProblem = 'permission' | 'unavailable';
 
-export interface PhotoSelection {
+interface PhotoSelection {
   /** Empty if the user cancels. */
   uris: string[];
   problem?: CameraProblem;

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import type { ErrorBody } from './generated';
 import { vErrorBody } from './generated/valibot.gen';
 
-export interface Refusal extends ErrorBody {
+interface Refusal extends ErrorBody {
   status: number;
 }
 

@@ -44,10 +44,7 @@ export function listWeeklyRates(
   }));
 }
 
-export type ReportPeriod = Pick<
-  NewAbsenceReport,
-  'kind' | 'fromDate' | 'toDate'
->;
+type ReportPeriod = Pick<NewAbsenceReport, 'kind' | 'fromDate' | 'toDate'>;
 
 /**
  * Returns the one or two reports that cover a range, since an explanation cannot end after today and

@@ -12,9 +12,9 @@ import { AppLock } from './AppLock';
 import { AuthService } from './AuthService';
 import { ResponseCache } from './cache/ResponseCache';
 import { migrateDatabase } from './database/migrations';
+import { PushRegistration } from './notification/PushRegistration';
 import { loadPreference, type Preference } from './preferences';
 import { ServerClock } from './serverClock';
-import { PushRegistration } from './notification/PushRegistration';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 

@@ -4,11 +4,10 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { Toast, type ToastProps } from '../components/common/Toast';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createRequiredContext } from './createRequiredContext';
-import { useServices } from './ServicesContext';
 
 const durationsMs = { success: 2_500, danger: 5_000 };
 
@@ -20,17 +19,12 @@ const [ToastContext, useToast] =
 export { useToast };
 
 export function ToastProvider({ children }: PropsWithChildren) {
-  const { appLock } = useServices();
   const [toast, setToast] = useState<ToastProps>();
   const showToast = useCallback<ShowToast>(
-    (message, tone = 'success') => {
-      setToast({ message, tone });
-      if (appLock.status.get() !== 'locked') {
-        AccessibilityInfo.announceForAccessibility(message);
-      }
-    },
-    [appLock],
+    (message, tone = 'success') => setToast({ message, tone }),
+    [],
   );
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     const timer =

@@ -51,7 +51,7 @@ export type ScreenComponents = {
   [Name in ScreenName]?: ComponentType<ScreenProps<Name>>;
 };
 
-export interface DrawerItem {
+interface DrawerItem {
   screen: ScreenName;
   icon: IconName;
   labelKey: ParseKeys;

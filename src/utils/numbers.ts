@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 /** Parses a whole number typed in ASCII, Arabic-Indic or Persian digits. Returns NaN for other text. */
 export function parseWholeNumber(text: string): number {
   // In both Unicode ranges, the low four bits of a digit's code point are its value.
@@ -8,3 +10,11 @@ export function parseWholeNumber(text: string): number {
     );
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
+
+/** A required form field whose text is a whole number. */
+export const vWholeNumberText = v.pipe(
+  v.string(),
+  v.trim(),
+  v.nonEmpty(),
+  v.transform(parseWholeNumber),
+);

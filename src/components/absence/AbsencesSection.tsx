@@ -8,8 +8,8 @@ import { UpcomingCancellationBanner } from '../calendar/UpcomingCancellationBann
 import { RowGroup } from '../common/Card';
 import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
-import { SectionQuery } from '../home/SectionQuery';
 import { Section } from '../layout/Section';
+import { SectionQuery } from '../layout/SectionQuery';
 import { LearnerRow } from './LearnerRow';
 
 export function AbsencesSection() {

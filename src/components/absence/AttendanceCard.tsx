@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { formatPercent } from '../../i18n/formatText';
 import { computeAttendanceRate } from '../../services/attendance';
 import type { StatusCounts } from '../../services/generated';
 import { AppText } from '../common/AppText';
@@ -10,7 +10,7 @@ import { Card, RowGroup } from '../common/Card';
 import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
-import { formatPercent } from '../../i18n/formatText';
+import { SplitRow } from '../layout/SplitRow';
 
 interface AttendanceCardProps {
   label: string;
@@ -40,7 +40,7 @@ export function AttendanceCard({
   }
   return (
     <Card>
-      <View style={styles.header}>
+      <SplitRow>
         <View accessible style={styles.rate}>
           <AppText variant="caption" color="textMuted">
             {label}
@@ -48,19 +48,12 @@ export function AttendanceCard({
           <AppText variant="display">{formatPercent(rate)}</AppText>
         </View>
         {!!flagLabel && <Pill icon="flag" tone="danger" label={flagLabel} />}
-      </View>
+      </SplitRow>
       {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
   rate: { flexShrink: 1 },
 });

@@ -11,8 +11,8 @@ import { RowGroup } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
-import { SectionQuery } from '../home/SectionQuery';
 import { Section } from '../layout/Section';
+import { SectionQuery } from '../layout/SectionQuery';
 import { AttendanceMarkRow } from './AttendanceMarkRow';
 import { getMarkColors } from './statusAppearances';
 

@@ -13,21 +13,21 @@ import type {
 } from '../../services/generated';
 import { invalidateTags } from '../../services/queryClient';
 import { useMembership } from '../../store/AccountContext';
+import { isolatePhoneNumbers } from '../../utils/guardianContact';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { CardHeader } from '../common/CardHeader';
 import { SkeletonBlock } from '../common/Skeleton';
-import { SectionQuery } from '../home/SectionQuery';
 import { GroupedList } from '../layout/GroupedList';
 import { QueryContent } from '../layout/QueryContent';
 import { Screen } from '../layout/Screen';
+import { SectionQuery } from '../layout/SectionQuery';
 import { StatusCountTiles } from '../register/StatusCountTiles';
 import { AbsenceReportRow } from './AbsenceReportRow';
 import { AttendanceCard } from './AttendanceCard';
 import { AttendanceMonth } from './AttendanceMonth';
 import { GuardianContactButton } from './GuardianContactButton';
-import { isolatePhoneNumbers } from '../../utils/guardianContact';
 
 /** A learner's totals, months and reports, for themselves or for staff. */
 export function AttendancePage({ learnerId }: { learnerId: string }) {

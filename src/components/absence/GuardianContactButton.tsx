@@ -5,8 +5,8 @@ import { usePlatform } from '../../store/ServicesContext';
 import { useToast } from '../../store/ToastContext';
 import {
   type ContactAddress,
-  parseGuardianContact,
   isolatePhoneNumbers,
+  parseGuardianContact,
 } from '../../utils/guardianContact';
 import { ActionSheet, type SheetAction } from '../common/ActionSheet';
 import { AppText } from '../common/AppText';

@@ -36,7 +36,7 @@ export function ReportReview(props: ReportDetailsProps) {
     defaultValues: { reviewerNote: report.reviewerNote ?? '' },
   });
   const submittedStatus = useWatch({ control: form.control, name: 'status' });
-  const { submit, isSubmitting, error } = useFormSubmission(
+  const { submit, isSubmitting, isSent, error } = useFormSubmission(
     form,
     async body => {
       await reviewReport({ path: { reportId: report.id }, body });
@@ -45,7 +45,7 @@ export function ReportReview(props: ReportDetailsProps) {
     },
   );
   const isNoteEdited = !!form.formState.dirtyFields.reviewerNote;
-  useDiscardGuard(isNoteEdited && !isSubmitting);
+  useDiscardGuard({ isDirty: isNoteEdited, isSubmitting, isSent });
 
   function getLabel(status: AbsenceDecision['status']): string {
     if (report.status === 'pending') {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatPercent } from '../../i18n/formatText';
 import { listWeeklyRates } from '../../services/attendance';
 import type { AttendanceDay } from '../../services/generated';
 import { useDates } from '../../store/DatesContext';
 import { ColumnChart } from '../common/ColumnChart';
-import { formatPercent } from '../../i18n/formatText';
 
 /** Attendance by week, with the current week highlighted. */
 export function WeeklyChart({ days }: { days: AttendanceDay[] }) {

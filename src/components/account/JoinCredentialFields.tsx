@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { JoinFormValues } from '../../hooks/useJoin';
 import type { InvitePreview } from '../../services/generated';
+import { getNextKeyProps } from '../form/FormTextField';
 import {
   EmailField,
   ForgotPasswordButton,
   PasswordField,
 } from './CredentialFields';
-import { getNextKeyProps } from '../form/FormTextField';
 
 interface JoinCredentialFieldsProps {
   form: UseFormReturn<JoinFormValues>;

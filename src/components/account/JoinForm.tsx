@@ -12,13 +12,13 @@ import type { AppLink } from '../../services/generated';
 import { useServices } from '../../store/ServicesContext';
 import { useToast } from '../../store/ToastContext';
 import { AppText } from '../common/AppText';
+import { HeroPanel } from '../common/HeroPanel';
 import { Pill } from '../common/Pill';
 import { FormScreen } from '../form/FormScreen';
 import { Section } from '../layout/Section';
 import { IntroCard } from './IntroCard';
 import { JoinCredentialFields } from './JoinCredentialFields';
 import { JoinEnrolmentFields } from './JoinEnrolmentFields';
-import { HeroPanel } from '../common/HeroPanel';
 
 /** Redeems an invite or a join link, signed in or not. */
 export function JoinForm({

@@ -11,10 +11,10 @@ import { AppText } from '../common/AppText';
 import { RowGroup } from '../common/Card';
 import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
-import { SectionQuery } from '../home/SectionQuery';
 import { GroupedList } from '../layout/GroupedList';
 import { RefreshErrorBanner } from '../layout/QueryContent';
 import { Section } from '../layout/Section';
+import { SectionQuery } from '../layout/SectionQuery';
 import { CalendarEntryRow, entryAppearances } from './CalendarEntryRow';
 import { type DayAppearance, MonthGrid } from './MonthGrid';
 

@@ -29,7 +29,7 @@ export function PeriodStepper({
         variant="heading"
         align="center"
         role="heading"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={styles.title}
       >
         {title}

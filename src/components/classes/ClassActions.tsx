@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useClassMutations } from '../../hooks/useClasses';
 import type { SchoolClass } from '../../services/generated';
-import { type SheetAction } from '../common/ActionSheet';
 import { ActionMenu } from '../common/ActionMenu';
+import { type SheetAction } from '../common/ActionSheet';
 
 /** An admin's buttons in the header of a class. */
 export function ClassActions({ schoolClass }: { schoolClass: SchoolClass }) {

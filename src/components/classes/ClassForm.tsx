@@ -10,10 +10,10 @@ import { useToast } from '../../store/ToastContext';
 import { FormDateTimeField } from '../form/FormDateTimeField';
 import { FormScreen } from '../form/FormScreen';
 import { FormTextField, getNextKeyProps } from '../form/FormTextField';
+import { FormWeekdaysField } from '../form/FormWeekdaysField';
 import { Columns } from '../layout/Columns';
 import { classFormSchema } from './classFormSchema';
 import { TeachersField } from './TeachersField';
-import { FormWeekdaysField } from '../form/FormWeekdaysField';
 
 interface ClassFormProps {
   mode: 'create' | 'edit';

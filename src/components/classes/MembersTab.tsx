@@ -8,6 +8,7 @@ import type { EnrolledLearner, StaffMember } from '../../services/generated';
 import { useMembership } from '../../store/AccountContext';
 import { useDates } from '../../store/DatesContext';
 import type { ClassTabProps } from '../../types/navigation';
+import { isolatePhoneNumbers } from '../../utils/guardianContact';
 import { toggleValue } from '../../utils/selection';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
@@ -20,7 +21,6 @@ import { ScreenBody } from '../layout/Screen';
 import { AddLearnersSheet } from '../office/AddLearnersSheet';
 import { describePeriod, getStaffRowProps } from '../office/memberFormat';
 import { LearnersHeader, SelectionActions } from './LearnerSelection';
-import { isolatePhoneNumbers } from '../../utils/guardianContact';
 
 /** A class's teachers and learners. An admin can select learners, to move them or end their places. */
 export function MembersTab({ classId }: ClassTabProps) {

@@ -5,8 +5,8 @@ import { useStaff } from '../../hooks/useMembers';
 import { toggleValue } from '../../utils/selection';
 import { RowGroup } from '../common/Card';
 import { ChoiceRow } from '../common/ChoiceRow';
-import { SectionQuery } from '../home/SectionQuery';
 import { Section } from '../layout/Section';
+import { SectionQuery } from '../layout/SectionQuery';
 import { getStaffRowProps } from '../office/memberFormat';
 import type { ClassFormControl } from './classFormSchema';
 

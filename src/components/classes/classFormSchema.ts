@@ -6,19 +6,14 @@ import {
   vClassInput,
   vClassSchedule,
 } from '../../services/generated/valibot.gen';
-import { parseWholeNumber } from '../../utils/numbers';
+import { vWholeNumberText } from '../../utils/numbers';
 
 /** `vClassInput` with the duration as typed text. */
 export const classFormSchema = v.object({
   ...vClassInput.entries,
   schedule: v.object({
     ...vClassSchedule.entries,
-    durationMin: v.pipe(
-      v.string(),
-      v.nonEmpty(),
-      v.transform(parseWholeNumber),
-      vClassSchedule.entries.durationMin,
-    ),
+    durationMin: v.pipe(vWholeNumberText, vClassSchedule.entries.durationMin),
   }),
 });
 

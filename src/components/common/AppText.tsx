@@ -20,8 +20,11 @@ interface AppTextProps extends Omit<TextProps, 'children'> {
 /** The typeface follows the text's own script, so an Arabic name is set well in an English UI. */
 export function getFontStyle(variant: TextVariant, text: string): TextStyle {
   const { fontSize, weight } = textVariants[variant];
-  const arabicScriptTypeface = i18next.language === 'ur' ? typefaces.urdu : typefaces.arabic;
-  const typeface = hasArabicLetters(text) ? arabicScriptTypeface : typefaces.latin;
+  const arabicScriptTypeface =
+    i18next.language === 'ur' ? typefaces.urdu : typefaces.arabic;
+  const typeface = hasArabicLetters(text)
+    ? arabicScriptTypeface
+    : typefaces.latin;
   return {
     fontSize,
     fontFamily: typeface[weight],

@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { radius, spacing, type Tone } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../hooks/useLayout';
 import { useTheme } from '../../store/ThemeContext';
 import { AppText } from './AppText';
@@ -31,6 +32,9 @@ export function Banner({
   const backgroundColor = useTheme().colors[`${tone}Tint`];
   const isLargeText = useIsLargeText();
   const style = [styles.banner, isInset && styles.inset, { backgroundColor }];
+  const label = [title, message].filter(Boolean).join(', ');
+  // An inset banner that is no error is part of the page, and is read in its turn.
+  useAnnouncement(tone === 'danger' || !isInset ? label : undefined);
   const content = (
     <>
       {!isLargeText && <Icon name={icon} color={tone} />}
@@ -52,7 +56,7 @@ export function Banner({
   );
   if (!onPress) {
     return (
-      <View role="alert" aria-live="polite" style={style}>
+      <View role="alert" style={style}>
         {content}
       </View>
     );
@@ -60,8 +64,7 @@ export function Banner({
   return (
     <Pressable
       role="button"
-      aria-label={[title, message].filter(Boolean).join(', ')}
-      aria-live="polite"
+      aria-label={label}
       onPress={onPress}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     >

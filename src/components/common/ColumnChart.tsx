@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useLayout';
 import { createThemedStyles } from '../../store/ThemeContext';
+import { SplitRow } from '../layout/SplitRow';
 import { AppText } from './AppText';
 import { ProgressBar } from './ProgressBar';
-import { SplitRow } from '../layout/SplitRow';
 
 const MAX_BAR_HEIGHT = 80;
 

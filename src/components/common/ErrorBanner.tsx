@@ -11,6 +11,8 @@ interface ErrorBannerProps {
   title?: string;
   /** Offered only if a retry could succeed. */
   onRetry?: () => void;
+  /** Replaces the error's description while a retry is offered. */
+  retryMessage?: string;
   isInset?: boolean;
 }
 
@@ -18,6 +20,7 @@ export function ErrorBanner({
   error,
   title,
   onRetry,
+  retryMessage,
   isInset,
 }: ErrorBannerProps) {
   const { t } = useTranslation();
@@ -30,7 +33,7 @@ export function ErrorBanner({
       tone="danger"
       icon="alert-circle-outline"
       title={title ?? t('common.sendFailed')}
-      message={describeError(error)}
+      message={canRetry && retryMessage ? retryMessage : describeError(error)}
       action={
         canRetry ? { label: t('common.tryAgain'), onPress: onRetry } : undefined
       }

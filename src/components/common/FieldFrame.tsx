@@ -2,15 +2,17 @@ import {
   type PropsWithChildren,
   type Ref,
   use,
+  useEffect,
   useImperativeHandle,
   useRef,
 } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../store/ThemeContext';
-import { AppText } from './AppText';
 import { ScrollToViewContext } from '../layout/ScrollBody';
+import { AppText } from './AppText';
 
 export interface FieldFrameProps {
   label: string;
@@ -26,14 +28,25 @@ export function FieldFrame({
   hint,
   error,
   focusRef,
+  isFocused,
   children,
-}: PropsWithChildren<FieldFrameProps>) {
+}: PropsWithChildren<FieldFrameProps & { isFocused?: boolean }>) {
   const styles = useStyles();
   const frameRef = useRef<View>(null);
   const scrollToView = use(ScrollToViewContext);
   useImperativeHandle(focusRef, () => ({
-    focus: () => frameRef.current && scrollToView?.(frameRef.current),
+    focus: () => scrollToView?.(frameRef.current),
   }));
+  // The keyboard only shrinks the scroll view, which can leave the field below its edge.
+  useEffect(() => {
+    const subscription = isFocused
+      ? Keyboard.addListener('keyboardDidShow', () =>
+          scrollToView?.(frameRef.current),
+        )
+      : undefined;
+    return () => subscription?.remove();
+  }, [isFocused, scrollToView]);
+  useAnnouncement(error);
   const note = error ?? hint;
   return (
     <View ref={frameRef} collapsable={false} style={styles.frame}>
@@ -44,7 +57,6 @@ export function FieldFrame({
           variant="caption"
           color={error ? 'danger' : 'textMuted'}
           role={error ? 'alert' : undefined}
-          aria-live="polite"
         >
           {note}
         </AppText>

@@ -9,7 +9,11 @@ export function IconNote({ icon, text }: { icon: IconName; text: string }) {
   return (
     <View style={styles.note}>
       <Icon name={icon} color="textMuted" size={16} />
-      <AppText variant="caption" color="textMuted" aria-live="polite">
+      <AppText
+        variant="caption"
+        color="textMuted"
+        accessibilityLiveRegion="polite"
+      >
         {text}
       </AppText>
     </View>

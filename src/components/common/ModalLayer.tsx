@@ -1,4 +1,5 @@
-import type { PropsWithChildren } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type PropsWithChildren, use, useEffect } from 'react';
 import {
   BackHandler,
   KeyboardAvoidingView,
@@ -33,6 +34,12 @@ export function ModalLayer({
   // A Modal does not inherit the root view's direction.
   const direction = useDirection();
   const isLocked = useLockStatus() === 'locked';
+  // A native modal would stay over a screen that a notification or link pushes.
+  const navigation = use(NavigationContext);
+  useEffect(
+    () => navigation?.addListener('blur', onClose),
+    [navigation, onClose],
+  );
   return (
     <Modal
       transparent

@@ -39,7 +39,7 @@ export function TextField({
   const textAlign = useDirection() === 'rtl' ? 'right' : 'left';
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={hint} error={error} isFocused={isFocused}>
       <FieldBox isFocused={isFocused} isInvalid={!!error}>
         {icon && !isLargeText && <Icon name={icon} color="textMuted" />}
         <TextInput

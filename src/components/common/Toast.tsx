@@ -1,12 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useLayout';
 import { useTheme } from '../../store/ThemeContext';
 import { EntranceView } from '../animations/EntranceView';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { useIsLargeText } from '../../hooks/useLayout';
 
 const ACTION_BAR_CLEARANCE = 92;
 
@@ -15,11 +15,16 @@ export interface ToastProps {
   tone: 'success' | 'danger';
 }
 
+function getKeyboardHeight(): number {
+  return Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
+}
+
 export function Toast({ message, tone }: ToastProps) {
   const backgroundColor = useTheme().colors[tone];
   // Large text stacks the buttons of an action bar.
   const clearance = ACTION_BAR_CLEARANCE * (useIsLargeText() ? 2 : 1);
-  const bottom = useSafeAreaInsets().bottom + clearance;
+  const bottom =
+    Math.max(useSafeAreaInsets().bottom, getKeyboardHeight()) + clearance;
   return (
     <EntranceView
       role="status"

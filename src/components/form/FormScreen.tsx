@@ -21,8 +21,8 @@ export function FormScreen({
   children,
   ...headerProps
 }: PropsWithChildren<FormScreenProps>) {
-  const { submit, isSubmitting, isDirty, error } = submission;
-  useDiscardGuard(isDirty && !isSubmitting);
+  const { submit, isSubmitting, error } = submission;
+  useDiscardGuard(submission);
   return (
     <Screen
       hasCloseButton

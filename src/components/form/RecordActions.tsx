@@ -29,13 +29,13 @@ export function RecordActions({
     runAction({
       confirmation: {
         icon: 'trash-can-outline',
-        title: t('homework.deletion.title', { title }),
+        title: t('common.deletion.title', { title }),
         message: deletionMessage,
         confirmLabel: t('common.delete'),
         isDestructive: true,
       },
       sendRequest: deleteRecord,
-      successMessage: t('homework.deletion.done'),
+      successMessage: t('common.deletion.done'),
       onSuccess: () => navigation.goBack(),
     });
 

@@ -10,12 +10,12 @@ import { RowGroup } from '../common/Card';
 import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../layout/Section';
+import { SectionQuery } from '../layout/SectionQuery';
 import {
   describeSession,
   sessionAppearances,
   SessionRow,
 } from '../register/SessionRow';
-import { SectionQuery } from './SectionQuery';
 
 export function TodaysClasses({
   query,

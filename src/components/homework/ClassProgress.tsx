@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
 import { joinDetails } from '../../i18n/formatText';
 import type { Homework } from '../../services/generated';
 import { AppText } from '../common/AppText';
 import { Pill } from '../common/Pill';
 import { ProgressBar } from '../common/ProgressBar';
+import { SplitRow } from '../layout/SplitRow';
 import { describeProgress, getHomeworkStatus } from './homeworkStatus';
 import { useDueState } from './useDueState';
 
-/** How much of the class has handed in. It renders nothing for a learner, who receives no progress. */
+/** How much of the class has submitted. It renders nothing for a learner, who receives no progress. */
 export function ClassProgress({ homework }: { homework: Homework }) {
   const { t } = useTranslation();
   const { tone, label } = getHomeworkStatus(
@@ -30,7 +29,7 @@ export function ClassProgress({ homework }: { homework: Homework }) {
         fraction={progress.submissionCount / progress.learnerCount}
         tone={tone}
       />
-      <View style={styles.summary}>
+      <SplitRow>
         <AppText variant="caption" color="textMuted">
           {joinDetails(
             summary,
@@ -45,17 +44,7 @@ export function ClassProgress({ homework }: { homework: Homework }) {
             icon={tone === 'success' ? 'check' : undefined}
           />
         )}
-      </View>
+      </SplitRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-});

@@ -7,8 +7,8 @@ import { useMembership } from '../../store/AccountContext';
 import { RowGroup } from '../common/Card';
 import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
-import { SectionQuery } from '../home/SectionQuery';
 import { Section } from '../layout/Section';
+import { SectionQuery } from '../layout/SectionQuery';
 import { HomeworkRow } from './HomeworkRow';
 
 export function DueHomeworkSection() {
@@ -16,6 +16,7 @@ export function DueHomeworkSection() {
   const navigation = useNavigation();
   const query = useDueHomework();
   const isStaff = useMembership().role !== 'learner';
+  const openList = () => navigation.navigate('HomeworkList');
   if (useClasses().data?.length === 0) {
     return null;
   }
@@ -24,7 +25,7 @@ export function DueHomeworkSection() {
       title={t(isStaff ? 'homework.home.staffTitle' : 'homework.title')}
       action={{
         label: t('common.seeAll'),
-        onPress: () => navigation.navigate('HomeworkList'),
+        onPress: openList,
       }}
     >
       <SectionQuery query={query}>
@@ -41,6 +42,7 @@ export function DueHomeworkSection() {
               <ListRow
                 title={t('homework.home.nothingDue')}
                 leading={<IconBox icon="check" tone="success" />}
+                onPress={openList}
               />
             )}
           </RowGroup>

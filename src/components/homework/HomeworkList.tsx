@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useActiveClasses } from '../../hooks/useClasses';
 import { useHomeworkList } from '../../hooks/useHomework';
 import { useMembership } from '../../store/AccountContext';
 import { useNow } from '../../store/DatesContext';
@@ -12,7 +13,6 @@ import { HomeworkCard } from './HomeworkCard';
 import { HomeworkRow } from './HomeworkRow';
 import { HOMEWORK_ICON } from './homeworkStatus';
 import { isPastDue } from './useDueState';
-import { useActiveClasses } from '../../hooks/useClasses';
 
 /** The open and past homework of one class, or of all the membership's classes. */
 export function HomeworkList({ classId }: { classId?: string }) {

@@ -9,7 +9,7 @@ import { CardHeader } from '../common/CardHeader';
 import { IconBox } from '../common/IconBox';
 import { PhotoGrid } from '../media/PhotoGrid';
 
-/** What a learner handed in, and when. */
+/** What a learner submitted, and when. */
 export function SubmissionCard({ submission }: { submission: Submission }) {
   const { t } = useTranslation();
   const dates = useDates();

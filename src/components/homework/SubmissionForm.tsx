@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useSubmissionForm } from '../../hooks/useSubmissionForm';
-import { isTransientError } from '../../services/apiErrors';
 import type { Homework } from '../../services/generated';
 import { useConfirm } from '../../store/ConfirmContext';
 import { Banner } from '../common/Banner';
@@ -20,7 +19,7 @@ import { useDueState } from './useDueState';
 
 interface SubmissionFormProps {
   homework: Homework;
-  /** Called once the draft is handed in or discarded. */
+  /** Called once the draft is submitted or discarded. */
   onClose: () => void;
 }
 
@@ -64,9 +63,11 @@ export function SubmissionForm({ homework, onClose }: SubmissionFormProps) {
         </>
       }
     >
-      {!!form.error && (
-        <SendFailureBanner error={form.error} onRetry={submit} />
-      )}
+      <ErrorBanner
+        error={form.error}
+        retryMessage={t('homework.handIn.draftKept')}
+        onRetry={submit}
+      />
       <ScrollBody>
         <InstructionsCard homework={homework} />
         {isPast && (
@@ -100,26 +101,5 @@ export function SubmissionForm({ homework, onClose }: SubmissionFormProps) {
         )}
       </ScrollBody>
     </ScreenBody>
-  );
-}
-
-function SendFailureBanner({
-  error,
-  onRetry,
-}: {
-  error: unknown;
-  onRetry: () => void;
-}) {
-  const { t } = useTranslation();
-  return isTransientError(error) ? (
-    <Banner
-      tone="danger"
-      icon="alert-circle-outline"
-      title={t('common.sendFailed')}
-      message={t('homework.handIn.draftKept')}
-      action={{ label: t('common.tryAgain'), onPress: onRetry }}
-    />
-  ) : (
-    <ErrorBanner error={error} />
   );
 }

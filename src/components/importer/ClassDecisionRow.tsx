@@ -5,8 +5,8 @@ import type {
   ImportClassDecision,
 } from '../../services/generated';
 import { IconBox } from '../common/IconBox';
-import { OptionRow } from './OptionRow';
 import type { Option } from '../common/OptionSheet';
+import { OptionRow } from './OptionRow';
 
 const appearancesByAction = {
   create: { icon: 'plus', tone: 'primary' },

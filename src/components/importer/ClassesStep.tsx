@@ -1,12 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useClassOptions } from '../classes/useClassOptions';
 import { GroupedList } from '../layout/GroupedList';
 import { QueryContent } from '../layout/QueryContent';
 import { ClassDecisionRow } from './ClassDecisionRow';
 import { ScheduleCard } from './ScheduleCard';
 import { StepBody, type StepProps } from './StepBody';
-import { useClassOptions } from '../classes/useClassOptions';
 
 export function ClassesStep({ editor, onBack, onNext }: StepProps) {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { ImportSummary } from '../../services/generated';
@@ -25,7 +25,11 @@ export function ImportResult({ summary, onRestart }: ImportResultProps) {
         <Button
           label={t('importer.result.openClasses')}
           icon="school-outline"
-          onPress={() => navigation.navigate('Classes')}
+          onPress={() =>
+            navigation.dispatch(
+              StackActions.popTo('Main', { screen: 'Classes' }),
+            )
+          }
         />
       }
     >

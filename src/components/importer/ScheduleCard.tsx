@@ -6,9 +6,9 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { FormDateTimeField } from '../form/FormDateTimeField';
 import { FormSelectField } from '../form/FormSelectField';
+import { FormWeekdaysField } from '../form/FormWeekdaysField';
 import { Columns } from '../layout/Columns';
 import { Section } from '../layout/Section';
-import { FormWeekdaysField } from '../form/FormWeekdaysField';
 
 const DURATIONS_MIN = [30, 45, 60, 75, 90, 120, 150, 180, 240];
 

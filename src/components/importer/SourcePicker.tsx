@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_IMPORT_BYTES } from '../../constants/uploadLimits';
 import { useReadImportSource } from '../../hooks/useImport';
 import type { LocalFile } from '../../platform/files';
 import type { ImportSheet } from '../../services/generated';
@@ -17,7 +18,6 @@ import { Screen, ScreenBody } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
 import { ExampleTable } from './ExampleTable';
 
-const MAX_FILE_BYTES = 5 * 1024 * 1024;
 const TABS = ['file', 'paste'] as const;
 
 interface FileTabProps {
@@ -60,7 +60,7 @@ function FileTab({ onRead }: FileTabProps) {
     source && reading.mutate(source, { onSuccess: onRead });
 
   function acceptFile(file: LocalFile | undefined) {
-    if (file && file.size > MAX_FILE_BYTES) {
+    if (file && file.size > MAX_IMPORT_BYTES) {
       setPickError(t('importer.errors.import_file_too_large'));
     } else if (file) {
       readFile(file);

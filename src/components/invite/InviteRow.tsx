@@ -8,10 +8,10 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Invite } from '../../services/generated';
 import { useDates } from '../../store/DatesContext';
 import { getLocalDate } from '../../utils/dates';
+import { ActionMenu } from '../common/ActionMenu';
 import { Avatar } from '../common/Avatar';
 import { ListRow } from '../common/ListRow';
 import { Pill, type PillProps } from '../common/Pill';
-import { ActionMenu } from '../common/ActionMenu';
 
 export function InviteRow({ invite }: { invite: Invite }) {
   const { t } = useTranslation();

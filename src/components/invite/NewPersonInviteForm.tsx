@@ -8,13 +8,13 @@ import { useInviteActions } from '../../hooks/useInvites';
 import { useNewRecordId } from '../../hooks/useNewRecordId';
 import { vInviteDraft } from '../../services/generated/valibot.gen';
 import { EmailField } from '../account/CredentialFields';
+import { useClassOptions } from '../classes/useClassOptions';
 import { RowGroup } from '../common/Card';
 import { ChoiceRow } from '../common/ChoiceRow';
 import { IconBox } from '../common/IconBox';
 import { FormScreen } from '../form/FormScreen';
 import { FormSelectField } from '../form/FormSelectField';
 import { FormTextField, getNextKeyProps } from '../form/FormTextField';
-import { useClassOptions } from '../classes/useClassOptions';
 
 const vInviteForm = v.object({ ...vInviteDraft.entries, classId: v.string() });
 

@@ -11,9 +11,11 @@ import { spacing } from '../../constants/theme';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useScrollContentStyle } from './Screen';
 
-/** Scrolls the enclosing `ScrollBody` to one of its descendants. */
+const SCROLL_EVENT_INTERVAL_MS = 50;
+
+/** Scrolls the enclosing `ScrollBody` just far enough to show one of its descendants. */
 export const ScrollToViewContext = createContext<
-  ((view: View) => void) | undefined
+  ((view: View | null) => void) | undefined
 >(undefined);
 
 interface ScrollBodyProps {
@@ -32,12 +34,17 @@ export function ScrollBody({
   const defaultRef = useRef<ScrollView>(null);
   const scrollRef = ref ?? defaultRef;
   const contentRef = useRef<View>(null);
+  const viewport = useRef({ offset: 0, height: 0 });
   const scrollToView = useCallback(
-    (view: View) => {
+    (view: View | null) => {
       if (contentRef.current) {
-        view.measureLayout(contentRef.current, (_x, y) =>
-          scrollRef.current?.scrollTo({ y: y - spacing.lg }),
-        );
+        view?.measureLayout(contentRef.current, (_x, y, _width, height) => {
+          const { offset, height: viewportHeight } = viewport.current;
+          const minOffset = y + height + spacing.lg - viewportHeight;
+          scrollRef.current?.scrollTo({
+            y: Math.min(y - spacing.lg, Math.max(minOffset, offset)),
+          });
+        });
       }
     },
     [scrollRef],
@@ -47,6 +54,13 @@ export function ScrollBody({
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
+      onLayout={({ nativeEvent }) => {
+        viewport.current.height = nativeEvent.layout.height;
+      }}
+      onScroll={({ nativeEvent }) => {
+        viewport.current.offset = nativeEvent.contentOffset.y;
+      }}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       contentContainerStyle={styles.container}
     >
       <View

@@ -12,8 +12,8 @@ import { Button } from '../common/Button';
 import { RowGroup } from '../common/Card';
 import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
-import { SectionQuery } from '../home/SectionQuery';
 import { Section } from '../layout/Section';
+import { SectionQuery } from '../layout/SectionQuery';
 
 const NOTICE_COUNT = 3;
 

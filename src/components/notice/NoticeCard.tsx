@@ -9,6 +9,7 @@ import { useDates } from '../../store/DatesContext';
 import { createThemedStyles } from '../../store/ThemeContext';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { SplitRow } from '../layout/SplitRow';
 import { AudiencePill } from './AudiencePill';
 
 export function NoticeCard({ notice }: { notice: NoticeSummary }) {
@@ -26,12 +27,12 @@ export function NoticeCard({ notice }: { notice: NoticeSummary }) {
       }
       style={({ pressed }) => [styles.card, pressed && styles.pressed]}
     >
-      <View style={styles.header}>
+      <SplitRow>
         <AudiencePill className={notice.className} />
         <AppText variant="caption" color="textMuted">
           {postedAt}
         </AppText>
-      </View>
+      </SplitRow>
       <View style={styles.text}>
         <AppText variant="heading">{notice.title}</AppText>
         {!!notice.excerpt && (
@@ -53,13 +54,6 @@ export function NoticeCard({ notice }: { notice: NoticeSummary }) {
 const useStyles = createThemedStyles(colors => ({
   card: { padding: spacing.lg, gap: spacing.sm },
   pressed: { backgroundColor: colors.surfaceMuted },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
   text: { gap: spacing.xs },
   footer: {
     flexDirection: 'row',

@@ -11,11 +11,11 @@ import type { NewNotice, Notice } from '../../services/generated';
 import { vNoticeText } from '../../services/generated/valibot.gen';
 import { useMembership } from '../../store/AccountContext';
 import { useToast } from '../../store/ToastContext';
+import { useClassOptions } from '../classes/useClassOptions';
 import { FormScreen } from '../form/FormScreen';
 import { FormSelectField } from '../form/FormSelectField';
 import { FormTextField, getNextKeyProps } from '../form/FormTextField';
 import { AudiencePill } from './AudiencePill';
-import { useClassOptions } from '../classes/useClassOptions';
 
 /** Any other audience is a class's id. */
 const MASJID_AUDIENCE = 'masjid';

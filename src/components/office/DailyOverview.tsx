@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { markAppearances } from '../../constants/markStatuses';
 import { useSessions } from '../../hooks/useSessions';
+import { formatPercent } from '../../i18n/formatText';
+import { computeDailyTotals } from '../../services/dailyTotals';
 import { useDates } from '../../store/DatesContext';
 import { AppText } from '../common/AppText';
 import { StatTile } from '../common/StatTile';
 import { HeroCard } from '../home/HeroCard';
 import { Columns } from '../layout/Columns';
-import { computeDailyTotals } from './dailyTotals';
 import { HeroProgress } from './HeroProgress';
-import { formatPercent } from '../../i18n/formatText';
 
 const UNKNOWN_VALUE = '–';
 
@@ -56,7 +56,7 @@ export function DailyOverview({
         <StatTile
           {...markAppearances.absent}
           label={t('office.absent')}
-          value={totals?.registerCount ? totals.absentCount : UNKNOWN_VALUE}
+          value={totals?.registerCount ? totals.counts.absent : UNKNOWN_VALUE}
           onPress={openRegisters}
         />
       </Columns>

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { MemberDetails } from '../../services/generated';
+import { isolatePhoneNumbers } from '../../utils/guardianContact';
+import { GuardianContactButton } from '../absence/GuardianContactButton';
 import { RowGroup } from '../common/Card';
 import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
-import { isolatePhoneNumbers } from '../../utils/guardianContact';
-import { GuardianContactButton } from '../absence/GuardianContactButton';
 
 export function MemberFacts({ member }: { member: MemberDetails }) {
   const { t } = useTranslation();

@@ -6,8 +6,8 @@ import { useIsLargeText } from '../../hooks/useLayout';
 import type { MemberDetails } from '../../services/generated';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
-import { Pill } from '../common/Pill';
 import { HeroPanel } from '../common/HeroPanel';
+import { Pill } from '../common/Pill';
 
 export function MemberHero({ member }: { member: MemberDetails }) {
   const { t } = useTranslation();

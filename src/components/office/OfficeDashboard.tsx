@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOfficeSummary } from '../../hooks/useOffice';
-import { SectionQuery } from '../home/SectionQuery';
 import { Section } from '../layout/Section';
+import { SectionQuery } from '../layout/SectionQuery';
 import { DailyOverview } from './DailyOverview';
 import { countPendingWork, PendingWork } from './PendingWork';
 import { QuickActions } from './QuickActions';

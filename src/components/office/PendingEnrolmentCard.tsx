@@ -8,6 +8,7 @@ import { useEnrolmentMutations } from '../../hooks/useEnrolments';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { PendingEnrolment } from '../../services/generated';
 import { useDates } from '../../store/DatesContext';
+import { isolatePhoneNumbers } from '../../utils/guardianContact';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Banner } from '../common/Banner';
@@ -17,7 +18,6 @@ import { ListRow } from '../common/ListRow';
 import { TextButton } from '../common/TextButton';
 import { OfflineNote } from '../form/SubmitButton';
 import { Columns } from '../layout/Columns';
-import { isolatePhoneNumbers } from '../../utils/guardianContact';
 
 export function PendingEnrolmentCard({
   enrolment,
@@ -104,7 +104,7 @@ function DecisionButtons({ enrolment }: { enrolment: PendingEnrolment }) {
   const isOnline = useIsOnline();
   const { approveEnrolment, declineEnrolment } = useEnrolmentMutations();
   const approval = useAction();
-  const refusal = useAction();
+  const decline = useAction();
   const path = { enrolmentId: enrolment.id };
 
   function approveRequest() {
@@ -115,7 +115,7 @@ function DecisionButtons({ enrolment }: { enrolment: PendingEnrolment }) {
   }
 
   function declineRequest() {
-    refusal.runAction({
+    decline.runAction({
       confirmation: {
         icon: 'account-cancel-outline',
         title: t('member.requests.declineTitle'),
@@ -139,7 +139,7 @@ function DecisionButtons({ enrolment }: { enrolment: PendingEnrolment }) {
           isCompact
           variant="dangerSecondary"
           label={t('member.requests.decline')}
-          isBusy={refusal.isBusy}
+          isBusy={decline.isBusy}
           isDisabled={!isOnline}
           onPress={declineRequest}
         />

@@ -4,8 +4,8 @@ import type { QuizSummary } from '../../services/generated';
 import { AppText } from '../common/AppText';
 import { Pill } from '../common/Pill';
 import { ProgressBar } from '../common/ProgressBar';
-import { describeState } from './describeQuiz';
 import { SplitRow } from '../layout/SplitRow';
+import { describeState } from './describeQuiz';
 
 /** How many of the class have taken a quiz, for staff. */
 export function AttemptProgress({ quiz }: { quiz: QuizSummary }) {

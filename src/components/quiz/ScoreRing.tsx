@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { formatPercent } from '../../i18n/formatText';
 import { useTheme } from '../../store/ThemeContext';
 import { AppText } from '../common/AppText';
-import { formatPercent } from '../../i18n/formatText';
 
 const SIZE = 96;
 const STROKE_WIDTH = 9;

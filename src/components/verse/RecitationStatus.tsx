@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Recitation } from '../../hooks/useRecitation';
 import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
@@ -24,9 +25,10 @@ export function RecitationStatus({
 }: RecitationStatusProps) {
   const { t } = useTranslation();
   const color = tone === 'onHero' ? 'onHeroMuted' : 'textMuted';
+  useAnnouncement(problem || undefined);
   if (problem) {
     return (
-      <AppText variant="caption" color={color} role="alert" aria-live="polite">
+      <AppText variant="caption" color={color} role="alert">
         {problem}
       </AppText>
     );

@@ -6,7 +6,7 @@ import type { DailyVerse } from '../../services/generated';
 import { formatVerseReference } from '../../services/verse/dailyVerse';
 import { Card } from '../common/Card';
 import { CardHeader } from '../common/CardHeader';
-import { SectionQuery } from '../home/SectionQuery';
+import { SectionQuery } from '../layout/SectionQuery';
 import { PlayButton } from './PlayButton';
 import { RecitationStatus } from './RecitationStatus';
 import { VerseSummary } from './VerseSummary';

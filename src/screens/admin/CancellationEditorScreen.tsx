@@ -6,6 +6,7 @@ import * as v from 'valibot';
 
 import { CancellationSavedPage } from '../../components/calendar/CancellationSavedPage';
 import { DateRangeFields } from '../../components/calendar/DateRangeFields';
+import { useClassOptions } from '../../components/classes/useClassOptions';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormSelectField } from '../../components/form/FormSelectField';
 import { FormTextField } from '../../components/form/FormTextField';
@@ -16,7 +17,6 @@ import type { Cancellation } from '../../services/generated';
 import { vNewCancellation } from '../../services/generated/valibot.gen';
 import { useDates } from '../../store/DatesContext';
 import type { ScreenProps } from '../../types/navigation';
-import { useClassOptions } from '../../components/classes/useClassOptions';
 
 const formSchema = v.object({
   ...vNewCancellation.entries,

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ClassForm } from '../../components/classes/ClassForm';
 import { PlannedSchedules } from '../../components/classes/PlannedSchedules';
+import { EditorPlaceholder } from '../../components/form/EditorPlaceholder';
 import { useClassMutations, useClassSettings } from '../../hooks/useClasses';
 import { useNewRecordId } from '../../hooks/useNewRecordId';
 import { useDates } from '../../store/DatesContext';
 import type { ScreenProps } from '../../types/navigation';
-import { EditorPlaceholder } from '../../components/form/EditorPlaceholder';
 
 export function ClassEditorScreen({ route }: ScreenProps<'ClassEditor'>) {
   return route.params ? (

@@ -21,7 +21,7 @@ import { spacing } from '../../constants/theme';
 import { useDailyRegisters } from '../../hooks/useAbsences';
 import { useLocalRegisters } from '../../hooks/useSessions';
 import { formatStaffName, joinDetails } from '../../i18n/formatText';
-import { sumStatusCounts } from '../../services/attendance';
+import { computeDailyTotals } from '../../services/dailyTotals';
 import type { Session, UnexplainedAbsence } from '../../services/generated';
 import {
   getLocalState,
@@ -67,7 +67,7 @@ export function DailyRegistersScreen({
       <QueryContent query={query}>
         {({ sessions, unexplainedAbsences }) => (
           <GroupedList<Session | UnexplainedAbsence>
-            header={<ProgressCard sessions={sessions} />}
+            header={<ProgressCard date={date} sessions={sessions} />}
             sections={[
               { items: sessions },
               {
@@ -110,22 +110,28 @@ export function DailyRegistersScreen({
   );
 }
 
-function ProgressCard({ sessions }: { sessions: Session[] }) {
+function ProgressCard({
+  sessions,
+  date,
+}: {
+  sessions: Session[];
+  date: string;
+}) {
   const { t } = useTranslation();
-  const registers = sessions.flatMap(session => session.register ?? []);
-  const total = sessions.filter(
-    session => session.cancellationReason === undefined,
-  ).length;
+  const { sessionCount, registerCount, counts } = computeDailyTotals(
+    sessions,
+    date,
+  );
   const label = t('absence.daily.received', {
-    received: registers.length,
-    total,
+    received: registerCount,
+    total: sessionCount,
   });
   return (
-    total > 0 && (
+    sessionCount > 0 && (
       <Card>
         <AppText variant="title">{label}</AppText>
-        <ProgressBar label={label} fraction={registers.length / total} />
-        <StatusCountTiles counts={sumStatusCounts(registers)} />
+        <ProgressBar label={label} fraction={registerCount / sessionCount} />
+        <StatusCountTiles counts={counts} />
       </Card>
     )
   );

@@ -14,7 +14,7 @@ import type { MemberSummary } from '../../services/generated';
 import type { ScreenProps } from '../../types/navigation';
 import { getGivenName } from '../../utils/text';
 
-/** Approves a place request on behalf of a learner whom the masjid already has. */
+/** Approves a pending enrolment on behalf of a learner whom the masjid already has. */
 export function ExistingLearnerPickerScreen({
   route,
   navigation,

@@ -10,7 +10,7 @@ export function ImportLearnersScreen() {
   const [pastedText, setPastedText] = useState('');
   const [sheets, setSheets] = useState<ImportSheet[]>();
   const [summary, setSummary] = useState<ImportSummary>();
-  useDiscardGuard(!!sheets || !!pastedText);
+  useDiscardGuard({ isDirty: !!sheets || !!pastedText });
 
   function showResult(result: ImportSummary) {
     setSummary(result);

@@ -1,6 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useClassOptions } from '../../components/classes/useClassOptions';
 import { RowGroup } from '../../components/common/Card';
 import { ChoiceRow } from '../../components/common/ChoiceRow';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -10,7 +11,6 @@ import { useJoinLinkActions } from '../../hooks/useInvites';
 import { useNewRecordId } from '../../hooks/useNewRecordId';
 import { useToast } from '../../store/ToastContext';
 import type { ScreenProps } from '../../types/navigation';
-import { useClassOptions } from '../../components/classes/useClassOptions';
 
 export function JoinLinkEditorScreen({
   navigation,

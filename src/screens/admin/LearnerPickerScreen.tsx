@@ -45,15 +45,13 @@ export function LearnerPickerScreen({
     control: form.control,
     name: 'learnerIds',
   });
-  const { submit, isSubmitting, isDirty, error } = useFormSubmission(
-    form,
-    async body => {
-      await changeEnrolments({ body });
-      showToast(t('common.saved'));
-      navigation.goBack();
-    },
-  );
-  useDiscardGuard(isDirty && !isSubmitting);
+  const submission = useFormSubmission(form, async body => {
+    await changeEnrolments({ body });
+    showToast(t('common.saved'));
+    navigation.goBack();
+  });
+  const { submit, isSubmitting, error } = submission;
+  useDiscardGuard(submission);
   const count = field.value.length;
 
   return (

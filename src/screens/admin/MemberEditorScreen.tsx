@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EditorPlaceholder } from '../../components/form/EditorPlaceholder';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
@@ -11,7 +12,6 @@ import type { MemberDetails } from '../../services/generated';
 import { vMemberInput } from '../../services/generated/valibot.gen';
 import { useToast } from '../../store/ToastContext';
 import type { ScreenProps } from '../../types/navigation';
-import { EditorPlaceholder } from '../../components/form/EditorPlaceholder';
 
 export function MemberEditorScreen({ route }: ScreenProps<'MemberEditor'>) {
   const { t } = useTranslation();

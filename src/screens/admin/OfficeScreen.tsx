@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { SectionQuery } from '../../components/home/SectionQuery';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Section } from '../../components/layout/Section';
+import { SectionQuery } from '../../components/layout/SectionQuery';
 import { OfficeLinks } from '../../components/office/OfficeLinks';
 import { PendingWork } from '../../components/office/PendingWork';
 import { useOfficeSummary } from '../../hooks/useOffice';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { AbsenceReportForm } from '../../components/absence/AbsenceReportForm';
+import { EditorPlaceholder } from '../../components/form/EditorPlaceholder';
 import { useLearnerAttendance } from '../../hooks/useAbsences';
 import { formatLearnerName } from '../../i18n/formatText';
 import type { ScreenProps } from '../../types/navigation';
-import { EditorPlaceholder } from '../../components/form/EditorPlaceholder';
 
 export function RecordAbsenceScreen({
   route,

@@ -9,13 +9,13 @@ import {
 } from '../../components/account/CredentialFields';
 import { IntroCard } from '../../components/account/IntroCard';
 import { FormScreen } from '../../components/form/FormScreen';
+import { getNextKeyProps } from '../../components/form/FormTextField';
 import { useAccountActions } from '../../hooks/useAuthentication';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { vPasswordChange } from '../../services/generated/valibot.gen';
 import { useAccount } from '../../store/AccountContext';
 import { useToast } from '../../store/ToastContext';
 import type { ScreenProps } from '../../types/navigation';
-import { getNextKeyProps } from '../../components/form/FormTextField';
 
 export function ChangePasswordScreen({
   navigation,

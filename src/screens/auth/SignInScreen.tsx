@@ -15,13 +15,13 @@ import { Card, RowGroup } from '../../components/common/Card';
 import { ErrorBanner } from '../../components/common/ErrorBanner';
 import { IconBox } from '../../components/common/IconBox';
 import { ListRow } from '../../components/common/ListRow';
+import { getNextKeyProps } from '../../components/form/FormTextField';
 import { useSignIn } from '../../hooks/useAuthentication';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useObservable } from '../../hooks/useObservable';
 import { vCredentials } from '../../services/generated/valibot.gen';
 import { useServices } from '../../store/ServicesContext';
 import type { ScreenProps } from '../../types/navigation';
-import { getNextKeyProps } from '../../components/form/FormTextField';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();

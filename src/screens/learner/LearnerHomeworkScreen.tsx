@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
 import { IconNote } from '../../components/common/IconNote';
+import { DetailSkeleton } from '../../components/common/Skeleton';
 import { InstructionsCard } from '../../components/homework/InstructionsCard';
 import { ResultCard } from '../../components/homework/ResultCard';
 import { SubmissionCard } from '../../components/homework/SubmissionCard';
@@ -13,7 +14,6 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useHomework } from '../../hooks/useHomework';
 import { useSubmissionDraft } from '../../hooks/useSubmissionDraft';
 import type { ScreenProps } from '../../types/navigation';
-import { DetailSkeleton } from '../../components/common/Skeleton';
 
 export function LearnerHomeworkScreen({
   route,
@@ -67,9 +67,7 @@ export function LearnerHomeworkScreen({
               </ScrollBody>
             </ScreenBody>
           ) : (
-            // A notification can point this screen at other homework, which has its own draft.
             <SubmissionForm
-              key={homework.id}
               homework={homework}
               onClose={() => setIsEditing(false)}
             />

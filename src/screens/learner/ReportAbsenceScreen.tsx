@@ -1,7 +1,7 @@
 import { AbsenceReportForm } from '../../components/absence/AbsenceReportForm';
+import { useActiveClasses } from '../../hooks/useClasses';
 import { useMembership } from '../../store/AccountContext';
 import type { ScreenProps } from '../../types/navigation';
-import { useActiveClasses } from '../../hooks/useClasses';
 
 export function ReportAbsenceScreen({
   route,

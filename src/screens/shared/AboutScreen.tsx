@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { RowGroup } from '../../components/common/Card';
+import { HeroPanel } from '../../components/common/HeroPanel';
 import type { IconName } from '../../components/common/Icon';
 import { IconBox } from '../../components/common/IconBox';
 import { ListRow } from '../../components/common/ListRow';
@@ -13,7 +14,6 @@ import { Section } from '../../components/layout/Section';
 import { VerseSources } from '../../components/verse/VerseSources';
 import { useDailyVerse } from '../../hooks/useDailyVerse';
 import { usePlatform } from '../../store/ServicesContext';
-import { HeroPanel } from '../../components/common/HeroPanel';
 
 const privacyStatements = [
   { name: 'access', icon: 'eye-outline' },

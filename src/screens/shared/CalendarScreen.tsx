@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { AgendaView } from '../../components/calendar/AgendaView';
 import { entryAppearances } from '../../components/calendar/CalendarEntryRow';
 import { MonthView } from '../../components/calendar/MonthView';
+import { ActionMenu } from '../../components/common/ActionMenu';
 import { IconButton } from '../../components/common/IconButton';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import { useMembership } from '../../store/AccountContext';
 import { useDates } from '../../store/DatesContext';
 import type { ScreenProps } from '../../types/navigation';
-import { ActionMenu } from '../../components/common/ActionMenu';
 
 const VIEWS = ['month', 'agenda'] as const;
 

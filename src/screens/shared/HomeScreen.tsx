@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AbsencesSection } from '../../components/absence/AbsencesSection';
-import { PlaceRequestStatus } from '../../components/account/PlaceRequestStatus';
+import { JoinEnrolmentList } from '../../components/account/JoinEnrolmentList';
 import { PressableScale } from '../../components/animations/PressableScale';
 import { Avatar } from '../../components/common/Avatar';
 import { HeroCard } from '../../components/home/HeroCard';
@@ -67,7 +67,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
             <HeroCard>
               <HeroVerse />
             </HeroCard>
-            <PlaceRequestStatus />
+            <JoinEnrolmentList />
           </>
         )}
         <UnfinishedRegisters sessions={sessions} />

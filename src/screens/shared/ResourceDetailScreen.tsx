@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { DetailSkeleton } from '../../components/common/Skeleton';
+import { RecordActions } from '../../components/form/RecordActions';
 import { GroupedList } from '../../components/layout/GroupedList';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
@@ -12,8 +14,6 @@ import { useClass } from '../../hooks/useClasses';
 import { useDeleteResource, useResource } from '../../hooks/useResources';
 import { useMembership } from '../../store/AccountContext';
 import type { ScreenProps } from '../../types/navigation';
-import { DetailSkeleton } from '../../components/common/Skeleton';
-import { RecordActions } from '../../components/form/RecordActions';
 
 export function ResourceDetailScreen({
   route,

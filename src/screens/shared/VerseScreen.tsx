@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/common/EmptyState';
+import { HeroPanel } from '../../components/common/HeroPanel';
 import { Pill } from '../../components/common/Pill';
 import { SkeletonBlock, SkeletonRows } from '../../components/common/Skeleton';
 import { QueryContent } from '../../components/layout/QueryContent';
@@ -16,7 +17,6 @@ import { useDailyVerse } from '../../hooks/useDailyVerse';
 import type { DailyVerse } from '../../services/generated';
 import { formatVerseReference } from '../../services/verse/dailyVerse';
 import { useDates } from '../../store/DatesContext';
-import { HeroPanel } from '../../components/common/HeroPanel';
 
 const skeleton = (
   <>

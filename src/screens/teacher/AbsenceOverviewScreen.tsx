@@ -5,6 +5,7 @@ import { AdminShortcuts } from '../../components/absence/AdminShortcuts';
 import { AttendanceCard } from '../../components/absence/AttendanceCard';
 import { OverviewRow } from '../../components/absence/OverviewRow';
 import { WeeklyChart } from '../../components/absence/WeeklyChart';
+import { useClassOptions } from '../../components/classes/useClassOptions';
 import { IconButton } from '../../components/common/IconButton';
 import { OptionSheet } from '../../components/common/OptionSheet';
 import { SkeletonBlock, SkeletonRows } from '../../components/common/Skeleton';
@@ -18,7 +19,6 @@ import { sumStatusCounts } from '../../services/attendance';
 import type { AbsenceOverview } from '../../services/generated';
 import { useMembership } from '../../store/AccountContext';
 import type { ScreenProps } from '../../types/navigation';
-import { useClassOptions } from '../../components/classes/useClassOptions';
 
 export function AbsenceOverviewScreen({
   route,

@@ -3,6 +3,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
+import { useClassOptions } from '../../components/classes/useClassOptions';
 import { RowGroup } from '../../components/common/Card';
 import { IconBox } from '../../components/common/IconBox';
 import { SwitchRow } from '../../components/common/SwitchRow';
@@ -31,7 +32,6 @@ import {
   getLocalDate,
   getLocalTime,
 } from '../../utils/dates';
-import { useClassOptions } from '../../components/classes/useClassOptions';
 
 const DEFAULT_DAYS_UNTIL_DUE = 7;
 const DEFAULT_DUE_TIME = '18:00';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/common/Card';
 import { CardHeader } from '../../components/common/CardHeader';
 import { IconBox } from '../../components/common/IconBox';
+import { EditorPlaceholder } from '../../components/form/EditorPlaceholder';
 import { FormScreen } from '../../components/form/FormScreen';
 import {
   FormTextField,
@@ -18,7 +19,6 @@ import { useMarkingForm } from '../../hooks/useMarkingForm';
 import type { Submission } from '../../services/generated';
 import { useToast } from '../../store/ToastContext';
 import type { ScreenProps } from '../../types/navigation';
-import { EditorPlaceholder } from '../../components/form/EditorPlaceholder';
 
 export function HomeworkMarkingScreen(props: ScreenProps<'HomeworkMarking'>) {
   const { homeworkId, learnerId, displayName } = props.route.params;

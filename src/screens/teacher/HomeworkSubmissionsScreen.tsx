@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { DetailSkeleton } from '../../components/common/Skeleton';
+import { RecordActions } from '../../components/form/RecordActions';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { EntryRow } from '../../components/homework/EntryRow';
 import { InstructionsCard } from '../../components/homework/InstructionsCard';
@@ -12,8 +14,6 @@ import {
 } from '../../hooks/useHomework';
 import type { HomeworkEntry } from '../../services/generated';
 import type { ScreenProps } from '../../types/navigation';
-import { DetailSkeleton } from '../../components/common/Skeleton';
-import { RecordActions } from '../../components/form/RecordActions';
 
 const sections = [
   { status: 'submitted', titleKey: 'homework.status.toMark' },

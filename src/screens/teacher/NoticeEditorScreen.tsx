@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { EditorPlaceholder } from '../../components/form/EditorPlaceholder';
 import { NoticeForm } from '../../components/notice/NoticeForm';
 import { useNotice } from '../../hooks/useNotices';
 import type { ScreenProps } from '../../types/navigation';
-import { EditorPlaceholder } from '../../components/form/EditorPlaceholder';
 
 export function NoticeEditorScreen({ route }: ScreenProps<'NoticeEditor'>) {
   return route.params?.noticeId ? (

@@ -14,7 +14,10 @@ beforeEach(async () => {
 const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 async function launchAs(user: FakeUser) {
-  const { auth, pushRegistration: registration } = await startSignedInServices(platform, user);
+  const { auth, pushRegistration: registration } = await startSignedInServices(
+    platform,
+    user,
+  );
   await flushPromises();
   return { auth, registration };
 }

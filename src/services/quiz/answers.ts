@@ -1,4 +1,9 @@
-import type { QuizAnswerInput, QuizQuestionType } from '../generated';
+import { toggleValue } from '../../utils/selection';
+import type {
+  QuizAnswerInput,
+  QuizQuestion,
+  QuizQuestionType,
+} from '../generated';
 
 export function isAnswered({
   selectedOptions,
@@ -7,18 +12,39 @@ export function isAnswered({
   return selectedOptions.length > 0 || text.trim() !== '';
 }
 
+/**
+ * Returns an answer for each question. An edited question has a new id, so a free-text one takes the
+ * text that was typed at its index, unless that answer's question still exists.
+ */
+export function matchAnswers(
+  questions: QuizQuestion[],
+  storedAnswers: QuizAnswerInput[],
+): QuizAnswerInput[] {
+  const answersById = new Map(
+    storedAnswers.map(answer => [answer.questionId, answer]),
+  );
+  const questionIds = new Set(questions.map(({ id }) => id));
+  return questions.map(({ id, type }, index) => {
+    const previous = storedAnswers[index];
+    const isReworded =
+      type === 'free' && previous && !questionIds.has(previous.questionId);
+    return (
+      answersById.get(id) ?? {
+        questionId: id,
+        selectedOptions: [],
+        text: isReworded ? previous.text : '',
+      }
+    );
+  });
+}
+
 /** Returns the selected indexes after a press on the option at `index`. */
 export function toggleOption(
   type: QuizQuestionType,
   indexes: readonly number[],
   index: number,
 ): number[] {
-  if (type === 'single') {
-    return [index];
-  }
-  return indexes.includes(index)
-    ? indexes.filter(other => other !== index)
-    : [...indexes, index];
+  return type === 'single' ? [index] : toggleValue(indexes, index);
 }
 
 /** Returns the indexes of the same options once the one at `removedIndex` is gone. */

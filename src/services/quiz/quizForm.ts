@@ -8,7 +8,7 @@ import {
   getLocalTime,
   type Instant,
 } from '../../utils/dates';
-import { parseWholeNumber } from '../../utils/numbers';
+import { vWholeNumberText } from '../../utils/numbers';
 import type { Quiz, QuizInput, QuizSchedule } from '../generated';
 import { vQuizInput, vQuizQuestionInput } from '../generated/valibot.gen';
 
@@ -35,15 +35,10 @@ const trimmedText = v.pipe(v.string(), v.trim());
 const requiredText = v.pipe(trimmedText, v.nonEmpty());
 const localDateTime = v.object({ date: v.string(), time: v.string() });
 
-export const wholeNumberText = v.pipe(
-  requiredText,
-  v.transform(parseWholeNumber),
-);
-
 function createQuestionSchema(isDraft: boolean) {
   const text = isDraft ? trimmedText : requiredText;
   const prompt = v.pipe(text, questionRules.prompt);
-  const points = v.pipe(wholeNumberText, questionRules.points);
+  const points = v.pipe(vWholeNumberText, questionRules.points);
   return v.variant('type', [
     v.object({
       type: v.picklist(['single', 'multi']),

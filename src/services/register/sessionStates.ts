@@ -5,7 +5,7 @@ import type { QueuedRegister } from './RegisterQueue';
 /** A session counts as current this long before it starts, while the class arrives. */
 const ARRIVAL_PERIOD_MS = 15 * 60_000;
 
-export type SessionTiming = 'upcoming' | 'current' | 'past';
+type SessionTiming = 'upcoming' | 'current' | 'past';
 
 /** The states up to `draft` exist only on this phone. A timing means that no register is taken. */
 export type SessionState =

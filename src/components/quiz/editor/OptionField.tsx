@@ -9,6 +9,7 @@ import { createThemedStyles, useTheme } from '../../../store/ThemeContext';
 import { PressableScale } from '../../animations/PressableScale';
 import { AppText, getFontStyle } from '../../common/AppText';
 import { IconButton } from '../../common/IconButton';
+import { getNextKeyProps } from '../../form/FormTextField';
 import {
   getOptionRole,
   OptionIndicator,
@@ -71,10 +72,9 @@ export function OptionField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           value={value}
           onChangeText={onChange}
-          returnKeyType="next"
-          onSubmitEditing={() =>
-            form.setFocus(`questions.${index}.options.${optionIndex + 1}.text`)
-          }
+          {...getNextKeyProps(() =>
+            form.setFocus(`questions.${index}.options.${optionIndex + 1}.text`),
+          )}
           style={[styles.input, { fontFamily, fontSize, textAlign }]}
         />
         {onRemove && (

@@ -16,11 +16,11 @@ import { IconNote } from '../../common/IconNote';
 import { Sheet } from '../../common/Sheet';
 import { TextButton } from '../../common/TextButton';
 import { ScrollBody } from '../../layout/ScrollBody';
+import { SplitRow } from '../../layout/SplitRow';
 import { AnswerKeyFields } from './AnswerKeyFields';
 import { CollapsedQuestion } from './CollapsedQuestion';
 import { QuestionFields } from './QuestionFields';
 import { QuestionToolbar } from './QuestionToolbar';
-import { SplitRow } from '../../layout/SplitRow';
 
 /** Keeps the collapsed question above the expanded one in view. */
 const PREVIOUS_ROW_INSET = 96;

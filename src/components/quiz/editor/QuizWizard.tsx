@@ -50,8 +50,8 @@ export function QuizWizard({
     showToast(t(body.schedule ? 'common.saved' : 'quiz.editor.draftSaved'));
     onSaved();
   });
-  const { submit, isSubmitting, isDirty, error } = editor.submission;
-  useDiscardGuard(isDirty && !isSubmitting);
+  const { submit, isSubmitting, error } = editor.submission;
+  useDiscardGuard(editor.submission);
   const isScheduled = !!quiz?.summary.schedule;
   // An editor that opens on a later step is for that step alone.
   const isLastStep =

@@ -10,8 +10,7 @@ import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { formatLearnerName } from '../../../i18n/formatText';
 import type { QuizTextAnswer } from '../../../services/generated';
 import { vQuizScoreInput } from '../../../services/generated/valibot.gen';
-import { wholeNumberText } from '../../../services/quiz/quizForm';
-import { parseWholeNumber } from '../../../utils/numbers';
+import { parseWholeNumber, vWholeNumberText } from '../../../utils/numbers';
 import { Avatar } from '../../common/Avatar';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
@@ -43,7 +42,7 @@ export function ScoreForm({
     resolver: valibotResolver(
       v.object({
         score: v.pipe(
-          wholeNumberText,
+          vWholeNumberText,
           vQuizScoreInput.entries.score,
           v.maxValue(points),
         ),

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails, formatPercent } from '../../../i18n/formatText';
+import { formatPercent, joinDetails } from '../../../i18n/formatText';
 import type {
   Quiz,
   QuizQuestion,

@@ -5,8 +5,8 @@ import { useAction } from '../../../hooks/useAction';
 import { useCloseQuiz, useDeleteQuiz } from '../../../hooks/useQuizzes';
 import type { Quiz } from '../../../services/generated';
 import type { EditorStep } from '../../../services/quiz/quizForm';
-import { type SheetAction } from '../../common/ActionSheet';
 import { ActionMenu } from '../../common/ActionMenu';
+import { type SheetAction } from '../../common/ActionSheet';
 
 export function QuizMenu({ quiz: { summary, questions } }: { quiz: Quiz }) {
   const { t } = useTranslation();

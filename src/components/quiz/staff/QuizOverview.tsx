@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRefreshQuizzes } from '../../../hooks/useQuizzes';
+import { formatPercent } from '../../../i18n/formatText';
 import type { Quiz, QuizResults } from '../../../services/generated';
 import { EmptyState } from '../../common/EmptyState';
 import { IconNote } from '../../common/IconNote';
@@ -9,7 +10,6 @@ import { Columns } from '../../layout/Columns';
 import { ScrollBody } from '../../layout/ScrollBody';
 import { QuizStatusCard } from './QuizStatusCard';
 import { ScoreDistribution } from './ScoreDistribution';
-import { formatPercent } from '../../../i18n/formatText';
 
 export function QuizOverview({
   quiz,

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QuizDraft } from '../../../hooks/useQuizDraft';
-import { isTransientError } from '../../../services/apiErrors';
 import type { Quiz } from '../../../services/generated';
 import { useConfirm } from '../../../store/ConfirmContext';
 import { AppText } from '../../common/AppText';
@@ -143,15 +142,11 @@ function DraftErrorBanner({ draft }: { draft: QuizDraft }) {
       )
     );
   }
-  return isTransientError(draft.sendError) ? (
-    <Banner
-      tone="danger"
-      icon="alert-circle-outline"
-      title={t('common.sendFailed')}
-      message={keptMessage}
-      action={{ label: t('common.tryAgain'), onPress: draft.submitAnswers }}
+  return (
+    <ErrorBanner
+      error={draft.sendError}
+      retryMessage={keptMessage}
+      onRetry={draft.submitAnswers}
     />
-  ) : (
-    <ErrorBanner error={draft.sendError} />
   );
 }

@@ -1,6 +1,6 @@
-import { sessions, TODAY } from '../../../dev/fakes/seedData';
-import type { Session, StatusCounts } from '../../services/generated';
+import { sessions, TODAY } from '../../dev/fakes/seedData';
 import { computeDailyTotals } from './dailyTotals';
+import type { Session, StatusCounts } from './generated';
 
 const todaysSession = sessions.find(({ date }) => date === TODAY)!;
 
@@ -27,7 +27,7 @@ test('late counts as attended, and excused as neither attended nor absent', () =
 
   expect(computeDailyTotals(takenSessions, TODAY)).toMatchObject({
     attendanceRate: 0.8,
-    absentCount: 1,
+    counts: { absent: 1 },
   });
 });
 

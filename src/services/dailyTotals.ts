@@ -1,21 +1,8 @@
-import type { Session } from '../../services/generated';
-import {
-  computeAttendanceRate,
-  sumStatusCounts,
-} from '../../services/attendance';
-
-export interface DailyTotals {
-  sessionCount: number;
-  registerCount: number;
-  absentCount: number;
-  attendanceRate: number | undefined;
-}
+import { computeAttendanceRate, sumStatusCounts } from './attendance';
+import type { Session } from './generated';
 
 /** Totals the sessions of `date` that are not cancelled. */
-export function computeDailyTotals(
-  sessions: Session[],
-  date: string,
-): DailyTotals {
+export function computeDailyTotals(sessions: Session[], date: string) {
   const heldSessions = sessions.filter(
     session =>
       session.date === date && session.cancellationReason === undefined,
@@ -25,7 +12,7 @@ export function computeDailyTotals(
   return {
     sessionCount: heldSessions.length,
     registerCount: registers.length,
-    absentCount: counts.absent,
+    counts,
     attendanceRate: computeAttendanceRate(counts),
   };
 }

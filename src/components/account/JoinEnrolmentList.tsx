@@ -16,7 +16,7 @@ const statusIcons = {
 } as const;
 
 /** Most learners have no request, so this has no skeleton or error row. */
-export function PlaceRequestStatus() {
+export function JoinEnrolmentList() {
   const { t } = useTranslation();
   const { enrolments, dismissEnrolment } = useJoinEnrolments();
   const { runAction, isBusy } = useAction();

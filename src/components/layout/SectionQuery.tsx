@@ -15,7 +15,7 @@ interface SectionQueryProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Gives one section of Home its own loading and error row, so that it blanks no other section. */
+/** Gives one section of a page its own loading and error row, so that it blanks no other section. */
 export function SectionQuery<Data>({
   query,
   children,
