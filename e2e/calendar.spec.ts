@@ -70,7 +70,7 @@ test('a cancellation can be posted as a notice', async ({ phone, school }) => {
   await phone.tapButton('Post notice');
 
   await phone.openFromMenu('Notices');
-  await expect(phone.getText('All classes are cancelled')).toBeVisible();
+  await expect(phone.getText(/^All classes are cancelled · /)).toBeVisible();
 });
 
 test('homework opens from its due date', async ({ phone, demo }) => {

@@ -18,15 +18,14 @@ export function sumStatusCounts(
   return totals;
 }
 
+export function countMarks(counts: StatusCounts): number {
+  return counts.present + counts.late + counts.absent + counts.excused;
+}
+
 /** Returns the fraction of marks that are present or late, or undefined with no marks. */
-export function computeAttendanceRate({
-  present,
-  late,
-  absent,
-  excused,
-}: StatusCounts): number | undefined {
-  const markCount = present + late + absent + excused;
-  return markCount === 0 ? undefined : (present + late) / markCount;
+export function computeAttendanceRate(counts: StatusCounts): number | undefined {
+  const markCount = countMarks(counts);
+  return markCount === 0 ? undefined : (counts.present + counts.late) / markCount;
 }
 
 /** Returns the attendance rate of the four weeks before today's, and then of today's. */

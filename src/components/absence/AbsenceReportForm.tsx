@@ -34,8 +34,7 @@ export function AbsenceReportForm({
   learnerId,
   learnerName,
   classes,
-  classId,
-  date,
+  mark,
   onSent,
 }: AbsenceReportFormProps) {
   const { t } = useTranslation();
@@ -43,13 +42,18 @@ export function AbsenceReportForm({
   const showToast = useToast();
   const isAdmin = useMembership().role === 'admin';
   const createReport = useCreateAbsenceReport();
+  // The learner may have left the class of the mark.
+  const classNamesById = new Map(classes.map(({ id, name }) => [id, name]));
+  if (mark) {
+    classNamesById.set(mark.classId, mark.className);
+  }
   const idsByKind = { explanation: useNewRecordId(), notice: useNewRecordId() };
   const form = useForm({
     resolver: valibotResolver(formSchema),
     defaultValues: {
-      fromDate: date ?? today,
-      toDate: date ?? today,
-      classId: classes.find(({ id }) => id === classId)?.id ?? '',
+      fromDate: mark?.date ?? today,
+      toDate: mark?.date ?? today,
+      classId: mark?.classId ?? '',
       reason: '',
     },
   });
@@ -60,7 +64,7 @@ export function AbsenceReportForm({
   const periods = splitReportPeriod(
     { fromDate, toDate },
     today,
-    date ? 'explanation' : 'notice',
+    mark ? 'explanation' : 'notice',
   );
   const kind = periods.length > 1 ? 'both' : periods[0].kind;
 
@@ -107,7 +111,7 @@ export function AbsenceReportForm({
         label={t('absence.class')}
         options={[
           { value: '', label: t('absence.allClasses') },
-          ...classes.map(({ id, name }) => ({ value: id, label: name })),
+          ...[...classNamesById].map(([value, label]) => ({ value, label })),
         ]}
       />
       <FormTextField

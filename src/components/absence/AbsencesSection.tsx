@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useAbsenceFollowUps } from '../../hooks/useAbsences';
 import { useClasses } from '../../hooks/useClasses';
 import { useMembership } from '../../store/AccountContext';
-import { UpcomingCancellationBanner } from '../calendar/UpcomingCancellationBanner';
 import { RowGroup } from '../common/Card';
 import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
@@ -17,10 +16,7 @@ export function AbsencesSection() {
   const hasClasses = !!useClasses().data?.length;
   return (
     hasClasses && (
-      <>
-        <UpcomingCancellationBanner />
-        {role === 'learner' ? <LearnerSection /> : <StaffSection />}
-      </>
+      role === 'learner' ? <LearnerSection /> : <StaffSection />
     )
   );
 }

@@ -41,10 +41,7 @@ export function AttendanceMarkRow({
       pill: { label: t('absence.learner.explain'), icon: 'pencil-outline' },
       onPress: () =>
         navigation.navigate('AbsenceReportEditor', {
-          learnerId,
-          classId,
-          date,
-        }),
+learnerId, mark        }),
     };
   }
 

@@ -9,6 +9,7 @@ import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
+import { joinDetails } from '../../i18n/formatText';
 
 /** Confirms a cancellation, and offers to post it as a notice. */
 export function CancellationSavedPage({
@@ -20,7 +21,7 @@ export function CancellationSavedPage({
 >) {
   const { t } = useTranslation();
   const dates = useDates();
-  const title = className
+  const subject = className
     ? t('calendar.notice.classTitle', { className })
     : t('calendar.notice.schoolTitle');
   // The notice is read on later days, so it never says "Today".
@@ -28,7 +29,7 @@ export function CancellationSavedPage({
     fromDate === toDate
       ? dates.formatLongDate(fromDate)
       : dates.formatDateRange(fromDate, toDate);
-  const body = `${dateRange}\n${reason}`;
+  const title = joinDetails(subject, dateRange);
   return (
     <Screen
       title={t('calendar.cancellations.create')}
@@ -39,7 +40,7 @@ export function CancellationSavedPage({
             icon="bullhorn-outline"
             label={t('calendar.notice.post')}
             onPress={() =>
-              navigation.replace('NoticeEditor', { classId, title, body })
+              navigation.replace('NoticeEditor', { classId, title, body: reason })
             }
           />
           <Button
@@ -59,7 +60,7 @@ export function CancellationSavedPage({
         />
         <Card>
           <AppText variant="bodyStrong">{title}</AppText>
-          <AppText color="textMuted">{body}</AppText>
+          <AppText color="textMuted">{reason}</AppText>
         </Card>
       </ScrollBody>
     </Screen>

@@ -16,6 +16,8 @@ import {
   sessionAppearances,
   SessionRow,
 } from '../register/SessionRow';
+import { useClass } from '../../hooks/useClasses';
+import { countMarks } from '../../services/attendance';
 
 export function TodaysClasses({
   query,
@@ -74,9 +76,12 @@ function TodaysRows({ sessions }: { sessions: TrackedSession[] }) {
 
 function StaffSessionRow({ session }: { session: TrackedSession }) {
   const { t } = useTranslation();
+  const learnerCount = useClass(session.classId)?.learnerCount ?? 0;
+  const unmarkedCount = session.register ? learnerCount - countMarks(session.register.counts) : 0;
   const subtitle = joinDetails(
     useDates().formatTime(session.startsAt),
     describeSession(t, session),
+    unmarkedCount > 0 && t('register.countLabel', { status: t('register.notMarked'), total: unmarkedCount }),
   );
   return (
     <SessionRow {...session} title={session.className} subtitle={subtitle} />

@@ -20,8 +20,11 @@ export function HomeworkList({ classId }: { classId?: string }) {
   const navigation = useNavigation();
   const now = useNow();
   const query = useHomeworkList(classId);
-  const isStaff = useMembership().role !== 'learner';
+  const { role } = useMembership();
+  const isStaff = role !== 'learner';
   const hasActiveClass = useActiveClasses(classId).length > 0;
+  const needsClass = role === 'admin' && !classId && !hasActiveClass;
+  const createClassAction = { label: t('classes.create'), onPress: () => navigation.navigate('ClassEditor') };
   const HomeworkItem = isStaff ? HomeworkCard : HomeworkRow;
 
   return (
@@ -61,6 +64,7 @@ export function HomeworkList({ classId }: { classId?: string }) {
               message: t(
                 isStaff ? 'homework.empty.staff' : 'homework.empty.learner',
               ),
+              action: needsClass ? createClassAction : undefined,
             }}
             onRefresh={query.refetch}
             onEndReached={query.loadNextPage}

@@ -74,7 +74,7 @@ function getLearnerStatus(
 
 /** "92", or "Returned" for feedback with no mark. */
 export function describeMark(t: TFunction, mark: number | undefined): string {
-  return mark?.toString() ?? t('homework.status.returned');
+  return mark === undefined ? t('homework.status.returned') : `${mark}/100`;
 }
 
 /** "9 of 12 handed in". */

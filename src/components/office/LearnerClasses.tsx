@@ -10,6 +10,8 @@ import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../layout/Section';
 import { describePeriod } from './memberFormat';
+import { useClass } from '../../hooks/useClasses';
+import { joinDetails } from '../../i18n/formatText';
 
 export function LearnerClasses({ member }: { member: MemberDetails }) {
   const { t } = useTranslation();
@@ -79,6 +81,7 @@ function EnrolmentRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDates();
+  const isArchived = useClass(enrolment.classId)?.isArchived;
   if (enrolment.isPending) {
     return (
       <ListRow
@@ -93,7 +96,7 @@ function EnrolmentRow({
   return (
     <ListRow
       title={enrolment.className}
-      subtitle={describePeriod(t, dates, enrolment)}
+      subtitle={joinDetails(isArchived && t('classes.archivedClass'), describePeriod(t, dates, enrolment))}
       leading={
         <IconBox
           icon="school-outline"

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Tone } from '../../constants/theme';
@@ -35,7 +35,7 @@ export function OfficeLinks({
           title={t(`office.links.${screen}.title`)}
           subtitle={t(`office.links.${screen}.hint`)}
           leading={<IconBox icon={icons[screen]} tone={tone} />}
-          onPress={() => navigation.navigate(screen)}
+          onPress={() => navigation.dispatch(StackActions.push(screen))}
         />
       ))}
     </RowGroup>

@@ -8,6 +8,7 @@ import type { SessionState } from '../../services/register/sessionStates';
 import type { IconName } from '../common/Icon';
 import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
+import { countMarks } from '../../services/attendance';
 
 export const sessionAppearances: Record<
   SessionState,
@@ -61,9 +62,9 @@ export function describeSession(t: TFunction, session: Session): string {
   if (!session.register) {
     return session.cancellationReason ?? session.room;
   }
-  const { present, late, absent, excused } = session.register.counts;
+  const { counts } = session.register;
   return t('register.attendanceSummary', {
-    attended: present + late,
-    total: present + late + absent + excused,
+    attended: counts.present + counts.late,
+    total: countMarks(counts),
   });
 }

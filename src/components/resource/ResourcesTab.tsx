@@ -15,13 +15,15 @@ import { QueryContent } from '../layout/QueryContent';
 import { ScreenBody } from '../layout/Screen';
 import { ResourceIcon } from './ResourceIcon';
 import { describeVersionContent } from './resourceTypes';
+import { useClass } from '../../hooks/useClasses';
 
 export function ResourcesTab({ classId }: ClassTabProps) {
   const { t } = useTranslation();
   const query = useResources(classId);
   const isStaff = useMembership().role !== 'learner';
+  const isArchived = useClass(classId)?.isArchived;
   return (
-    <ScreenBody actionBar={isStaff && <AddButtons classId={classId} />}>
+    <ScreenBody actionBar={isStaff && !isArchived && <AddButtons classId={classId} />}>
       <QueryContent query={query}>
         {({ items, topics }) => (
           <GroupedList

@@ -37,7 +37,8 @@ export function RecitationStatus({
     return null;
   }
   return (
-    <View style={styles.progress}>
+    // Like the play icon, a media timeline does not mirror.
+    <View style={[styles.progress, { direction: 'ltr' }]}>
       <AppText variant="footnote" color={color} style={styles.time}>
         {formatSeconds(positionSeconds)}
       </AppText>
@@ -57,8 +58,6 @@ export function RecitationStatus({
 
 const styles = StyleSheet.create({
   progress: {
-    // Like the play icon, a media timeline does not mirror.
-    direction: 'ltr',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -8,6 +8,7 @@ import { ReportAbsenceScreen } from '../../screens/learner/ReportAbsenceScreen';
 import { AbsenceReportScreen } from '../../screens/shared/AbsenceReportScreen';
 import { AbsenceOverviewScreen } from '../../screens/teacher/AbsenceOverviewScreen';
 import { LearnerAttendanceScreen } from '../../screens/teacher/LearnerAttendanceScreen';
+import type { AttendanceMark } from '../../services/generated';
 import type { RouteGroup } from '../../types/navigation';
 
 export type AbsenceParams = {
@@ -16,8 +17,8 @@ export type AbsenceParams = {
   DailyRegisters: { date?: string } | undefined;
   AbsenceReports: undefined;
   AbsenceReport: { reportId: string };
-  /** `classId` and `date` are those of an absence to explain. */
-  AbsenceReportEditor: { learnerId: string; classId?: string; date?: string };
+  /** `mark` is an absence to explain. */
+  AbsenceReportEditor: { learnerId: string; mark?: AttendanceMark };
   AbsenceLearnerPicker: undefined;
 };
 

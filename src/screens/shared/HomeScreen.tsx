@@ -26,6 +26,7 @@ import { useRegisterQueue } from '../../hooks/useRegisterQueue';
 import { useSessions } from '../../hooks/useSessions';
 import { useMembership } from '../../store/AccountContext';
 import type { ScreenProps } from '../../types/navigation';
+import { UpcomingCancellations } from '../../components/calendar/UpcomingCancellations';
 
 /** Each section loads by itself, so none waits for or blanks another. */
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
@@ -70,6 +71,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
             <JoinEnrolmentList />
           </>
         )}
+        <UpcomingCancellations sessions={sessions} />
         <UnfinishedRegisters sessions={sessions} />
         <TodaysClasses query={sessionsQuery} />
         {role !== 'learner' && <VerseCard />}

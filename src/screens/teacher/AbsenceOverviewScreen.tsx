@@ -25,7 +25,7 @@ export function AbsenceOverviewScreen({
   navigation,
 }: ScreenProps<'Absences'>) {
   const { t } = useTranslation();
-  const { role } = useMembership();
+  const isAdmin = useMembership().role === 'admin';
   const [isFiltering, setIsFiltering] = useState(false);
   const classId = route.params?.classId;
   const classes = useClasses().data ?? [];
@@ -64,7 +64,7 @@ export function AbsenceOverviewScreen({
           <GroupedList
             header={
               <>
-                {role === 'admin' && <AdminShortcuts />}
+                {isAdmin && <AdminShortcuts />}
                 {overview.entries.length > 0 && <SummaryCard {...overview} />}
               </>
             }
@@ -92,7 +92,8 @@ export function AbsenceOverviewScreen({
             emptyState={{
               icon: 'account-group-outline',
               title: t('absence.overview.emptyTitle'),
-              message: t('register.empty.message'),
+              message: t(isAdmin ? 'member.empty.learners.message' : 'register.empty.message'),
+              action: isAdmin ? { label: t('member.add.one'), onPress: () => navigation.navigate('NewLearner', { classId }) } : undefined,
             }}
             onRefresh={query.refetch}
           />
