@@ -56,12 +56,11 @@ func TestDeleteClass_RefusesAClassThatIsNotEmpty(t *testing.T) {
 		"learner": func(f sessionFixture) {
 			f.school.CreateEnrolment(f.school.ClassID, f.school.Learner.ID, f.school.GetDate(7))
 		},
-		"place request": func(f sessionFixture) {
+		"pending enrolment": func(f sessionFixture) {
 			f.school.CreatePendingEnrolment(f.school.ClassID, f.school.Learner.ID, f.school.Now)
 		},
 		"notice": func(f sessionFixture) {
-			f.school.Exec(`INSERT INTO notices (id, masjid_id, class_id, title, body, author_id, posted_at)
-				VALUES (gen_random_uuid(), $1, $2, 'Trip', '', $3, $4)`, f.school.ID, f.school.ClassID, f.school.Teacher.ID, f.school.Now)
+			f.school.CreateNotice(factory.Notice{ClassID: &f.school.ClassID, AuthorID: f.school.Teacher.ID, Title: "Trip"})
 		},
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"os"
 	"strings"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -82,19 +83,25 @@ func TestDeleteUnusedFiles_ErasureDeletesTheLearnersPhotosAtOnce(t *testing.T) {
 	require.Equal(t, []uuid.UUID{fixture.resourceKey}, fixture.listObjectKeys())
 }
 
-type failingDeleteStore struct{ media.Store }
+type failingDeleteStore struct {
+	media.Store
+	deleteCount atomic.Int32
+}
 
-func (failingDeleteStore) Delete(context.Context, string) error {
+func (s *failingDeleteStore) Delete(context.Context, string) error {
+	s.deleteCount.Add(1)
 	return errors.New("the store is unavailable")
 }
 
 func TestDeleteUnusedFiles_StoreFailureKeepsTheRowForARetry(t *testing.T) {
 	fixture := newCleanupFixture(t)
-	fixture.server.Media = failingDeleteStore{fixture.server.Media}
+	store := &failingDeleteStore{Store: fixture.server.Media}
+	fixture.server.Media = store
 	fixture.server.StartBackground()
 
 	fixture.eraseLearner(t)
 	fixture.server.WaitForJobs()
 
+	require.Positive(t, store.deleteCount.Load())
 	require.Equal(t, 2, fixture.CountRows("files"))
 }

@@ -2,6 +2,8 @@ package locale_test
 
 import (
 	"encoding/json"
+	"os"
+	"path/filepath"
 	"regexp"
 	"slices"
 	"strings"
@@ -40,5 +42,33 @@ func TestCatalogues_HaveTheMessagesAndPlaceholdersOfEnglish(t *testing.T) {
 
 			require.Equal(t, readPlaceholders(t, "en"), readPlaceholders(t, language.(string)))
 		})
+	}
+}
+
+// readServerSource returns the Go files and templates under internal/, without tests and generated code.
+func readServerSource() string {
+	var source strings.Builder
+	for _, pattern := range []string{"../*/*.go", "../mail/message.*", "../onboarding/templates/*"} {
+		for _, path := range factory.Must(filepath.Glob(pattern)) {
+			if !strings.HasSuffix(path, "_test.go") && !strings.HasSuffix(path, ".gen.go") {
+				source.Write(factory.Must(os.ReadFile(path)))
+			}
+		}
+	}
+	return source.String()
+}
+
+// composedIDPattern captures the literal from which a mail, a page or a notification builds a message id.
+var composedIDPattern = regexp.MustCompile(`^(?:(.+)\.(?:subject|body|action|footer)|page\.(\w+)\.(?:title|message)|notification\.(\w+))$`)
+
+func TestCatalogues_HaveNoUnusedMessage(t *testing.T) {
+	t.Parallel()
+	source := readServerSource()
+	for _, catalogue := range []string{"en", "reviewer.en"} {
+		for id := range readPlaceholders(t, catalogue) {
+			literal := composedIDPattern.ReplaceAllString(id, "$1$2$3")
+
+			require.True(t, strings.Contains(source, `"`+id+`"`) || strings.Contains(source, `"`+literal+`"`), "message %s is unused", id)
+		}
 	}
 }

@@ -81,7 +81,7 @@ func (f *pushFixture) postNotice(author factory.Member, classID *uuid.UUID) uuid
 
 func (f *pushFixture) postHomework() uuid.UUID {
 	homework := api.NewHomework{ID: uuid.New(), Title: "Read with Adam", DueAt: f.server.Now()}
-	f.server.Send(f.Teacher, http.MethodPost, "/classes/"+f.ClassID.String()+"/homework", homework).RequireStatus(http.StatusNoContent)
+	f.server.Send(f.Teacher, http.MethodPost, "/classes/"+f.ClassID.String()+"/homework", homework).RequireStatus(http.StatusCreated)
 	return homework.ID
 }
 

@@ -13,7 +13,7 @@ import (
 	"hudur.app/server/internal/schedule"
 )
 
-// This is the spec's acceptance check 6. It waits for River's own scheduler.
+// This test waits for River's own scheduler.
 func TestQuietHours_HomeworkPostedAt2230ArrivesAt0700NamingOnlyTheClass(t *testing.T) {
 	t.Parallel()
 	f := newPushFixture(t, "2027-01-09T22:30:00+01:00")

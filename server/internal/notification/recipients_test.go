@@ -3,10 +3,10 @@ package notification_test
 import (
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"hudur.app/server/internal/api"
+	"hudur.app/server/internal/factory"
 	"hudur.app/server/internal/jobs"
 )
 
@@ -73,11 +73,10 @@ func TestHomeworkSet_ParentOfTwoGetsOneOnEachDevice(t *testing.T) {
 func TestHomeworkReturned_NotifiesOnlyItsLearner(t *testing.T) {
 	t.Parallel()
 	f := newPushFixture(t, afternoon)
-	homeworkID, submissionID := f.postHomework(), uuid.New()
+	homeworkID := f.postHomework()
 	f.runJobs()
 	f.registerAllDevices(api.NotificationCategoryHomework)
-	f.Exec(`INSERT INTO submissions (id, masjid_id, homework_id, learner_id, returned_at) VALUES ($1, $2, $3, $4, $5)`,
-		submissionID, f.ID, homeworkID, f.Learner.ID, f.Now)
+	submissionID := f.CreateSubmission(factory.Submission{HomeworkID: homeworkID, LearnerID: f.Learner.ID, ReturnedAt: &f.Now})
 
 	f.insertJob(jobs.NotifyArgs{Event: jobs.EventHomeworkReturned, SubjectID: submissionID})
 	f.runJobs()
@@ -90,11 +89,8 @@ func TestQuizReleased_NotifiesTeachersAndLearnersWithAnAttempt(t *testing.T) {
 	t.Parallel()
 	f := newPushFixture(t, afternoon)
 	f.registerAllDevices(api.NotificationCategoryQuizzes)
-	quizID := uuid.New()
-	f.Exec(`INSERT INTO quizzes (id, masjid_id, class_id, title, opens_at, closes_at, released_at, created_at)
-		VALUES ($1, $2, $3, 'Tajwid', $4, $5, $5, $4)`, quizID, f.ID, f.ClassID, f.GetDate(-1), f.Now)
-	f.Exec(`INSERT INTO attempts (id, masjid_id, quiz_id, learner_id, submitted_at) VALUES ($1, $2, $3, $4, $5)`,
-		uuid.New(), f.ID, quizID, f.Learner.ID, f.Now)
+	quizID := f.CreateQuiz(factory.Quiz{ClassID: f.ClassID, OpensAt: new(f.GetDate(-1)), ClosesAt: &f.Now, ReleasedAt: &f.Now}).ID
+	f.CreateQuizAttempt(quizID, f.Learner.ID, f.Now, []api.QuizAnswer{})
 
 	f.insertJob(jobs.NotifyArgs{Event: jobs.EventQuizReleased, SubjectID: quizID})
 	f.runJobs()

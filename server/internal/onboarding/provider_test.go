@@ -112,8 +112,7 @@ func TestDeleteMasjid_KeepsOnlyLoginsWithAnotherMembership(t *testing.T) {
 func TestDeleteMasjid_LeavesOnlyFilesThatAreQueuedForDeletion(t *testing.T) {
 	server, provider := startProvider(t, testserver.NewIsolated)
 	demo := seed.CreateDemo(t.Context(), server.Services, seed.GenerateAccounts())
-	demo.Exec(`INSERT INTO files (key, masjid_id, uploaded_by, name, mime, size_bytes, retain_until) VALUES ($1, $2, $3, 'page.jpg', 'image/jpeg', 1, $4)`,
-		uuid.New(), demo.ID, demo.Learner.ID, demo.Now.Add(time.Hour))
+	demo.CreateFile(server.Media, demo.Learner.ID, "page.jpg", []byte("photo"))
 
 	require.NoError(t, provider.DeleteMasjid(t.Context(), demo.ID, "Masjid An-Nur"))
 

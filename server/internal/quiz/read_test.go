@@ -1,13 +1,10 @@
 package quiz_test
 
 import (
-	"context"
-	"encoding/json"
 	"net/http"
 	"testing"
 	"time"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
 	"hudur.app/server/internal/api"
@@ -58,46 +55,28 @@ func TestDraft_ChangesArePublishedToStaffOnly(t *testing.T) {
 	t.Parallel()
 	f := newUnsavedFixture(t)
 	f.input.Schedule = nil
-	receiveChange := f.listenForChanges(t)
 
-	requireSuccess(f.saveQuiz())
-	requireSuccess(f.deleteQuiz())
+	changes := f.server.RecordPublishedChanges(f.ID, func() {
+		requireSuccess(f.saveQuiz())
+		requireSuccess(f.deleteQuiz())
+	})
 
-	require.Equal(t, live.AudienceStaff, receiveChange().Audience)
-	require.Equal(t, live.AudienceStaff, receiveChange().Audience)
+	expected := live.Change{MasjidID: f.ID, Tag: "quiz", Audience: live.AudienceStaff, ClassID: f.ClassID}
+	require.Equal(t, []live.Change{expected, expected}, changes)
 }
 
 func TestSaveQuiz_SchedulingAndWithdrawingArePublishedToTheClass(t *testing.T) {
 	t.Parallel()
 	f := newUnsavedFixture(t)
-	receiveChange := f.listenForChanges(t)
 
-	requireSuccess(f.saveQuiz())
-	f.input.Schedule = nil
-	requireSuccess(f.saveQuiz())
+	changes := f.server.RecordPublishedChanges(f.ID, func() {
+		requireSuccess(f.saveQuiz())
+		f.input.Schedule = nil
+		requireSuccess(f.saveQuiz())
+	})
 
 	expected := live.Change{MasjidID: f.ID, Tag: "quiz", Audience: live.AudienceMembers, ClassID: f.ClassID}
-	require.Equal(t, expected, receiveChange())
-	require.Equal(t, expected, receiveChange())
-}
-
-// listenForChanges returns a function that waits for the masjid's next live change.
-func (f *quizFixture) listenForChanges(t *testing.T) func() live.Change {
-	t.Helper()
-	ctx, cancel := context.WithTimeout(t.Context(), time.Minute)
-	t.Cleanup(cancel)
-	connection := factory.Must(pgx.ConnectConfig(ctx, f.DB.Pool.Config().ConnConfig))
-	t.Cleanup(func() { require.NoError(t, connection.Close(context.Background())) })
-	factory.Must(connection.Exec(ctx, "LISTEN "+live.Channel))
-	return func() live.Change {
-		for {
-			var change live.Change
-			require.NoError(t, json.Unmarshal([]byte(factory.Must(connection.WaitForNotification(ctx)).Payload), &change))
-			if change.MasjidID == f.ID {
-				return change
-			}
-		}
-	}
+	require.Equal(t, []live.Change{expected, expected}, changes)
 }
 
 func TestLearnerResponses_HoldNoKeyOrScoreUntilRelease(t *testing.T) {

@@ -11,7 +11,7 @@ import (
 )
 
 // absenceSummaryPolicy is for an operation that only staff may use, and that filters by the caller.
-var absenceSummaryPolicy = newMemberPolicy(succeeds, succeeds, http.StatusForbidden)
+var absenceSummaryPolicy = newMemberPolicy(statusSuccess, statusSuccess, http.StatusForbidden)
 
 var absenceAccessCases = map[string]accessCase{
 	"getAbsenceOverview": {absenceSummaryPolicy, func(f accessFixture) accessRequest {
@@ -20,7 +20,7 @@ var absenceAccessCases = map[string]accessCase{
 	"listAbsenceFollowUps": {absenceSummaryPolicy, func(f accessFixture) accessRequest {
 		return f.buildAbsenceRequest(f.Teacher, "/absences/follow-ups")
 	}},
-	"getDailyRegisters": {officePolicy, func(f accessFixture) accessRequest {
+	"getDailyRegisters": {adminPolicy, func(f accessFixture) accessRequest {
 		return f.buildAbsenceRequest(f.Admin, "/daily-registers/2027-01-09")
 	}},
 	"getLearnerAttendance": {hiddenRecordPolicy, func(f accessFixture) accessRequest {

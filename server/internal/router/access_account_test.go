@@ -8,7 +8,7 @@ import (
 )
 
 // accountDeletionPolicy differs from loginPolicy because the foreign admin is their masjid's last.
-var accountDeletionPolicy = accessPolicy{http.StatusUnauthorized, http.StatusUnprocessableEntity, succeeds, succeeds, succeeds}
+var accountDeletionPolicy = accessPolicy{http.StatusUnauthorized, http.StatusUnprocessableEntity, statusSuccess, statusSuccess, statusSuccess}
 
 var accountAccessCases = map[string]accessCase{
 	"signIn": {publicPolicy, func(f accessFixture) accessRequest {

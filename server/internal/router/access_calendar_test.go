@@ -11,7 +11,7 @@ import (
 )
 
 var (
-	eventReadPolicy  = newMemberPolicy(http.StatusNotFound, succeeds, succeeds)
+	eventReadPolicy  = newMemberPolicy(http.StatusNotFound, statusSuccess, statusSuccess)
 	eventWritePolicy = newMemberPolicy(http.StatusNotFound, http.StatusForbidden, http.StatusForbidden)
 
 	calendarEventInput = api.CalendarEventInput{Title: "Open day", StartsAt: testserver.StartTime, EndsAt: testserver.StartTime}
@@ -21,7 +21,7 @@ var calendarAccessCases = map[string]accessCase{
 	"getCalendar": {ownScopePolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Learner, path: "/calendar?from=2027-01-09&to=2027-01-09", classSecrets: []string{f.ClassID.String()}}
 	}},
-	"createCalendarEvent": {officePolicy, func(f accessFixture) accessRequest {
+	"createCalendarEvent": {adminPolicy, func(f accessFixture) accessRequest {
 		body := api.NewCalendarEvent{ID: uuid.New(), Title: "Open day", StartsAt: f.Now, EndsAt: f.Now}
 		return accessRequest{owner: f.Admin, path: "/events", body: body}
 	}},
@@ -34,7 +34,7 @@ var calendarAccessCases = map[string]accessCase{
 	"deleteCalendarEvent": {eventWritePolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Admin, path: "/events/" + f.CreateCalendarEvent(calendarEventInput).String()}
 	}},
-	"listCancellations": {officePolicy, func(f accessFixture) accessRequest {
+	"listCancellations": {adminPolicy, func(f accessFixture) accessRequest {
 		id := f.CreateCancellation(nil, schedule.DateRange{From: f.Today, To: f.Today}, "Snow")
 		return accessRequest{owner: f.Admin, path: "/cancellations", secrets: []string{id.String()}}
 	}},

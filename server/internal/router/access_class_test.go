@@ -14,7 +14,7 @@ var classAccessCases = map[string]accessCase{
 	"listSessions": {ownScopePolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Teacher, path: "/sessions", classSecrets: []string{f.ClassID.String()}}
 	}},
-	"createClass": {officePolicy, func(f accessFixture) accessRequest {
+	"createClass": {adminPolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Admin, path: "/classes", body: api.ClassCreation{ID: uuid.New(), Settings: buildClassInput(f)}}
 	}},
 	"getClassSettings": {teachingPolicy, func(f accessFixture) accessRequest {

@@ -1,7 +1,7 @@
 package router_test
 
 var exportAccessCases = map[string]accessCase{
-	"exportRecords": {officePolicy, func(f accessFixture) accessRequest {
+	"exportRecords": {adminPolicy, func(f accessFixture) accessRequest {
 		f.CreateLearner(f.ClassID, "Private Learner")
 		return accessRequest{owner: f.Admin, path: "/exports/learners", secrets: []string{"Private Learner"}}
 	}},

@@ -12,7 +12,7 @@ var fileAccessCases = map[string]accessCase{
 		photo := factory.EncodeJPEG(factory.GenerateNoiseImage(8, 8), 75)
 		return accessRequest{owner: f.Learner, path: "/photos", body: testserver.NewUploadBody("page.jpg", photo)}
 	}},
-	"uploadFile": {newMemberPolicy(succeeds, succeeds, http.StatusForbidden), func(f accessFixture) accessRequest {
+	"uploadFile": {newMemberPolicy(statusSuccess, statusSuccess, http.StatusForbidden), func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Teacher, path: "/files", body: testserver.NewUploadBody("notes.txt", []byte("notes"))}
 	}},
 	"getFileUrl": {hiddenRecordPolicy, func(f accessFixture) accessRequest {

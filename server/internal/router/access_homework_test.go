@@ -7,7 +7,7 @@ import (
 	"hudur.app/server/internal/factory"
 )
 
-// submittedHomework is homework for which the fixture's Learner has handed in a photo.
+// submittedHomework is homework for which the fixture's Learner has submitted a photo.
 type submittedHomework struct {
 	id, submissionID, photoKey uuid.UUID
 }

@@ -8,17 +8,17 @@ import (
 )
 
 var importerAccessCases = map[string]accessCase{
-	"readImportFile": {officePolicy, func(f accessFixture) accessRequest {
+	"readImportFile": {adminPolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Admin, path: "/imports/file", body: testserver.NewUploadBody("learners.csv", []byte("Søren Ærø"))}
 	}},
-	"readImportText": {officePolicy, func(f accessFixture) accessRequest {
+	"readImportText": {adminPolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Admin, path: "/imports/text", body: api.ReadImportTextJSONBody{Text: "Søren Ærø"}}
 	}},
-	"previewImport": {officePolicy, func(f accessFixture) accessRequest {
+	"previewImport": {adminPolicy, func(f accessFixture) accessRequest {
 		draft := newImportDraft(f.Learner.DisplayName)
 		return accessRequest{owner: f.Admin, path: "/imports/preview", body: draft, secrets: []string{f.Learner.ID.String()}}
 	}},
-	"confirmImport": {officePolicy, func(f accessFixture) accessRequest {
+	"confirmImport": {adminPolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Admin, path: "/imports", body: newImportDraft("Søren Ærø")}
 	}},
 }

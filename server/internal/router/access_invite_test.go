@@ -7,10 +7,10 @@ import (
 )
 
 var inviteAccessCases = map[string]accessCase{
-	"listInvites": {officePolicy, func(f accessFixture) accessRequest {
+	"listInvites": {adminPolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Admin, path: "/invites", secrets: []string{f.CreateInvite(api.RoleTeacher, "Fatima").Email}}
 	}},
-	"createInvite": {officePolicy, func(f accessFixture) accessRequest {
+	"createInvite": {adminPolicy, func(f accessFixture) accessRequest {
 		draft := api.InviteDraft{ID: uuid.New(), Role: api.RoleAdmin, DisplayName: "Fatima", Email: "fatima@example.org"}
 		return accessRequest{owner: f.Admin, path: "/invites", body: draft}
 	}},
@@ -24,10 +24,10 @@ var inviteAccessCases = map[string]accessCase{
 	"revokeInvite": {hiddenRecordPolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Admin, path: "/invites/" + f.CreateInvite(api.RoleTeacher, "Fatima").ID.String()}
 	}},
-	"listJoinLinks": {officePolicy, func(f accessFixture) accessRequest {
+	"listJoinLinks": {adminPolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Admin, path: "/join-links", secrets: []string{f.CreateJoinLink().Code}}
 	}},
-	"createJoinLink": {officePolicy, func(f accessFixture) accessRequest {
+	"createJoinLink": {adminPolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Admin, path: "/join-links", body: api.JoinLinkDraft{ID: uuid.New()}}
 	}},
 	"revokeJoinLink": {hiddenRecordPolicy, func(f accessFixture) accessRequest {

@@ -9,16 +9,16 @@ import (
 )
 
 var memberAccessCases = map[string]accessCase{
-	"listMembers": {officePolicy, func(f accessFixture) accessRequest {
+	"listMembers": {adminPolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Admin, path: "/members?group=learners", secrets: []string{f.Learner.ID.String()}}
 	}},
-	"listStaff": {officePolicy, func(f accessFixture) accessRequest {
+	"listStaff": {adminPolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Admin, path: "/staff", secrets: []string{f.Teacher.ID.String()}}
 	}},
 	"listClassMembers": {hiddenRecordPolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Teacher, path: f.getClassPath("/members")}
 	}},
-	"createLearner": {officePolicy, func(f accessFixture) accessRequest {
+	"createLearner": {adminPolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Admin, path: "/members", body: api.LearnerCreation{ID: uuid.New(), DisplayName: "Nuh"}}
 	}},
 	"getMember":         newMemberRecordCase("", nil),
@@ -35,7 +35,7 @@ var memberAccessCases = map[string]accessCase{
 		body := api.EnrolmentChange{LearnerIds: f.LearnerIDs, FromClassID: &f.ClassID, EffectiveOn: api.NewDate(f.Today)}
 		return accessRequest{owner: f.Admin, path: "/enrolments/changes", body: body}
 	}},
-	"listPendingEnrolments": {officePolicy, func(f accessFixture) accessRequest {
+	"listPendingEnrolments": {adminPolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Admin, path: "/enrolments/pending", secrets: []string{createMemberRequest(f)}}
 	}},
 	"approveEnrolment": {hiddenRecordPolicy, func(f accessFixture) accessRequest {

@@ -3,10 +3,10 @@ package router_test
 import "hudur.app/server/internal/api"
 
 var officeAccessCases = map[string]accessCase{
-	"getOfficeSummary": {officePolicy, func(f accessFixture) accessRequest {
+	"getOfficeSummary": {adminPolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Admin, path: "/office/summary"}
 	}},
-	"updateMasjid": {officePolicy, func(f accessFixture) accessRequest {
+	"updateMasjid": {adminPolicy, func(f accessFixture) accessRequest {
 		return accessRequest{owner: f.Admin, path: "/office/masjid", body: api.MasjidSettings{Name: "Masjid Quba", Timezone: "Europe/Oslo"}}
 	}},
 }

@@ -13,8 +13,8 @@ import (
 	"hudur.app/server/internal/testserver"
 )
 
-// succeeds stands for any 2xx status: the caller may use the operation within their own scope.
-const succeeds = http.StatusOK
+// statusSuccess stands for any 2xx status: the caller may use the operation within their own scope.
+const statusSuccess = http.StatusOK
 
 // accessPolicy is the expected status for each kind of caller who must not reach the record.
 type accessPolicy struct {
@@ -23,19 +23,19 @@ type accessPolicy struct {
 
 var (
 	// publicPolicy is for an operation that needs no session token.
-	publicPolicy = accessPolicy{succeeds, succeeds, succeeds, succeeds, succeeds}
+	publicPolicy = accessPolicy{statusSuccess, statusSuccess, statusSuccess, statusSuccess, statusSuccess}
 	// loginPolicy is for an operation on the caller's own login.
-	loginPolicy = accessPolicy{http.StatusUnauthorized, succeeds, succeeds, succeeds, succeeds}
+	loginPolicy = accessPolicy{http.StatusUnauthorized, statusSuccess, statusSuccess, statusSuccess, statusSuccess}
 	// ownScopePolicy is for an operation that every member may use, and that filters by the caller.
-	ownScopePolicy = newMemberPolicy(succeeds, succeeds, succeeds)
+	ownScopePolicy = newMemberPolicy(statusSuccess, statusSuccess, statusSuccess)
 	// hiddenRecordPolicy is for a record that none of the callers can see.
 	hiddenRecordPolicy = newMemberPolicy(http.StatusNotFound, http.StatusNotFound, http.StatusNotFound)
 	// classMaterialPolicy is for reading what a whole class may see.
-	classMaterialPolicy = newMemberPolicy(http.StatusNotFound, http.StatusNotFound, succeeds)
+	classMaterialPolicy = newMemberPolicy(http.StatusNotFound, http.StatusNotFound, statusSuccess)
 	// teachingPolicy is for a teacher's action on a record that the class's learners can see.
 	teachingPolicy = newMemberPolicy(http.StatusNotFound, http.StatusNotFound, http.StatusForbidden)
-	// officePolicy is for an admin's operation on their own masjid, with no record id in the request.
-	officePolicy = newMemberPolicy(succeeds, http.StatusForbidden, http.StatusForbidden)
+	// adminPolicy is for an admin's operation on their own masjid, with no record id in the request.
+	adminPolicy = newMemberPolicy(statusSuccess, http.StatusForbidden, http.StatusForbidden)
 )
 
 func newMemberPolicy(foreignAdmin, otherTeacher, classmate int) accessPolicy {
@@ -151,7 +151,7 @@ func TestAccess_OwnerSucceeds(t *testing.T) {
 
 			response := server.Send(request.owner, methods[operationID], request.path, request.body)
 
-			require.Equal(t, succeeds, normalizeStatus(response.Status), "body: %s\nlog: %s", response.Body, server.Log)
+			require.Equal(t, statusSuccess, normalizeStatus(response.Status), "body: %s\nlog: %s", response.Body, server.Log)
 			for _, secret := range slices.Concat(request.secrets, request.classSecrets) {
 				require.Contains(t, string(response.Body), secret)
 			}
@@ -161,7 +161,7 @@ func TestAccess_OwnerSucceeds(t *testing.T) {
 
 func normalizeStatus(status int) int {
 	if status < http.StatusMultipleChoices {
-		return succeeds
+		return statusSuccess
 	}
 	return status
 }

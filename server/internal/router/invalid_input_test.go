@@ -123,7 +123,7 @@ func TestInvalidBody_NeverCausesAServerError(t *testing.T) {
 			response := server.Send(request.owner, method, request.path, applyChange(convertToJSONValue(request.body), foreignBody, change))
 
 			assert.Less(t, response.Status, http.StatusInternalServerError, "%v = %.40v\nlog: %s", change.path, change.value, server.Log)
-			if normalizeStatus(response.Status) == succeeds {
+			if normalizeStatus(response.Status) == statusSuccess {
 				request = buildValidRequest(server, operation.OperationID)
 			}
 		}

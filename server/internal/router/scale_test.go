@@ -57,7 +57,7 @@ func timeOperation(b *testing.B, replica *testserver.Server, method, operationID
 	server := testserver.NewOnDatabase(b, replica.DB)
 	request := buildValidRequest(server, operationID)
 	response := server.Send(request.owner, method, request.path, request.body)
-	require.Equal(b, succeeds, normalizeStatus(response.Status), "%s: %s", operationID, response.Body)
+	require.Equal(b, statusSuccess, normalizeStatus(response.Status), "%s: %s", operationID, response.Body)
 	return float64(response.Duration) / float64(time.Millisecond)
 }
 
