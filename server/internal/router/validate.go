@@ -67,6 +67,9 @@ func convertValidationError(err error) error {
 }
 
 func convertSchemaError(schemaError *openapi3.SchemaError) error {
+	if partError, ok := errors.AsType[*openapi3.SchemaError](schemaError.Origin); ok && schemaError.SchemaField == "allOf" {
+		return convertSchemaError(partError)
+	}
 	field := strings.Join(schemaError.JSONPointer(), ".")
 	message := fmt.Sprintf("field %q violates the schema's %s", field, schemaError.SchemaField)
 	newLimitError := func(code string, limit int) error {

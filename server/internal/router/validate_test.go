@@ -5,6 +5,7 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"hudur.app/server/internal/api"
@@ -44,4 +45,19 @@ func TestValidate_NamesAnInvalidPathParameter(t *testing.T) {
 	server := testserver.New(t)
 
 	server.Get(server.CreateSchool(2).Teacher, "/classes/1/snapshot").RequireFieldError("classId", "invalid")
+}
+
+func TestValidate_RefusesAKeyThatDiffersFromAPropertyOnlyInCase(t *testing.T) {
+	t.Parallel()
+	server := testserver.New(t)
+	school := server.CreateSchool(2)
+	mark := map[string]any{"learnerId": school.Learner.ID, "status": "late", "clientUpdatedAt": nil, "clientupdatedat": school.Now}
+	event := map[string]any{"id": uuid.New(), "title": "Tea", "details": "", "startsAt": school.Now, "endsAt": school.Now, "endsat": school.Now}
+
+	nestedResponse := server.Send(school.Admin, http.MethodPut, "/classes/"+school.ClassID.String()+"/sessions/2027-01-09/marks",
+		map[string]any{"deviceId": "phone", "marks": []any{mark}})
+	allOfResponse := server.Send(school.Admin, http.MethodPost, "/events", event)
+
+	nestedResponse.RequireError(http.StatusUnprocessableEntity, "invalid_input")
+	allOfResponse.RequireError(http.StatusUnprocessableEntity, "invalid_input")
 }
