@@ -17,11 +17,16 @@ func newServeCommand() *cobra.Command {
 		Use:   "serve",
 		Short: "Serve the API and work the job queue until SIGINT or SIGTERM",
 		Args:  cobra.NoArgs,
-		RunE:  withServices(runServer),
+		RunE: withServices(func(ctx context.Context, services *backend.Services, _ []string) error {
+			if err := services.DB.RequireMigrated(ctx); err != nil {
+				return err
+			}
+			return runServer(ctx, services)
+		}),
 	}
 }
 
-func runServer(ctx context.Context, services *backend.Services, _ []string) error {
+func runServer(ctx context.Context, services *backend.Services) error {
 	address, err := parseEnvironment[struct {
 		Host string `env:"HOST" envDefault:"127.0.0.1"`
 		Port string `env:"PORT" envDefault:"8080"`

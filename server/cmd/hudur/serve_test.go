@@ -6,6 +6,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"hudur.app/server/internal/backend"
+	"hudur.app/server/internal/factory"
+	"hudur.app/server/internal/testserver"
 )
 
 func setValidEnvironment(t *testing.T) {
@@ -31,7 +33,7 @@ func TestRunServer_NamesAMissingOrInvalidVariable(t *testing.T) {
 			setValidEnvironment(t)
 			t.Setenv(variable, value)
 
-			require.ErrorContains(t, runServer(t.Context(), &backend.Services{}, nil), variable)
+			require.ErrorContains(t, runServer(t.Context(), &backend.Services{}), variable)
 		})
 	}
 }
@@ -43,4 +45,19 @@ func TestConfigureSettings_RemovesATrailingSlash(t *testing.T) {
 	require.NoError(t, configureSettings(services))
 
 	require.Equal(t, "https://hudur.example.org", services.PublicURL)
+}
+
+func TestServe_PendingMigrationNamesTheMigrateCommand(t *testing.T) {
+	for _, statement := range []string{
+		`DROP SCHEMA public CASCADE; CREATE SCHEMA public`,
+		`UPDATE schema_migrations SET version = version - 1`,
+		`DELETE FROM river_migration WHERE version > 1`,
+	} {
+		db := testserver.NewIsolated(t).DB
+		factory.Must(db.Pool.Exec(t.Context(), statement))
+
+		_, err := runCommand(t, db, "serve")
+
+		require.ErrorContains(t, err, "run `hudur migrate`", statement)
+	}
 }

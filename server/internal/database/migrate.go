@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io/fs"
 	"log/slog"
 
 	"github.com/golang-migrate/migrate/v4"
@@ -17,6 +18,8 @@ import (
 	"hudur.app/server/migrations"
 )
 
+var errPendingMigrations = errors.New("the database at DATABASE_URL has pending migrations: run `hudur migrate`")
+
 // Migrate applies Hudur's and River's pending migrations. Concurrent calls are safe.
 func (db *DB) Migrate(ctx context.Context) error {
 	migrator, err := db.NewMigrator()
@@ -29,6 +32,41 @@ func (db *DB) Migrate(ctx context.Context) error {
 	}
 	if err := db.migrateRiver(ctx); err != nil {
 		return fmt.Errorf("apply River's migrations: %w", err)
+	}
+	return nil
+}
+
+// RequireMigrated fails if Hudur or River has a pending migration. It accepts a database that is ahead
+// of this binary, as during a rolling upgrade.
+func (db *DB) RequireMigrated(ctx context.Context) error {
+	migrator, err := db.NewMigrator()
+	if err != nil {
+		return err
+	}
+	defer migrator.Close()
+	version, isDirty, err := migrator.Version()
+	if err != nil && !errors.Is(err, migrate.ErrNilVersion) {
+		return fmt.Errorf("read the migration version: %w", err)
+	}
+	// Versions are consecutive from 1. Glob fails only on a malformed pattern.
+	paths, _ := fs.Glob(migrations.Files, "*.up.sql")
+	if latestVersion := uint(len(paths)); version < latestVersion || (version == latestVersion && isDirty) {
+		return errPendingMigrations
+	}
+	return db.requireRiverMigrated(ctx)
+}
+
+func (db *DB) requireRiverMigrated(ctx context.Context) error {
+	migrator, err := db.newRiverMigrator()
+	if err != nil {
+		return err
+	}
+	result, err := migrator.Validate(ctx, nil)
+	if err != nil {
+		return fmt.Errorf("validate River's migrations: %w", err)
+	}
+	if !result.OK {
+		return errPendingMigrations
 	}
 	return nil
 }
@@ -56,12 +94,16 @@ func (db *DB) migrateRiver(ctx context.Context) error {
 	if _, err := lockConn.Exec(ctx, "SELECT pg_advisory_lock(hashtext('river migrations'))"); err != nil {
 		return err
 	}
-	migrator, err := rivermigrate.New(riverpgxv5.New(db.Pool), &rivermigrate.Config{Logger: slog.New(slog.DiscardHandler)})
+	migrator, err := db.newRiverMigrator()
 	if err != nil {
 		return err
 	}
 	_, err = migrator.Migrate(ctx, rivermigrate.DirectionUp, nil)
 	return err
+}
+
+func (db *DB) newRiverMigrator() (*rivermigrate.Migrator[pgx.Tx], error) {
+	return rivermigrate.New(riverpgxv5.New(db.Pool), &rivermigrate.Config{Logger: slog.New(slog.DiscardHandler)})
 }
 
 func (db *DB) getConfigWithoutTimeout() *pgx.ConnConfig {

@@ -21,3 +21,14 @@ func TestMigrations_ApplyAgainAfterRollingBack(t *testing.T) {
 
 	require.NoError(t, migrator.Up())
 }
+
+func TestRequireMigrated_AcceptsADatabaseThatIsAhead(t *testing.T) {
+	t.Parallel()
+	db, dropDatabase, err := devdb.OpenTemporary(t.Context())
+	require.NoError(t, err)
+	defer dropDatabase()
+	_, err = db.Pool.Exec(t.Context(), `UPDATE schema_migrations SET version = version + 1`)
+	require.NoError(t, err)
+
+	require.NoError(t, db.RequireMigrated(t.Context()))
+}
