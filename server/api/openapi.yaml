@@ -663,7 +663,7 @@ paths:
       operationId: createClass
       tags:
         - class
-      summary: Creates a class. A repeated id changes nothing.
+      summary: Creates a class. A repeated id replaces its settings.
       requestBody:
         required: true
         content:
@@ -1362,7 +1362,7 @@ paths:
       operationId: createLearner
       tags:
         - member
-      summary: Creates a learner with no login, enrolled in classId from today. A repeated id changes nothing.
+      summary: Creates a learner with no login, enrolled in classId from today. A repeated id replaces their details and class.
       requestBody:
         required: true
         content:
@@ -1533,7 +1533,7 @@ paths:
         - member
         - class
         - invite
-      summary: Lists the place requests that await a decision, oldest first.
+      summary: Lists the pending enrolments, oldest first.
       responses:
         "200":
           description: The pending enrolments.
@@ -1884,7 +1884,7 @@ paths:
       tags:
         - quiz
       summary: Submits the learner's one attempt at an open quiz.
-      description: A retry with the same id succeeds, also after the quiz closes, and keeps the first answers.
+      description: A retry with the same id and answers succeeds, also after the quiz closes. Other answers are refused with quiz_already_taken.
       parameters:
         - $ref: '#/components/parameters/QuizId'
       requestBody:
@@ -2407,7 +2407,7 @@ components:
             $ref: '#/components/schemas/AttendanceDay'
         entries:
           type: array
-          description: Every learner with a place, by absences and then by name.
+          description: Every learner with an enrolment, by absences and then by name.
           items:
             $ref: '#/components/schemas/AbsenceOverviewEntry'
     AttendanceDay:
@@ -2510,7 +2510,7 @@ components:
           $ref: '#/components/schemas/AttendanceLearner'
         classes:
           type: array
-          description: The caller's classes in which the learner has a place.
+          description: The caller's classes in which the learner has an enrolment.
           items:
             $ref: '#/components/schemas/AttendanceClass'
         counts:

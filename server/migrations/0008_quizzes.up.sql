@@ -69,11 +69,13 @@ SELECT
 FROM answers a
 JOIN questions q ON q.id = a.question_id;
 
--- The learners who are enrolled on a quiz's closing date and have no attempt.
+-- The learners who are enrolled on a quiz's closing date and have no attempt. An erased learner is
+-- left out, because their attempts are deleted.
 CREATE VIEW quiz_missing_learners AS
 SELECT DISTINCT z.id AS quiz_id, e.learner_id
 FROM quizzes z
 JOIN masjids j ON j.id = z.masjid_id
 JOIN enrolments e ON e.class_id = z.class_id AND e.status = 'approved'
     AND (z.closes_at AT TIME ZONE j.timezone)::date BETWEEN e.starts_on AND coalesce(e.ends_on, 'infinity')
+JOIN memberships m ON m.id = e.learner_id AND m.display_name <> ''
 WHERE NOT EXISTS (SELECT 1 FROM attempts t WHERE t.quiz_id = z.id AND t.learner_id = e.learner_id);

@@ -1,3 +1,6 @@
+-- name: ListUnarchivedClassIDs :many
+SELECT id FROM classes WHERE id = ANY(sqlc.arg(class_ids)::uuid[]) AND archived_on IS NULL;
+
 -- name: ListAbsenceOverviewEntries :many
 -- recent_statuses is newest first.
 SELECT
@@ -144,10 +147,17 @@ JOIN roster_periods p ON p.class_id = r.class_id AND p.starts_on <= r.to_date AN
 WHERE r.report_id = @report_id AND p.learner_id = @learner_id
     AND (p.learner_id = @caller_id OR p.class_id = ANY(sqlc.arg(class_ids)::uuid[]));
 
--- name: InsertAbsenceReport :exec
-INSERT INTO absence_reports (id, masjid_id, learner_id, class_id, from_date, to_date, kind, reason, status, created_at)
+-- name: UpsertAbsenceReport :execrows
+-- Affects no row if a retry would change a report that has been reviewed since.
+INSERT INTO absence_reports AS stored (id, masjid_id, learner_id, class_id, from_date, to_date, kind, reason, status, created_at)
 VALUES (@id, @masjid_id, @learner_id, @class_id, @from_date, @to_date, @kind, @reason, @status, @now)
-ON CONFLICT (id) DO NOTHING;
+ON CONFLICT (id) DO UPDATE
+SET class_id = excluded.class_id, from_date = excluded.from_date, to_date = excluded.to_date, kind = excluded.kind, reason = excluded.reason
+WHERE stored.learner_id = excluded.learner_id AND (
+    stored.status = excluded.status
+    OR (stored.class_id, stored.from_date, stored.to_date, stored.kind, stored.reason)
+        IS NOT DISTINCT FROM (excluded.class_id, excluded.from_date, excluded.to_date, excluded.kind, excluded.reason)
+);
 
 -- name: UpdateAbsenceDecision :exec
 UPDATE absence_reports SET status = @status, reviewer_note = @reviewer_note WHERE id = @id;

@@ -57,6 +57,8 @@ ORDER BY m.masjid_id, m.id;
 WITH erased_contacts AS (
     UPDATE masjids j SET contact_name = '', contact_email = ''
     WHERE j.contact_email = @email AND j.status <> 'pending'
+), deleted_invites AS (
+    DELETE FROM invites i WHERE i.email = @email AND NOT EXISTS (SELECT FROM open_invites o WHERE o.id = i.id)
 )
 DELETE FROM users u WHERE u.id = @id;
 

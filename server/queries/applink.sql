@@ -27,11 +27,16 @@ INSERT INTO memberships (id, masjid_id, role, status, display_name, created_at)
 VALUES (@id, @masjid_id, @role, 'invited', @display_name, @now);
 
 -- name: InsertInvite :one
+-- With no @class_id, the invite takes the class of the one that it revokes.
 WITH revoked_invites AS (
     UPDATE invites i SET revoked_at = sqlc.arg(now)::timestamptz
     WHERE i.membership_id = @membership_id AND i.id <> @id AND i.used_at IS NULL AND i.revoked_at IS NULL
+    RETURNING i.class_id
 )
 INSERT INTO invites (id, masjid_id, membership_id, email, class_id, created_at, expires_at)
-VALUES (@id, @masjid_id, @membership_id, @email, sqlc.narg(class_id), sqlc.arg(now)::timestamptz, @expires_at)
+VALUES (
+    @id, @masjid_id, @membership_id, @email, coalesce(sqlc.narg(class_id)::uuid, (SELECT r.class_id FROM revoked_invites r LIMIT 1)),
+    sqlc.arg(now)::timestamptz, @expires_at
+)
 ON CONFLICT (id) DO NOTHING
 RETURNING id;

@@ -3,6 +3,10 @@ SELECT c.name AS class_name, h.due_at, h.id, h.title
 FROM homework h
 JOIN classes c ON c.id = h.class_id
 WHERE h.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND h.due_at >= @range_start AND h.due_at < @range_end
+    AND (
+        sqlc.narg(learner_id)::uuid IS NULL
+        OR h.id IN (SELECT l.homework_id FROM homework_learners l WHERE l.learner_id = sqlc.narg(learner_id)::uuid)
+    )
 ORDER BY h.due_at, h.id;
 
 -- name: ListCalendarEvents :many
@@ -13,10 +17,12 @@ ORDER BY starts_at, id;
 -- name: GetCalendarEvent :one
 SELECT details, ends_at, id, starts_at, title FROM events WHERE id = @id AND masjid_id = @masjid_id;
 
--- name: InsertCalendarEvent :exec
-INSERT INTO events (id, masjid_id, title, details, starts_at, ends_at)
+-- name: UpsertCalendarEvent :exec
+INSERT INTO events AS stored (id, masjid_id, title, details, starts_at, ends_at)
 VALUES (@id, @masjid_id, @title, @details, @starts_at, @ends_at)
-ON CONFLICT (id) DO NOTHING;
+ON CONFLICT (id) DO UPDATE
+SET title = excluded.title, details = excluded.details, starts_at = excluded.starts_at, ends_at = excluded.ends_at
+WHERE stored.masjid_id = excluded.masjid_id;
 
 -- name: UpdateCalendarEvent :exec
 UPDATE events SET title = @title, details = @details, starts_at = @starts_at, ends_at = @ends_at WHERE id = @id;
@@ -38,10 +44,12 @@ FROM cancellations x
 LEFT JOIN classes c ON c.id = x.class_id
 WHERE x.id = @id AND x.masjid_id = @masjid_id;
 
--- name: InsertCancellation :exec
-INSERT INTO cancellations (id, masjid_id, class_id, from_date, to_date, reason)
+-- name: UpsertCancellation :exec
+INSERT INTO cancellations AS stored (id, masjid_id, class_id, from_date, to_date, reason)
 VALUES (@id, @masjid_id, @class_id, @from_date, @to_date, @reason)
-ON CONFLICT (id) DO NOTHING;
+ON CONFLICT (id) DO UPDATE
+SET class_id = excluded.class_id, from_date = excluded.from_date, to_date = excluded.to_date, reason = excluded.reason
+WHERE stored.masjid_id = excluded.masjid_id;
 
 -- name: DeleteCancellation :exec
 DELETE FROM cancellations WHERE id = @id;

@@ -33,7 +33,7 @@ WHERE s.class_id = @class_id AND NOT EXISTS (
 )
 ORDER BY s.valid_from;
 
--- name: InsertClassIfMissing :execrows
+-- name: InsertClassIfMissing :exec
 INSERT INTO classes (id, masjid_id, name, created_at) VALUES (@id, @masjid_id, @name, @now)
 ON CONFLICT (id) DO NOTHING;
 
@@ -74,6 +74,9 @@ INSERT INTO class_schedules (class_id, valid_from, weekdays, start_time, duratio
 VALUES (@class_id, @valid_from, @weekdays, sqlc.arg(start_time)::text::time, @duration_min)
 ON CONFLICT (class_id, valid_from) DO UPDATE
 SET weekdays = excluded.weekdays, start_time = excluded.start_time, duration_min = excluded.duration_min;
+
+-- name: DeleteClassSchedules :exec
+DELETE FROM class_schedules WHERE class_id = @class_id;
 
 -- name: DeleteFutureSchedule :execrows
 DELETE FROM class_schedules s

@@ -15,6 +15,25 @@ WITH deleted_submissions AS (
 )
 UPDATE memberships m SET display_name = '', guardian_contact = '', user_id = NULL WHERE m.id = @membership_id;
 
+-- name: EraseMembershipLogin :exec
+-- Deletes a login with no other membership. One that is named after this membership takes another's name.
+WITH erased AS (
+    SELECT m.user_id, m.search_name, (
+        SELECT o.display_name FROM memberships o
+        WHERE o.user_id = m.user_id AND o.id <> m.id AND o.status <> 'removed'
+        ORDER BY o.role = 'learner', o.created_at, o.id
+        LIMIT 1
+    ) AS other_name
+    FROM memberships m WHERE m.id = @membership_id
+), deleted_user AS (
+    DELETE FROM users d USING erased e WHERE d.id = e.user_id AND e.other_name IS NULL
+)
+UPDATE users u SET display_name = e.other_name
+FROM erased e WHERE u.id = e.user_id AND e.other_name IS NOT NULL AND fold_name(u.display_name) = e.search_name;
+
+-- name: LockUnerasedMembership :one
+SELECT id FROM memberships WHERE id = @id AND masjid_id = @masjid_id AND display_name <> '' FOR SHARE;
+
 -- name: RemoveMembership :exec
 -- Enrolments end yesterday. One that has not started by then is deleted.
 WITH deleted_assignments AS (

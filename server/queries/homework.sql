@@ -1,7 +1,13 @@
--- name: InsertHomework :execrows
-INSERT INTO homework (id, masjid_id, class_id, title, instructions, due_at, allow_photo, created_by, created_at)
+-- name: UpsertHomework :one
+-- Returns no row for another author's id, or for a change of class after a submission. xmax is 0 in an inserted row.
+INSERT INTO homework AS stored (id, masjid_id, class_id, title, instructions, due_at, allow_photo, created_by, created_at)
 VALUES (@id, @masjid_id, @class_id, @title, @instructions, @due_at, @allow_photo, @created_by, @now)
-ON CONFLICT DO NOTHING;
+ON CONFLICT (id) DO UPDATE
+SET class_id = excluded.class_id, title = excluded.title, instructions = excluded.instructions,
+    due_at = excluded.due_at, allow_photo = excluded.allow_photo
+WHERE stored.created_by = excluded.created_by AND stored.class_id = ANY(sqlc.arg(class_ids)::uuid[])
+    AND (stored.class_id = excluded.class_id OR NOT EXISTS (SELECT FROM submissions s WHERE s.homework_id = stored.id))
+RETURNING (xmax = 0)::boolean AS is_inserted;
 
 -- name: UpdateHomework :exec
 UPDATE homework SET title = @title, instructions = @instructions, due_at = @due_at, allow_photo = @allow_photo WHERE id = @id;

@@ -5,6 +5,7 @@ SELECT id FROM masjids WHERE id = @masjid_id FOR NO KEY UPDATE;
 SELECT id, name FROM classes WHERE masjid_id = @masjid_id AND archived_on IS NULL ORDER BY created_at, id;
 
 -- name: ListImportLearners :many
+-- Anyone with a join link can create a learner who has a login and is on no roster, so no row may match one.
 SELECT
     m.id, m.display_name, m.guardian_contact,
     ARRAY(
@@ -13,6 +14,7 @@ SELECT
     )::uuid[] AS class_ids
 FROM memberships m
 WHERE m.masjid_id = @masjid_id AND m.role = 'learner' AND m.status <> 'removed'
+    AND (m.user_id IS NULL OR (SELECT true FROM roster_periods p WHERE p.learner_id = m.id LIMIT 1))
 ORDER BY m.created_at, m.id;
 
 -- name: InsertImportedClasses :exec

@@ -15,7 +15,27 @@ WHERE o.id = @id;
 SELECT * FROM open_invites WHERE id = @id FOR NO KEY UPDATE;
 
 -- name: GetInviteID :one
-SELECT id FROM invites WHERE id = @id AND masjid_id = @masjid_id;
+SELECT id FROM invites WHERE id = @id AND masjid_id = @masjid_id AND email = @email;
+
+-- name: UpdateInvitedPerson :exec
+-- A learner keeps no teaching assignment, and a staff member no enrolment.
+WITH updated_invite AS (
+    UPDATE invites i SET class_id = sqlc.narg(class_id)::uuid WHERE i.id = @invite_id
+), deleted_assignments AS (
+    DELETE FROM class_teachers t WHERE t.teacher_id = @membership_id AND sqlc.arg(role)::text = 'learner'
+), deleted_enrolments AS (
+    DELETE FROM enrolments e WHERE e.learner_id = @membership_id AND sqlc.arg(role)::text <> 'learner'
+)
+UPDATE memberships m SET role = sqlc.arg(role)::text, display_name = @display_name WHERE m.id = @membership_id;
+
+-- name: ReplaceInviteEmail :exec
+WITH deleted_tokens AS (
+    DELETE FROM invite_tokens t WHERE t.invite_id = @id
+)
+UPDATE invites i SET email = @email, is_undeliverable = false WHERE i.id = @id;
+
+-- name: ActivateRosterLearner :execrows
+UPDATE memberships m SET status = 'active' WHERE m.id = @id AND EXISTS (SELECT FROM roster_periods p WHERE p.learner_id = @id);
 
 -- name: LockInviteMembership :one
 SELECT user_id FROM memberships WHERE id = @id AND masjid_id = @masjid_id AND status <> 'removed' FOR NO KEY UPDATE;
@@ -39,13 +59,15 @@ UPDATE invites SET revoked_at = sqlc.arg(now)::timestamptz WHERE id = @id;
 -- name: MarkInviteUndeliverable :exec
 UPDATE invites SET is_undeliverable = true WHERE id = @id;
 
--- name: InsertInviteToken :exec
-INSERT INTO invite_tokens (token_hash, invite_id) VALUES (@token_hash, @invite_id);
+-- name: InsertInviteToken :execrows
+-- Inserts nothing if the invite's email is no longer @email.
+INSERT INTO invite_tokens (token_hash, invite_id)
+SELECT sqlc.arg(token_hash)::bytea, i.id FROM invites i WHERE i.id = @invite_id AND i.email = @email FOR SHARE;
 
--- name: InsertJoinLink :exec
-INSERT INTO join_links (id, masjid_id, code, class_id, created_at)
+-- name: UpsertJoinLink :exec
+INSERT INTO join_links AS stored (id, masjid_id, code, class_id, created_at)
 VALUES (@id, @masjid_id, @code, sqlc.narg(class_id), @now)
-ON CONFLICT (id) DO NOTHING;
+ON CONFLICT (id) DO UPDATE SET class_id = excluded.class_id WHERE stored.masjid_id = excluded.masjid_id;
 
 -- name: GetJoinLink :one
 SELECT l.id, l.code, l.created_at, c.name AS class_name

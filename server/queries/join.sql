@@ -28,8 +28,15 @@ WHERE user_id = sqlc.arg(user_id)::uuid AND masjid_id = @masjid_id AND role <> '
 -- name: AcceptInviteAsPromotion :exec
 WITH used_invite AS (
     UPDATE invites i SET used_at = sqlc.arg(now)::timestamptz, membership_id = @teacher_id WHERE i.id = @invite_id
+    RETURNING i.class_id
 ), promoted_teacher AS (
     UPDATE memberships t SET role = 'admin' WHERE t.id = @teacher_id
+), inserted_assignments AS (
+    INSERT INTO class_teachers (masjid_id, class_id, teacher_id)
+    SELECT c.masjid_id, c.id, sqlc.arg(teacher_id)::uuid FROM used_invite u JOIN classes c ON c.id = u.class_id AND c.archived_on IS NULL
+    UNION
+    SELECT a.masjid_id, a.class_id, sqlc.arg(teacher_id)::uuid FROM class_teachers a WHERE a.teacher_id = @invited_membership_id
+    ON CONFLICT DO NOTHING
 )
 DELETE FROM memberships m WHERE m.id = @invited_membership_id;
 
@@ -80,6 +87,16 @@ WITH inserted AS (
 )
 INSERT INTO join_enrolments (enrolment_id) SELECT inserted.id FROM inserted
 RETURNING enrolment_id;
+
+-- name: UpdatePendingJoinEnrolment :exec
+-- The learner's details change only if this request created the learner, who is on no roster yet.
+WITH updated AS (
+    UPDATE enrolments e SET class_id = @class_id WHERE e.id = @id AND e.status = 'pending'
+    RETURNING e.learner_id, e.requested_at
+)
+UPDATE memberships m SET display_name = @display_name, guardian_contact = @guardian_contact
+FROM updated u
+WHERE m.id = u.learner_id AND m.created_at = u.requested_at AND NOT EXISTS (SELECT FROM roster_periods p WHERE p.learner_id = m.id);
 
 -- name: ListJoinEnrolments :many
 SELECT e.id, c.name AS class_name, e.status

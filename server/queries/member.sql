@@ -62,6 +62,9 @@ JOIN memberships m ON m.id = e.learner_id
 WHERE e.class_id = @class_id AND e.status = 'approved' AND coalesce(e.ends_on, 'infinity') >= sqlc.arg(today)::date
 ORDER BY m.display_name, m.id, e.starts_on;
 
+-- name: LockMemberLogin :exec
+SELECT 1 FROM users u WHERE u.id = (SELECT m.user_id FROM memberships m WHERE m.id = @id AND m.masjid_id = @masjid_id) FOR NO KEY UPDATE;
+
 -- name: LockMember :one
 -- class_ids is the classes whose pages show the member.
 SELECT
@@ -75,10 +78,13 @@ FROM memberships m
 WHERE m.id = @id AND m.masjid_id = @masjid_id AND m.display_name <> ''
 FOR NO KEY UPDATE;
 
--- name: InsertLearnerIfMissing :execrows
-INSERT INTO memberships (id, masjid_id, role, status, display_name, guardian_contact, created_at)
+-- name: UpsertLearner :one
+-- Returns the learner's classes, or no row if @id is not a current learner of the masjid.
+INSERT INTO memberships AS stored (id, masjid_id, role, status, display_name, guardian_contact, created_at)
 VALUES (@id, @masjid_id, 'learner', 'active', @display_name, @guardian_contact, @now)
-ON CONFLICT (id) DO NOTHING;
+ON CONFLICT (id) DO UPDATE SET display_name = excluded.display_name, guardian_contact = excluded.guardian_contact
+WHERE stored.masjid_id = excluded.masjid_id AND stored.role = 'learner' AND stored.status <> 'removed'
+RETURNING ARRAY(SELECT e.class_id FROM enrolments e WHERE e.learner_id = stored.id AND e.status = 'approved')::uuid[] AS class_ids;
 
 -- name: UpdateMemberDetails :exec
 UPDATE memberships SET display_name = @display_name, guardian_contact = @guardian_contact WHERE id = @id;

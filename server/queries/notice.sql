@@ -17,10 +17,16 @@ LEFT JOIN classes c ON c.id = n.class_id
 WHERE n.id = @id AND n.masjid_id = @masjid_id
     AND (n.class_id = ANY(sqlc.arg(class_ids)::uuid[]) OR (n.class_id IS NULL AND sqlc.arg(includes_masjid_wide)::boolean));
 
--- name: InsertNotice :execrows
-INSERT INTO notices (id, masjid_id, class_id, title, body, author_id, posted_at)
+-- name: UpsertNotice :one
+-- Returns no row for another author's id. xmax is 0 in an inserted row.
+INSERT INTO notices AS stored (id, masjid_id, class_id, title, body, author_id, posted_at)
 VALUES (@id, @masjid_id, @class_id, @title, @body, @author_id, @posted_at)
-ON CONFLICT (id) DO NOTHING;
+ON CONFLICT (id) DO UPDATE
+SET class_id = excluded.class_id, title = excluded.title, body = excluded.body,
+    edited_at = CASE WHEN stored.title = excluded.title AND stored.body = excluded.body THEN stored.edited_at ELSE excluded.posted_at END
+WHERE stored.author_id = excluded.author_id
+    AND (stored.class_id = ANY(sqlc.arg(class_ids)::uuid[]) OR (stored.class_id IS NULL AND sqlc.arg(includes_masjid_wide)::boolean))
+RETURNING (xmax = 0)::boolean AS is_inserted;
 
 -- name: UpdateNotice :exec
 UPDATE notices SET title = @title, body = @body, edited_at = sqlc.arg(now)::timestamptz

@@ -14,6 +14,12 @@ JOIN cancellations x ON x.masjid_id = c.masjid_id AND (x.class_id IS NULL OR x.c
 WHERE c.id = ANY(sqlc.arg(class_ids)::uuid[]) AND x.to_date >= @from_date AND x.from_date <= @to_date
 ORDER BY x.class_id NULLS LAST, x.from_date, x.id;
 
+-- name: ListLearnerRosterPeriods :many
+-- least() replaces an open enrolment's 'infinity', which time.Time cannot hold.
+SELECT p.class_id, p.starts_on, least(p.ends_on, sqlc.arg(to_date)::date)::date AS ends_on
+FROM roster_periods p
+WHERE p.learner_id = @learner_id AND p.ends_on >= sqlc.arg(from_date)::date AND p.starts_on <= sqlc.arg(to_date)::date;
+
 -- name: ListRegisterSummaries :many
 -- OFFSET 0 computes each status once, and not once for each FILTER.
 SELECT

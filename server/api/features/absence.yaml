@@ -188,7 +188,7 @@ components:
           items: { $ref: '#/components/schemas/AttendanceDay' }
         entries:
           type: array
-          description: Every learner with a place, by absences and then by name.
+          description: Every learner with an enrolment, by absences and then by name.
           items: { $ref: '#/components/schemas/AbsenceOverviewEntry' }
     AttendanceDay:
       type: object
@@ -256,7 +256,7 @@ components:
         learner: { $ref: '#/components/schemas/AttendanceLearner' }
         classes:
           type: array
-          description: The caller's classes in which the learner has a place.
+          description: The caller's classes in which the learner has an enrolment.
           items: { $ref: '#/components/schemas/AttendanceClass' }
         counts: { $ref: '#/components/schemas/StatusCounts' }
         recentAbsenceCount:

@@ -14,7 +14,7 @@ paths:
     post:
       operationId: createClass
       tags: [class]
-      summary: Creates a class. A repeated id changes nothing.
+      summary: Creates a class. A repeated id replaces its settings.
       requestBody:
         required: true
         content:

@@ -24,7 +24,7 @@ paths:
     post:
       operationId: createLearner
       tags: [member]
-      summary: Creates a learner with no login, enrolled in classId from today. A repeated id changes nothing.
+      summary: Creates a learner with no login, enrolled in classId from today. A repeated id replaces their details and class.
       requestBody:
         required: true
         content:
@@ -146,7 +146,7 @@ paths:
     get:
       operationId: listPendingEnrolments
       tags: [member, class, invite]
-      summary: Lists the place requests that await a decision, oldest first.
+      summary: Lists the pending enrolments, oldest first.
       responses:
         '200':
           description: The pending enrolments.

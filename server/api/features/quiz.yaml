@@ -108,7 +108,7 @@ paths:
       operationId: submitQuizAttempt
       tags: [quiz]
       summary: Submits the learner's one attempt at an open quiz.
-      description: A retry with the same id succeeds, also after the quiz closes, and keeps the first answers.
+      description: A retry with the same id and answers succeeds, also after the quiz closes. Other answers are refused with quiz_already_taken.
       parameters:
         - $ref: '#/components/parameters/QuizId'
       requestBody:

@@ -17,7 +17,7 @@ type homeworkPlan struct {
 	// states has a letter for each of the class's first learners: submitted, returned, late and
 	// returned, marked on paper, or - for no work.
 	states string
-	// answer is what learners type. If it is empty they hand in photos.
+	// answer is what learners type. If it is empty they submit photos.
 	answer string
 }
 

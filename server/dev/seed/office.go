@@ -9,7 +9,7 @@ import (
 	"hudur.app/server/internal/factory"
 )
 
-// seedOffice adds four place requests. The second is from a learner whom the office has already entered.
+// seedOffice adds four pending enrolments. The second is from a learner whom the office has already entered.
 func seedOffice(_ context.Context, demo *Demo) {
 	for _, request := range []struct {
 		displayName, guardianContact string

@@ -9,7 +9,9 @@ import (
 
 	"hudur.app/server/internal/access"
 	"hudur.app/server/internal/api"
+	"hudur.app/server/internal/database"
 	"hudur.app/server/internal/database/query"
+	"hudur.app/server/internal/erasure"
 	"hudur.app/server/internal/schedule"
 )
 
@@ -34,7 +36,7 @@ func (h Handler) CreateAbsenceReport(ctx context.Context, request api.CreateAbse
 	if caller.Role == api.RoleAdmin {
 		status = api.ReportStatusApproved
 	}
-	err = h.DB.InsertAbsenceReport(ctx, query.InsertAbsenceReportParams{
+	isStored, err := h.storeReport(ctx, query.UpsertAbsenceReportParams{
 		ID:        body.ID,
 		MasjidID:  caller.MasjidID,
 		LearnerID: learner.ID,
@@ -47,14 +49,29 @@ func (h Handler) CreateAbsenceReport(ctx context.Context, request api.CreateAbse
 		Now:       caller.Now,
 	})
 	if err != nil {
-		return nil, fmt.Errorf("insert absence report: %w", err)
+		return nil, fmt.Errorf("store absence report: %w", err)
 	}
 	report, err := h.loadReport(ctx, caller, body.ID)
 	if err != nil {
 		return nil, err
 	}
+	if !isStored {
+		return nil, errReportReviewed
+	}
 	h.publishReportChange(ctx, caller, report)
 	return api.CreateAbsenceReport201JSONResponse(report), nil
+}
+
+func (h Handler) storeReport(ctx context.Context, report query.UpsertAbsenceReportParams) (isStored bool, err error) {
+	err = h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
+		if err := erasure.RequireNotErased(ctx, tx, report.MasjidID, report.LearnerID); err != nil {
+			return err
+		}
+		rowCount, err := tx.UpsertAbsenceReport(ctx, report)
+		isStored = rowCount > 0
+		return err
+	})
+	return isStored, err
 }
 
 func validateReportDates(kind api.AbsenceReportKind, dates schedule.DateRange, today time.Time) error {

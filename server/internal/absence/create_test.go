@@ -109,3 +109,23 @@ func TestCreateAbsenceReport_RefusesALearnerWithNoEnrolment(t *testing.T) {
 
 	fixture.sendReport(fixture.Learner, fixture.newReportBody(notice, 1, 1)).RequireStatus(http.StatusForbidden)
 }
+
+func TestCreateAbsenceReport_RetryStoresAnEdit(t *testing.T) {
+	t.Parallel()
+	fixture := newAbsenceFixture(t)
+	body := fixture.newReportBody(notice, 1, 2)
+	body.ID = fixture.createReport(api.ReportStatusPending, nil, 1, 1)
+
+	report := testserver.Decode[api.AbsenceReport](fixture.sendReport(fixture.Learner, body))
+
+	require.Equal(t, body.ToDate, report.ToDate)
+}
+
+func TestCreateAbsenceReport_RetryCannotEditAReviewedReport(t *testing.T) {
+	t.Parallel()
+	fixture := newAbsenceFixture(t)
+	body := fixture.newReportBody(notice, 1, 2)
+	body.ID = fixture.createReport(api.ReportStatusApproved, nil, 1, 1)
+
+	fixture.sendReport(fixture.Learner, body).RequireError(http.StatusUnprocessableEntity, "absence_report_reviewed")
+}

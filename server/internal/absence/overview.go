@@ -17,18 +17,21 @@ import (
 // chartDayCount covers the current week and the four before it, whichever weekday starts a week.
 const chartDayCount = 35
 
-// GetAbsenceOverview summarises each learner's recent marks in one class, or in all of the caller's.
+// GetAbsenceOverview summarises each learner's recent marks in one class, or in all of the caller's
+// that are not archived.
 func (h Handler) GetAbsenceOverview(ctx context.Context, request api.GetAbsenceOverviewRequestObject) (api.GetAbsenceOverviewResponseObject, error) {
 	caller := access.GetCaller(ctx)
-	classIDs := caller.ClassIDs
-	if classID := request.Params.ClassID; classID != nil {
-		if !caller.CanSeeClass(*classID) {
-			return nil, api.ErrNotFound
-		}
-		classIDs = []uuid.UUID{*classID}
+	classIDs, err := caller.FilterClassIDs(request.Params.ClassID)
+	if err != nil {
+		return nil, err
 	}
 	if !caller.IsStaff() {
 		return nil, api.ErrForbidden
+	}
+	if request.Params.ClassID == nil {
+		if classIDs, err = h.DB.ListUnarchivedClassIDs(ctx, classIDs); err != nil {
+			return nil, fmt.Errorf("list unarchived classes: %w", err)
+		}
 	}
 	fromDate := schedule.GetAbsenceWindow(caller.Today).From
 	rows, err := h.DB.ListAbsenceOverviewEntries(ctx, query.ListAbsenceOverviewEntriesParams{
@@ -84,8 +87,12 @@ func (h Handler) ListAbsenceFollowUps(ctx context.Context, _ api.ListAbsenceFoll
 	if !caller.IsStaff() {
 		return nil, api.ErrForbidden
 	}
+	classIDs, err := h.DB.ListUnarchivedClassIDs(ctx, caller.ClassIDs)
+	if err != nil {
+		return nil, fmt.Errorf("list unarchived classes: %w", err)
+	}
 	rows, err := h.DB.ListAbsenceFollowUps(ctx, query.ListAbsenceFollowUpsParams{
-		ClassIDs:      caller.ClassIDs,
+		ClassIDs:      classIDs,
 		FromDate:      schedule.GetAbsenceWindow(caller.Today).From,
 		Today:         caller.Today,
 		FlagThreshold: schedule.AbsenceFlagThreshold,

@@ -1,6 +1,7 @@
 package absence_test
 
 import (
+	"net/http"
 	"slices"
 	"testing"
 
@@ -158,4 +159,15 @@ func TestGetDailyRegisters_ListsOnlyAbsencesWithNoReport(t *testing.T) {
 
 	require.Len(t, absences, 1)
 	require.Equal(t, fixture.Classmate.ID, absences[0].Learner.ID)
+}
+
+func TestAbsenceOverviewAndFollowUps_LeaveOutAnArchivedClass(t *testing.T) {
+	t.Parallel()
+	fixture := newAbsenceFixture(t)
+	fixture.createDailyMarks(absent, absent, absent)
+
+	fixture.server.Send(fixture.Admin, http.MethodPut, "/classes/"+fixture.ClassID.String()+"/archive", nil).RequireStatus(http.StatusNoContent)
+
+	require.Empty(t, fixture.getOverview(fixture.Admin).Entries)
+	require.Empty(t, fixture.listFollowUps().Items)
 }

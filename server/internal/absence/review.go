@@ -10,6 +10,8 @@ import (
 	"hudur.app/server/internal/database/query"
 )
 
+var errReportReviewed = api.NewRuleError("absence_report_reviewed", "the report is no longer pending")
+
 // ReviewAbsenceReport stores an admin's decision. It writes no mark: effective_marks follows the status.
 func (h Handler) ReviewAbsenceReport(ctx context.Context, request api.ReviewAbsenceReportRequestObject) (api.ReviewAbsenceReportResponseObject, error) {
 	caller := access.GetCaller(ctx)
@@ -45,7 +47,7 @@ func (h Handler) WithdrawAbsenceReport(ctx context.Context, request api.Withdraw
 		return nil, fmt.Errorf("delete pending absence report: %w", err)
 	}
 	if deletedCount == 0 {
-		return nil, api.NewRuleError("absence_report_reviewed", fmt.Sprintf("report %s is no longer pending", report.ID))
+		return nil, errReportReviewed
 	}
 	h.publishReportChange(ctx, caller, report)
 	return api.WithdrawAbsenceReport204Response{}, nil

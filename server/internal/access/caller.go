@@ -59,9 +59,28 @@ func (c *Caller) CanTeachClass(classID uuid.UUID) bool {
 }
 
 // CanSeeMasjidContent reports whether the caller may see masjid-wide notices and events. A learner
-// with no place may not.
+// with no enrolment may not.
 func (c *Caller) CanSeeMasjidContent() bool {
 	return c.IsStaff() || len(c.ClassIDs) > 0
+}
+
+// FilterClassIDs applies an optional classId parameter to the caller's scope: 404 outside it.
+func (c *Caller) FilterClassIDs(classID *uuid.UUID) ([]uuid.UUID, error) {
+	if classID == nil {
+		return c.ClassIDs, nil
+	}
+	if !c.CanSeeClass(*classID) {
+		return nil, api.ErrNotFound
+	}
+	return []uuid.UUID{*classID}, nil
+}
+
+// GetLearnerID returns a learner's MembershipID, and nil for staff.
+func (c *Caller) GetLearnerID() *uuid.UUID {
+	if c.IsStaff() {
+		return nil
+	}
+	return &c.MembershipID
 }
 
 // RequireClassStaff guards a teacher's action on a class or its material: 404 outside the caller's
@@ -88,6 +107,14 @@ func (c *Caller) RequireClassAdmin(classID *uuid.UUID) error {
 func (c *Caller) RequireAdmin() error {
 	if c.Role != api.RoleAdmin {
 		return api.ErrForbidden
+	}
+	return nil
+}
+
+// RequireAdminScope guards a record that only admins can see: 404 for any other role.
+func (c *Caller) RequireAdminScope() error {
+	if c.Role != api.RoleAdmin {
+		return api.ErrNotFound
 	}
 	return nil
 }

@@ -7,6 +7,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"hudur.app/server/internal/api"
@@ -135,4 +136,16 @@ func TestGetAppLink_RefusesAnUnknownOrMalformedCode(t *testing.T) {
 	for _, code := range []string{"AAAAAAAAAAAA", "%00", "%FF"} {
 		f.getLink(code).RequireError(http.StatusNotFound, "link_unknown")
 	}
+}
+
+func TestAcceptInvite_PromotedTeacherGainsTheInvitedClasses(t *testing.T) {
+	f := newFixture(t)
+	invite := f.CreateInvite(api.RoleAdmin, "Amina")
+	inviteClassID, assignedClassID := f.CreateClass("Hifz", factory.DailySchedule), f.CreateClass("Seerah", factory.DailySchedule, invite.MembershipID)
+	f.Exec(`UPDATE invites SET class_id = $1 WHERE id = $2`, inviteClassID, invite.ID)
+
+	f.sendSignedInJoin(f.Teacher, invite.Code, nil).RequireStatus(http.StatusOK)
+
+	member := testserver.Decode[api.MemberDetails](f.server.Get(f.Admin, "/members/"+f.Teacher.ID.String()))
+	require.ElementsMatch(t, []uuid.UUID{f.ClassID, inviteClassID, assignedClassID}, member.TaughtClassIds)
 }

@@ -115,3 +115,16 @@ func TestDeleteExpiredTokens_DeletesLinksThirtyDaysAfterTheirExpiry(t *testing.T
 	f.getLink(oldInvite.Code).RequireError(http.StatusNotFound, "link_unknown")
 	f.getLink(recentInvite.Code).RequireError(http.StatusGone, "link_expired")
 }
+
+func TestDeleteAccount_ErasesTheEmailInTheInviteOfADetachedLearner(t *testing.T) {
+	f := newFixture(t)
+	invite := f.CreateLoginInvite(f.LearnerIDs[2])
+	credentials := factory.NewJoinCredentials(invite.Code, nil)
+	credentials.Email = invite.Email
+	member := f.joinSignedOut(credentials)
+	f.server.Send(f.Admin, http.MethodDelete, "/members/"+member.ID.String()+"/login", nil).RequireStatus(http.StatusNoContent)
+
+	f.server.Send(member, http.MethodPost, "/me/deletion", api.PasswordConfirmation{Password: member.Password}).RequireStatus(http.StatusNoContent)
+
+	require.Empty(t, f.server.ListTablesContaining(invite.Email))
+}

@@ -52,15 +52,16 @@ func (h Handler) planEnrolment(ctx context.Context, link applink.Link, draft *ap
 		return joinPlan{}, api.ErrNotFound
 	}
 	attachMembership := func(tx database.Tx, userID uuid.UUID) (uuid.UUID, error) {
-		learnerID, err := findOrInsertLearner(ctx, tx, query.InsertJoinLearnerParams{
+		learner := query.InsertJoinLearnerParams{
 			ID: draft.LearnerID, MasjidID: preview.MasjidID, UserID: userID,
 			DisplayName: displayName, GuardianContact: strings.TrimSpace(draft.GuardianContact), Now: h.Now(),
-		})
+		}
+		learnerID, err := findOrInsertLearner(ctx, tx, learner)
 		if err != nil {
 			return uuid.Nil, fmt.Errorf("find or insert learner: %w", err)
 		}
-		return learnerID, insertPendingEnrolment(ctx, tx, query.InsertJoinEnrolmentParams{
-			ID: draft.ID, MasjidID: preview.MasjidID, ClassID: draft.ClassID, LearnerID: learnerID, Now: h.Now(), Today: preview.Today.Time,
+		return learnerID, storePendingEnrolment(ctx, tx, learner, query.InsertJoinEnrolmentParams{
+			ID: draft.ID, MasjidID: preview.MasjidID, ClassID: draft.ClassID, LearnerID: learnerID, Now: learner.Now, Today: preview.Today.Time,
 		})
 	}
 	return joinPlan{masjidID: preview.MasjidID, displayName: displayName, isPending: true, attachMembership: attachMembership}, nil
@@ -77,18 +78,20 @@ func findOrInsertLearner(ctx context.Context, tx database.Tx, learner query.Inse
 	return learnerID, err
 }
 
-// insertPendingEnrolment does nothing for a retry of the same enrolment.
-func insertPendingEnrolment(ctx context.Context, tx database.Tx, enrolment query.InsertJoinEnrolmentParams) error {
+// storePendingEnrolment inserts enrolment, or stores the edits of a retry while it is pending.
+func storePendingEnrolment(ctx context.Context, tx database.Tx, learner query.InsertJoinLearnerParams, enrolment query.InsertJoinEnrolmentParams) error {
 	conflictingIDs, err := tx.ListJoinEnrolmentConflicts(ctx, query.ListJoinEnrolmentConflictsParams{
 		ID: enrolment.ID, LearnerID: enrolment.LearnerID, ClassID: enrolment.ClassID, Today: enrolment.Today,
 	})
 	switch {
 	case err != nil:
 		return fmt.Errorf("list conflicting enrolments: %w", err)
-	case slices.Contains(conflictingIDs, enrolment.ID):
-		return nil
-	case len(conflictingIDs) > 0:
+	case slices.ContainsFunc(conflictingIDs, func(id uuid.UUID) bool { return id != enrolment.ID }):
 		return api.NewFieldError("enrolment.classId", "join_duplicate", "the learner has a pending or current enrolment in this class")
+	case slices.Contains(conflictingIDs, enrolment.ID):
+		return tx.UpdatePendingJoinEnrolment(ctx, query.UpdatePendingJoinEnrolmentParams{
+			ID: enrolment.ID, ClassID: enrolment.ClassID, DisplayName: learner.DisplayName, GuardianContact: learner.GuardianContact,
+		})
 	}
 	if _, err := tx.InsertJoinEnrolment(ctx, enrolment); err != nil {
 		return fmt.Errorf("insert enrolment: %w", err)

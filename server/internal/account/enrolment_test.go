@@ -65,6 +65,18 @@ func TestJoin_RetryCreatesNothingMore(t *testing.T) {
 	require.Len(t, f.listEnrolments(learner), 1)
 }
 
+func TestJoin_RetryStoresAnEdit(t *testing.T) {
+	f := newFixture(t)
+	credentials := f.newEnrolmentCredentials("Idris")
+	f.joinSignedOut(credentials)
+	credentials.Enrolment.DisplayName, credentials.Enrolment.ClassID = "Idris Noor", f.CreateClass("Hifz", factory.DailySchedule)
+
+	learner := f.joinSignedOut(credentials)
+
+	require.Equal(t, "Idris Noor", f.getAccount(learner).Memberships[0].DisplayName)
+	require.Equal(t, "Hifz", f.listEnrolments(learner)[0].ClassName)
+}
+
 func TestJoin_ExistingLearnerAsksForAnotherClass(t *testing.T) {
 	f := newFixture(t)
 

@@ -55,7 +55,7 @@ func TestResetPassword_SignsOutOtherDevices(t *testing.T) {
 	f.server.Get(factory.Member{Token: token}, "/me").RequireStatus(http.StatusOK)
 }
 
-func TestResetPassword_LinkIsUsedUpOnlyByTheReset(t *testing.T) {
+func TestResetPassword_LinkIsConsumedOnlyByTheReset(t *testing.T) {
 	f := newFixture(t)
 	code := f.CreatePasswordReset(f.Teacher.UserID)
 	f.server.Get(testserver.SignedOut, "/reset/"+code).RequireStatus(http.StatusOK)

@@ -23,7 +23,9 @@ func (h Handler) GetCalendar(ctx context.Context, request api.GetCalendarRequest
 	if err := dates.Validate("to"); err != nil {
 		return nil, err
 	}
-	sessions, err := schedule.ListSessions(ctx, h.DB.Queries, schedule.SessionFilter{ClassIDs: caller.ClassIDs, Dates: dates, Location: caller.Location})
+	sessions, err := schedule.ListSessions(ctx, h.DB.Queries, schedule.SessionFilter{
+		ClassIDs: caller.ClassIDs, Dates: dates, Location: caller.Location, LearnerID: caller.GetLearnerID(),
+	})
 	if err != nil {
 		return nil, err
 	}
@@ -41,7 +43,9 @@ func (h Handler) GetCalendar(ctx context.Context, request api.GetCalendarRequest
 }
 
 func (h Handler) listHomework(ctx context.Context, caller *access.Caller, start, end time.Time) ([]api.CalendarHomework, error) {
-	rows, err := h.DB.ListCalendarHomework(ctx, query.ListCalendarHomeworkParams{ClassIDs: caller.ClassIDs, RangeStart: start, RangeEnd: end})
+	rows, err := h.DB.ListCalendarHomework(ctx, query.ListCalendarHomeworkParams{
+		ClassIDs: caller.ClassIDs, RangeStart: start, RangeEnd: end, LearnerID: caller.GetLearnerID(),
+	})
 	if err != nil {
 		return nil, fmt.Errorf("list calendar homework: %w", err)
 	}

@@ -31,10 +31,7 @@ func (f calendarFixture) getCalendar(caller factory.Member) api.Calendar {
 }
 
 func (f calendarFixture) createHomework(classID uuid.UUID, dueAt string) uuid.UUID {
-	id := uuid.New()
-	f.Exec(`INSERT INTO homework (id, masjid_id, class_id, title, instructions, due_at, allow_photo, created_by, created_at)
-		VALUES ($1, $2, $3, 'Surah al-Mulk', '', $4, false, $5, $6)`, id, f.ID, classID, factory.ParseInstant(dueAt), f.Admin.ID, f.Now)
-	return id
+	return f.CreateHomework(factory.Homework{ClassID: classID, TeacherID: f.Admin.ID, DueAt: factory.ParseInstant(dueAt)})
 }
 
 func newEventInput(startsAt, endsAt string) api.CalendarEventInput {
@@ -94,4 +91,16 @@ func TestGetCalendar_RefusesMoreThan366Days(t *testing.T) {
 	fixture := newCalendarFixture(t)
 
 	fixture.server.Get(fixture.Admin, "/calendar?from=2027-01-01&to=2028-01-02").RequireFieldError("to", "range_too_long")
+}
+
+func TestGetCalendar_LearnerSeesNothingOfAClassAfterTheirEnrolmentEnds(t *testing.T) {
+	t.Parallel()
+	fixture := newCalendarFixture(t)
+	fixture.createHomework(fixture.ClassID, "2027-01-10T09:00:00Z")
+	fixture.EndEnrolments(fixture.Learner.ID, fixture.Today)
+
+	calendar := fixture.getCalendar(fixture.Learner)
+
+	require.Empty(t, calendar.Sessions)
+	require.Empty(t, calendar.Homework)
 }

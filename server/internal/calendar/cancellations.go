@@ -40,7 +40,7 @@ func (h Handler) ListCancellations(ctx context.Context, request api.ListCancella
 	return api.ListCancellations200JSONResponse{Items: cancellations, NextCursor: nextCursor}, nil
 }
 
-// CreateCancellation cancels one class or every class. A retry with the same id returns the first one.
+// CreateCancellation cancels one class or every class. A retry with the same id replaces the first one.
 func (h Handler) CreateCancellation(ctx context.Context, request api.CreateCancellationRequestObject) (api.CreateCancellationResponseObject, error) {
 	caller, body := access.GetCaller(ctx), request.Body
 	if err := caller.RequireClassAdmin(body.ClassID); err != nil {
@@ -50,11 +50,11 @@ func (h Handler) CreateCancellation(ctx context.Context, request api.CreateCance
 	if err := dates.Validate("toDate"); err != nil {
 		return nil, err
 	}
-	err := h.DB.InsertCancellation(ctx, query.InsertCancellationParams{
+	err := h.DB.UpsertCancellation(ctx, query.UpsertCancellationParams{
 		ID: body.ID, MasjidID: caller.MasjidID, ClassID: body.ClassID, FromDate: dates.From, ToDate: dates.To, Reason: strings.TrimSpace(body.Reason),
 	})
 	if err != nil {
-		return nil, fmt.Errorf("insert cancellation: %w", err)
+		return nil, fmt.Errorf("upsert cancellation: %w", err)
 	}
 	cancellation, err := h.loadCancellation(ctx, caller, body.ID)
 	if err != nil {
@@ -80,8 +80,8 @@ func (h Handler) DeleteCancellation(ctx context.Context, request api.DeleteCance
 
 // loadCancellation returns a 404 unless the caller is an admin of the cancellation's masjid.
 func (h Handler) loadCancellation(ctx context.Context, caller *access.Caller, cancellationID uuid.UUID) (api.Cancellation, error) {
-	if caller.Role != api.RoleAdmin {
-		return api.Cancellation{}, api.ErrNotFound
+	if err := caller.RequireAdminScope(); err != nil {
+		return api.Cancellation{}, err
 	}
 	row, err := h.DB.GetCancellation(ctx, query.GetCancellationParams{ID: cancellationID, MasjidID: caller.MasjidID})
 	if err != nil {

@@ -110,3 +110,15 @@ func TestCreateCancellation_NotifiesOnlyTheMembersOfItsClass(t *testing.T) {
 	}
 	require.ElementsMatch(t, expected, actual)
 }
+
+func TestCreateCancellation_RetryStoresAnEdit(t *testing.T) {
+	t.Parallel()
+	fixture := newCalendarFixture(t)
+	body := fixture.newCancellationBody(nil)
+	fixture.sendCancellation(body).RequireStatus(http.StatusCreated)
+	body.Reason = "Eid"
+
+	fixture.sendCancellation(body).RequireStatus(http.StatusCreated)
+
+	require.Equal(t, []*string{new("Eid")}, fixture.listCancellationReasons())
+}

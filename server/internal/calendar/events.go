@@ -24,7 +24,7 @@ func (h Handler) GetCalendarEvent(ctx context.Context, request api.GetCalendarEv
 	return api.GetCalendarEvent200JSONResponse(event), nil
 }
 
-// CreateCalendarEvent adds an event. A retry with the same id returns the first one.
+// CreateCalendarEvent adds an event. A retry with the same id replaces the first one.
 func (h Handler) CreateCalendarEvent(ctx context.Context, request api.CreateCalendarEventRequestObject) (api.CreateCalendarEventResponseObject, error) {
 	caller, body := access.GetCaller(ctx), request.Body
 	if err := caller.RequireAdmin(); err != nil {
@@ -33,11 +33,11 @@ func (h Handler) CreateCalendarEvent(ctx context.Context, request api.CreateCale
 	if err := validateEventPeriod(body.StartsAt, body.EndsAt); err != nil {
 		return nil, err
 	}
-	err := h.DB.InsertCalendarEvent(ctx, query.InsertCalendarEventParams{
+	err := h.DB.UpsertCalendarEvent(ctx, query.UpsertCalendarEventParams{
 		ID: body.ID, MasjidID: caller.MasjidID, Title: strings.TrimSpace(body.Title), Details: body.Details, StartsAt: body.StartsAt, EndsAt: body.EndsAt,
 	})
 	if err != nil {
-		return nil, fmt.Errorf("insert calendar event: %w", err)
+		return nil, fmt.Errorf("upsert calendar event: %w", err)
 	}
 	event, err := h.loadEvent(ctx, caller, body.ID)
 	if err != nil {

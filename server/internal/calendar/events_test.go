@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"hudur.app/server/internal/api"
+	"hudur.app/server/internal/factory"
 	"hudur.app/server/internal/testserver"
 )
 
@@ -66,4 +67,14 @@ func TestDeleteCalendarEvent_RemovesItFromTheCalendar(t *testing.T) {
 	fixture.server.Send(fixture.Admin, http.MethodDelete, "/events/"+eventID.String(), nil).RequireStatus(http.StatusNoContent)
 
 	require.Empty(t, fixture.getCalendar(fixture.Learner).Events)
+}
+
+func TestCreateCalendarEvent_RetryStoresAnEdit(t *testing.T) {
+	t.Parallel()
+	fixture := newCalendarFixture(t)
+	id := fixture.CreateCalendarEvent(afternoonEvent)
+
+	fixture.sendEvent(id, "2027-01-10T15:00:00Z", "2027-01-10T16:00:00Z").RequireStatus(http.StatusCreated)
+
+	require.Equal(t, factory.ParseInstant("2027-01-10T15:00:00Z"), fixture.getCalendar(fixture.Learner).Events[0].StartsAt)
 }

@@ -11,7 +11,7 @@ import (
 	"hudur.app/server/internal/database/query"
 )
 
-var errClassNotEmpty = api.NewRuleError("class_not_empty", "the class has learners, place requests or records")
+var errClassNotEmpty = api.NewRuleError("class_not_empty", "the class has learners, pending enrolments or records")
 
 // ArchiveClass ends a class's sessions from today.
 func (h Handler) ArchiveClass(ctx context.Context, request api.ArchiveClassRequestObject) (api.ArchiveClassResponseObject, error) {

@@ -22,16 +22,30 @@ func (h Handler) changeClass(ctx context.Context, classID uuid.UUID, applyChange
 		return err
 	}
 	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
-		archivedOn, err := tx.LockMasjidClass(ctx, query.LockMasjidClassParams{ID: classID, MasjidID: caller.MasjidID})
+		class, err := lockClass(ctx, tx, classID)
 		if err != nil {
-			return fmt.Errorf("lock class: %w", err)
+			return err
 		}
-		return applyChange(tx, lockedClass{archivedOn})
+		return applyChange(tx, class)
 	})
 	if err == nil {
 		h.publishToClass(ctx, classID)
 	}
 	return err
+}
+
+// lockClass locks the masjid's admins first, as a change of enrolments does. The opposite order
+// deadlocks when an admin teaches the class.
+func lockClass(ctx context.Context, tx database.Tx, classID uuid.UUID) (lockedClass, error) {
+	masjidID := access.GetCaller(ctx).MasjidID
+	if _, err := tx.LockActiveAdmins(ctx, masjidID); err != nil {
+		return lockedClass{}, fmt.Errorf("lock active admins: %w", err)
+	}
+	archivedOn, err := tx.LockMasjidClass(ctx, query.LockMasjidClassParams{ID: classID, MasjidID: masjidID})
+	if err != nil {
+		return lockedClass{}, fmt.Errorf("lock class: %w", err)
+	}
+	return lockedClass{archivedOn}, nil
 }
 
 func (h Handler) publishToClass(ctx context.Context, classID uuid.UUID) {

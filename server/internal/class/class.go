@@ -53,7 +53,7 @@ func (h Handler) ListSessions(ctx context.Context, request api.ListSessionsReque
 		return nil, err
 	}
 	sessions, err := schedule.ListSessions(ctx, h.DB.Queries, schedule.SessionFilter{
-		ClassIDs: caller.ClassIDs, Dates: dates, Location: caller.Location, IncludeRegisters: caller.IsStaff(),
+		ClassIDs: caller.ClassIDs, Dates: dates, Location: caller.Location, IncludeRegisters: caller.IsStaff(), LearnerID: caller.GetLearnerID(),
 	})
 	if err != nil {
 		return nil, err

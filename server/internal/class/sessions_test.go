@@ -157,3 +157,13 @@ func TestListSessions_RefusesAnInvalidRange(t *testing.T) {
 		fixture.server.Get(fixture.school.Teacher, "/sessions?from=2027-01-01&to="+to).RequireFieldError("to", expectedCode)
 	}
 }
+
+func TestListSessions_LearnerSeesOnlyTheDatesOfTheirEnrolment(t *testing.T) {
+	t.Parallel()
+	fixture := newSessionFixture(t, saturday)
+	learner := fixture.school.CreateMember(api.RoleLearner, "Nuh")
+	fixture.school.CreateEnrolment(fixture.school.ClassID, learner.ID, factory.ParseDate("2027-01-16"))
+	fixture.school.EndEnrolments(learner.ID, factory.ParseDate("2027-01-23"))
+
+	require.Equal(t, []string{"2027-01-16", "2027-01-23"}, listDates(fixture.listSessions(learner, "2027-01-01", "2027-01-31")))
+}

@@ -37,32 +37,33 @@ func (h Handler) GetClassSettings(ctx context.Context, request api.GetClassSetti
 	return api.GetClassSettings200JSONResponse{Name: class.Name, Room: class.Room, TeacherIds: class.TeacherIDs, Schedules: schedules}, nil
 }
 
-// CreateClass creates a class with its first schedule and its teachers.
+// CreateClass creates a class with its first schedule and its teachers. A retry replaces them.
 func (h Handler) CreateClass(ctx context.Context, request api.CreateClassRequestObject) (api.CreateClassResponseObject, error) {
 	caller := access.GetCaller(ctx)
 	if err := caller.RequireAdmin(); err != nil {
 		return nil, err
 	}
 	classID, input := request.Body.ID, request.Body.Settings
+	var changedTeacherIDs []uuid.UUID
 	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
-		insertedCount, err := tx.InsertClassIfMissing(ctx, query.InsertClassIfMissingParams{
-			ID: classID, MasjidID: caller.MasjidID, Name: input.Name, Now: caller.Now,
-		})
+		err := tx.InsertClassIfMissing(ctx, query.InsertClassIfMissingParams{ID: classID, MasjidID: caller.MasjidID, Name: input.Name, Now: caller.Now})
 		if err != nil {
 			return err
 		}
-		if insertedCount == 0 { // A retry finds its class, and another masjid's id is a 404.
-			_, err = tx.LockMasjidClass(ctx, query.LockMasjidClassParams{ID: classID, MasjidID: caller.MasjidID})
+		if _, err := lockClass(ctx, tx, classID); err != nil { // Another masjid's id is a 404.
 			return err
 		}
-		_, err = saveSettings(ctx, tx, classID, input)
+		if err := tx.DeleteClassSchedules(ctx, classID); err != nil {
+			return err
+		}
+		changedTeacherIDs, err = saveSettings(ctx, tx, classID, input)
 		return err
 	})
 	if err != nil {
 		return nil, fmt.Errorf("create class: %w", err)
 	}
 	h.publishToClass(ctx, classID)
-	h.publishToTeachers(ctx, input.TeacherIds)
+	h.publishToTeachers(ctx, changedTeacherIDs)
 	return api.CreateClass204Response{}, nil
 }
 

@@ -3,6 +3,7 @@ package class_test
 import (
 	"net/http"
 	"slices"
+	"sync"
 	"testing"
 
 	"github.com/google/uuid"
@@ -157,4 +158,37 @@ func TestDeleteClassSchedule_KeepsTheOnlySchedule(t *testing.T) {
 	fixture.sendToClass(http.MethodDelete, "/schedules/2027-02-08", nil).RequireStatus(http.StatusNotFound)
 
 	require.Equal(t, []string{"2027-02-08"}, fixture.listScheduleDates())
+}
+
+func TestCreateClass_RetryReplacesTheSchedule(t *testing.T) {
+	t.Parallel()
+	fixture := newSessionFixture(t, saturday)
+	fixture.school.ClassID = uuid.New()
+
+	for _, validFrom := range []string{"2027-01-09", "2027-02-01"} {
+		fixture.createClass(fixture.school.ClassID, buildInput(validFrom, sunday)).RequireStatus(http.StatusNoContent)
+	}
+
+	require.Equal(t, []string{"2027-02-01"}, fixture.listScheduleDates())
+}
+
+func TestUpdateClass_TaughtByAnAdminDoesNotDeadlockWithAnEnrolment(t *testing.T) {
+	t.Parallel()
+	fixture := newSessionFixture(t, saturday)
+	school, input := fixture.school, buildInput("2027-01-09", sunday)
+	input.TeacherIds = []uuid.UUID{school.Admin.ID}
+	change := api.EnrolmentChange{LearnerIds: school.LearnerIDs, ToClassID: &school.ClassID, EffectiveOn: api.NewDate(school.Today)}
+
+	for range 30 {
+		var requests sync.WaitGroup
+		var classResponse, enrolmentResponse testserver.Response
+		requests.Go(func() { classResponse = fixture.sendToClass(http.MethodPut, "", input) })
+		requests.Go(func() {
+			enrolmentResponse = fixture.server.Send(school.Admin, http.MethodPost, "/enrolments/changes", change)
+		})
+		requests.Wait()
+
+		classResponse.RequireStatus(http.StatusNoContent)
+		enrolmentResponse.RequireStatus(http.StatusNoContent)
+	}
 }

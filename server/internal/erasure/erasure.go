@@ -34,6 +34,15 @@ func RequireOtherAdmin(ctx context.Context, tx database.Tx, masjidID, membership
 	return nil
 }
 
+// RequireNotErased fails with a 404 if membershipID is erased. It locks the membership until tx ends,
+// so that a concurrent erasure also deletes the personal data that tx stores.
+func RequireNotErased(ctx context.Context, tx database.Tx, masjidID, membershipID uuid.UUID) error {
+	if _, err := tx.LockUnerasedMembership(ctx, query.LockUnerasedMembershipParams{ID: membershipID, MasjidID: masjidID}); err != nil {
+		return fmt.Errorf("lock unerased membership: %w", err)
+	}
+	return nil
+}
+
 // RemoveMembership ends the target's access, enrolments, teaching and invites, and keeps its records.
 func RemoveMembership(ctx context.Context, tx database.Tx, target Target) error {
 	if err := RequireOtherAdmin(ctx, tx, target.MasjidID, target.MembershipID); err != nil {

@@ -6,7 +6,7 @@ import (
 	"github.com/google/uuid"
 )
 
-// CreatePendingEnrolment inserts the request of learnerID for a place in classID.
+// CreatePendingEnrolment inserts the request of learnerID for an enrolment in classID.
 func (m *Masjid) CreatePendingEnrolment(classID, learnerID uuid.UUID, requestedAt time.Time) uuid.UUID {
 	id := uuid.New()
 	m.Exec(`INSERT INTO enrolments (id, masjid_id, class_id, learner_id, status, requested_at, starts_on)

@@ -21,7 +21,7 @@ type Notice struct {
 // CreateNotice inserts notice, and notifies nobody.
 func (m *Masjid) CreateNotice(notice Notice) uuid.UUID {
 	id := uuid.New()
-	Must(m.DB.InsertNotice(context.Background(), query.InsertNoticeParams{
+	Must(m.DB.UpsertNotice(context.Background(), query.UpsertNoticeParams{
 		ID: id, MasjidID: m.ID, ClassID: notice.ClassID, AuthorID: notice.AuthorID,
 		Title: notice.Title, Body: notice.Body, PostedAt: cmp.Or(notice.PostedAt, m.Now),
 	}))

@@ -39,11 +39,11 @@ func (f homeworkFixture) createPhoto(uploader factory.Member) uuid.UUID {
 	return f.CreateFile(f.server.Media, uploader.ID, "page.jpg", []byte("\xff\xd8\xff"))
 }
 
-func (f homeworkFixture) submitWork(learner factory.Member, text string, photoKeys ...uuid.UUID) testserver.Response {
+func (f homeworkFixture) submitHomework(learner factory.Member, text string, photoKeys ...uuid.UUID) testserver.Response {
 	return f.server.Send(learner, http.MethodPut, f.path+"/submission", api.SubmissionContent{Text: text, PhotoKeys: append([]uuid.UUID{}, photoKeys...)})
 }
 
-func (f homeworkFixture) returnWork(learnerID uuid.UUID, result api.SubmissionResult) testserver.Response {
+func (f homeworkFixture) returnSubmission(learnerID uuid.UUID, result api.SubmissionResult) testserver.Response {
 	return f.server.Send(f.Teacher, http.MethodPut, f.path+"/learners/"+learnerID.String()+"/result", result)
 }
 

@@ -46,7 +46,7 @@ func TestCreateHomework_ImplausibleDueYearIsRefused(t *testing.T) {
 
 func TestUpdateHomework_LaterDueTimeClearsTheLateFlag(t *testing.T) {
 	fixture := newHomeworkFixture(t).addHomework("Qalqalah", -day)
-	fixture.submitWork(fixture.Learner, "answer")
+	fixture.submitHomework(fixture.Learner, "answer")
 
 	fixture.server.Send(fixture.Teacher, http.MethodPut, fixture.path, api.HomeworkUpdate{Title: "Qalqalah", DueAt: fixture.Now.Add(day)})
 
@@ -56,9 +56,20 @@ func TestUpdateHomework_LaterDueTimeClearsTheLateFlag(t *testing.T) {
 func TestDeleteHomework_HidesItsSubmissionsPhotos(t *testing.T) {
 	fixture := newHomeworkFixture(t)
 	photoKey := fixture.createPhoto(fixture.Learner)
-	fixture.submitWork(fixture.Learner, "", photoKey).RequireStatus(http.StatusOK)
+	fixture.submitHomework(fixture.Learner, "", photoKey).RequireStatus(http.StatusOK)
 
 	fixture.server.Send(fixture.Teacher, http.MethodDelete, fixture.path, nil).RequireStatus(http.StatusNoContent)
 
 	fixture.server.Get(fixture.Teacher, "/files/"+photoKey.String()).RequireStatus(http.StatusNotFound)
+}
+
+func TestCreateHomework_RetryStoresAnEdit(t *testing.T) {
+	fixture := newHomeworkFixture(t)
+	body := api.NewHomework{ID: uuid.New(), Title: "Qalqalah", DueAt: fixture.Now.Add(2 * day)}
+	fixture.postHomework(body).RequireStatus(http.StatusCreated)
+	body.Title = "Ghunnah"
+
+	fixture.postHomework(body).RequireStatus(http.StatusCreated)
+
+	require.Equal(t, []string{"Surah al-Mulk", "Ghunnah"}, fixture.listTitles(fixture.Learner, "/homework"))
 }

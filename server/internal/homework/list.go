@@ -14,12 +14,9 @@ import (
 // ListHomework returns a page of past homework. The first page starts with all that is open.
 func (h Handler) ListHomework(ctx context.Context, request api.ListHomeworkRequestObject) (api.ListHomeworkResponseObject, error) {
 	caller := access.GetCaller(ctx)
-	classIDs := caller.ClassIDs
-	if classID := request.Params.ClassID; classID != nil {
-		if !caller.CanSeeClass(*classID) {
-			return nil, api.ErrNotFound
-		}
-		classIDs = []uuid.UUID{*classID}
+	classIDs, err := caller.FilterClassIDs(request.Params.ClassID)
+	if err != nil {
+		return nil, err
 	}
 	cursor, err := api.ParseCursor(request.Params.Cursor)
 	if err != nil {

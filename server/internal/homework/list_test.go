@@ -51,10 +51,10 @@ func TestListHomework_ClassOutsideTheScopeIsNotFound(t *testing.T) {
 
 func TestGetHomework_StaffReceiveTheClassProgress(t *testing.T) {
 	fixture := newHomeworkFixture(t)
-	fixture.submitWork(fixture.Learner, "on time")
-	fixture.returnWork(fixture.Learner.ID, api.SubmissionResult{Revision: 1, Mark: new(90)})
+	fixture.submitHomework(fixture.Learner, "on time")
+	fixture.returnSubmission(fixture.Learner.ID, api.SubmissionResult{Revision: 1, Mark: new(90)})
 	fixture.server.Clock.Advance(2 * day)
-	fixture.submitWork(fixture.Classmate, "late")
+	fixture.submitHomework(fixture.Classmate, "late")
 
 	expected := api.HomeworkProgress{LearnerCount: 3, SubmissionCount: 2, UnmarkedCount: 1, LateCount: 1}
 	require.Equal(t, &expected, fixture.getHomework(fixture.Teacher).Progress)
@@ -77,7 +77,7 @@ func TestGetHomework_LearnerWhoJoinedAfterItWasDueHasNoEntry(t *testing.T) {
 
 func TestListHomeworkEntries_LearnerWhoLeftStaysOnlyWithASubmission(t *testing.T) {
 	fixture := newHomeworkFixture(t)
-	fixture.submitWork(fixture.Learner, "answer")
+	fixture.submitHomework(fixture.Learner, "answer")
 
 	fixture.EndEnrolments(fixture.Learner.ID, fixture.Today)
 	fixture.EndEnrolments(fixture.Classmate.ID, fixture.Today)
@@ -97,16 +97,16 @@ func TestListHomeworkEntries_ErasedLearnerIsLeftOut(t *testing.T) {
 
 func TestListDueHomework_StaffSeeWhatIsOpenOrUnmarked(t *testing.T) {
 	fixture := newHomeworkFixture(t)
-	fixture.addHomework("Unmarked", -30*day).submitWork(fixture.Learner, "answer")
-	fixture.addHomework("Marked", -2*day).returnWork(fixture.Learner.ID, api.SubmissionResult{Mark: new(90)})
+	fixture.addHomework("Unmarked", -30*day).submitHomework(fixture.Learner, "answer")
+	fixture.addHomework("Marked", -2*day).returnSubmission(fixture.Learner.ID, api.SubmissionResult{Mark: new(90)})
 
 	require.Equal(t, []string{"Surah al-Mulk", "Unmarked"}, fixture.listTitles(fixture.Teacher, "/due-homework"))
 }
 
 func TestListDueHomework_LearnerSeesWorkToDoBeforeReturnedAndSubmittedWork(t *testing.T) {
 	fixture := newHomeworkFixture(t)
-	fixture.addHomework("Submitted", time.Hour).submitWork(fixture.Learner, "answer")
-	fixture.addHomework("Returned", -time.Hour).returnWork(fixture.Learner.ID, api.SubmissionResult{Mark: new(90)})
+	fixture.addHomework("Submitted", time.Hour).submitHomework(fixture.Learner, "answer")
+	fixture.addHomework("Returned", -time.Hour).returnSubmission(fixture.Learner.ID, api.SubmissionResult{Mark: new(90)})
 	fixture.addHomework("Missed", -3*day)
 	fixture.addHomework("Missed long ago", -15*day)
 

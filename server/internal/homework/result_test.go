@@ -15,9 +15,9 @@ import (
 
 func TestReturnSubmission_LearnerReadsTheMarkAndFeedback(t *testing.T) {
 	fixture := newHomeworkFixture(t)
-	fixture.submitWork(fixture.Learner, "answer")
+	fixture.submitHomework(fixture.Learner, "answer")
 
-	fixture.returnWork(fixture.Learner.ID, api.SubmissionResult{Revision: 1, Mark: new(0), Feedback: "Wrong page."})
+	fixture.returnSubmission(fixture.Learner.ID, api.SubmissionResult{Revision: 1, Mark: new(0), Feedback: "Wrong page."})
 
 	submission := fixture.getHomework(fixture.Learner).Submission
 	require.Equal(t, api.SubmissionStatusReturned, submission.Status)
@@ -27,32 +27,32 @@ func TestReturnSubmission_LearnerReadsTheMarkAndFeedback(t *testing.T) {
 
 func TestReturnSubmission_SubmissionThatChangedIsRefused(t *testing.T) {
 	fixture := newHomeworkFixture(t)
-	opened := testserver.Decode[api.Submission](fixture.submitWork(fixture.Learner, "first"))
-	fixture.submitWork(fixture.Learner, "second")
+	opened := testserver.Decode[api.Submission](fixture.submitHomework(fixture.Learner, "first"))
+	fixture.submitHomework(fixture.Learner, "second")
 
-	response := fixture.returnWork(fixture.Learner.ID, api.SubmissionResult{Revision: opened.Revision, Mark: new(90)})
+	response := fixture.returnSubmission(fixture.Learner.ID, api.SubmissionResult{Revision: opened.Revision, Mark: new(90)})
 
 	response.RequireError(http.StatusUnprocessableEntity, "submission_changed")
 }
 
 func TestReturnSubmission_PaperMarkIsRefusedIfTheLearnerSubmittedMeanwhile(t *testing.T) {
 	fixture := newHomeworkFixture(t)
-	fixture.submitWork(fixture.Learner, "answer")
+	fixture.submitHomework(fixture.Learner, "answer")
 
-	response := fixture.returnWork(fixture.Learner.ID, api.SubmissionResult{Revision: 0, Mark: new(90)})
+	response := fixture.returnSubmission(fixture.Learner.ID, api.SubmissionResult{Revision: 0, Mark: new(90)})
 
 	response.RequireError(http.StatusUnprocessableEntity, "submission_changed")
 }
 
 func TestReturnSubmission_ConcurrentChangeAndReturnDoNotBothSucceed(t *testing.T) {
 	fixture := newHomeworkFixture(t)
-	fixture.submitWork(fixture.Learner, "first")
+	fixture.submitHomework(fixture.Learner, "first")
 	statuses := make([]int, 2)
 
 	var group sync.WaitGroup
-	group.Go(func() { statuses[0] = fixture.submitWork(fixture.Learner, "second").Status })
+	group.Go(func() { statuses[0] = fixture.submitHomework(fixture.Learner, "second").Status })
 	group.Go(func() {
-		statuses[1] = fixture.returnWork(fixture.Learner.ID, api.SubmissionResult{Revision: 1, Mark: new(90)}).Status
+		statuses[1] = fixture.returnSubmission(fixture.Learner.ID, api.SubmissionResult{Revision: 1, Mark: new(90)}).Status
 	})
 	group.Wait()
 
@@ -61,10 +61,10 @@ func TestReturnSubmission_ConcurrentChangeAndReturnDoNotBothSucceed(t *testing.T
 
 func TestReturnSubmission_CorrectionReplacesTheMarkWithoutASecondNotification(t *testing.T) {
 	fixture := newHomeworkFixture(t)
-	fixture.submitWork(fixture.Learner, "answer")
-	fixture.returnWork(fixture.Learner.ID, api.SubmissionResult{Revision: 1, Mark: new(9)})
+	fixture.submitHomework(fixture.Learner, "answer")
+	fixture.returnSubmission(fixture.Learner.ID, api.SubmissionResult{Revision: 1, Mark: new(9)})
 
-	corrected := testserver.Decode[api.Submission](fixture.returnWork(fixture.Learner.ID, api.SubmissionResult{Revision: 1, Mark: new(90)}))
+	corrected := testserver.Decode[api.Submission](fixture.returnSubmission(fixture.Learner.ID, api.SubmissionResult{Revision: 1, Mark: new(90)}))
 
 	require.Equal(t, new(90), corrected.Mark)
 	require.Equal(t, 1, fixture.server.CountJobs(jobs.NotifyArgs{Event: jobs.EventHomeworkReturned, SubjectID: corrected.ID}))
@@ -73,7 +73,7 @@ func TestReturnSubmission_CorrectionReplacesTheMarkWithoutASecondNotification(t 
 func TestReturnSubmission_MarksPaperWorkOfALearnerWithNoLogin(t *testing.T) {
 	fixture := newHomeworkFixture(t).addHomework("Yesterday", -day)
 
-	fixture.returnWork(fixture.LearnerIDs[2], api.SubmissionResult{Mark: new(85)})
+	fixture.returnSubmission(fixture.LearnerIDs[2], api.SubmissionResult{Mark: new(85)})
 
 	entry := fixture.listEntries()[2]
 	require.Equal(t, new(85), entry.Mark)
@@ -85,18 +85,18 @@ func TestReturnSubmission_LearnerOfAnotherClassIsNotFound(t *testing.T) {
 	fixture := newHomeworkFixture(t)
 	learnerID := fixture.CreateLearner(fixture.CreateClass("Seerah", factory.DailySchedule), "Other Learner")
 
-	fixture.returnWork(learnerID, api.SubmissionResult{Mark: new(85)}).RequireStatus(http.StatusNotFound)
+	fixture.returnSubmission(learnerID, api.SubmissionResult{Mark: new(85)}).RequireStatus(http.StatusNotFound)
 }
 
 func TestReturnSubmission_MarkOutside0To100IsRefused(t *testing.T) {
 	fixture := newHomeworkFixture(t)
 
-	fixture.returnWork(fixture.Learner.ID, api.SubmissionResult{Mark: new(101)}).RequireFieldError("mark", "too_large")
-	fixture.returnWork(fixture.Learner.ID, api.SubmissionResult{Mark: new(-1)}).RequireFieldError("mark", "too_small")
+	fixture.returnSubmission(fixture.Learner.ID, api.SubmissionResult{Mark: new(101)}).RequireFieldError("mark", "too_large")
+	fixture.returnSubmission(fixture.Learner.ID, api.SubmissionResult{Mark: new(-1)}).RequireFieldError("mark", "too_small")
 }
 
 func TestReturnSubmission_NeedsAMarkOrFeedback(t *testing.T) {
 	fixture := newHomeworkFixture(t)
 
-	fixture.returnWork(fixture.Learner.ID, api.SubmissionResult{Feedback: " "}).RequireFieldError("mark", "result_empty")
+	fixture.returnSubmission(fixture.Learner.ID, api.SubmissionResult{Feedback: " "}).RequireFieldError("mark", "result_empty")
 }

@@ -10,6 +10,7 @@ import (
 	"hudur.app/server/internal/api"
 	"hudur.app/server/internal/database"
 	"hudur.app/server/internal/database/query"
+	"hudur.app/server/internal/erasure"
 	"hudur.app/server/internal/live"
 )
 
@@ -20,11 +21,14 @@ type lockedSubmission struct {
 }
 
 // changeSubmission runs applyChange on the learner's submission, which is empty and at revision 0 if
-// there was none. A hand-in and a return of the same work therefore run one after the other.
+// there was none. A submit and a return of the same submission therefore run one after the other.
 func (h Handler) changeSubmission(ctx context.Context, homeworkID, learnerID uuid.UUID, applyChange func(database.Tx, lockedSubmission) error) (api.Submission, error) {
 	caller := access.GetCaller(ctx)
 	var classID, submissionID uuid.UUID
 	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
+		if err := erasure.RequireNotErased(ctx, tx, caller.MasjidID, learnerID); err != nil {
+			return err
+		}
 		homework, err := tx.LockVisibleHomework(ctx, query.LockVisibleHomeworkParams{ID: homeworkID, ClassIDs: caller.ClassIDs})
 		if err != nil {
 			return fmt.Errorf("lock homework: %w", err)

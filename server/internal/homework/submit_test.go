@@ -16,24 +16,24 @@ func TestSubmitHomework_AtTheDueInstantIsNotLate(t *testing.T) {
 	fixture := newHomeworkFixture(t)
 	fixture.server.Clock.Advance(day)
 
-	require.False(t, testserver.Decode[api.Submission](fixture.submitWork(fixture.Learner, "answer")).Late)
+	require.False(t, testserver.Decode[api.Submission](fixture.submitHomework(fixture.Learner, "answer")).Late)
 }
 
 func TestSubmitHomework_AfterTheDueInstantIsAcceptedAndFlagged(t *testing.T) {
 	fixture := newHomeworkFixture(t)
 	fixture.server.Clock.Advance(day + time.Millisecond)
 
-	require.True(t, testserver.Decode[api.Submission](fixture.submitWork(fixture.Learner, "answer")).Late)
+	require.True(t, testserver.Decode[api.Submission](fixture.submitHomework(fixture.Learner, "answer")).Late)
 	require.True(t, fixture.listEntries()[0].Late)
 }
 
 func TestSubmitHomework_RetryAfterTheDueTimeChangesNothing(t *testing.T) {
 	fixture := newHomeworkFixture(t)
 	photoKey := fixture.createPhoto(fixture.Learner)
-	first := testserver.Decode[api.Submission](fixture.submitWork(fixture.Learner, "answer", photoKey))
+	first := testserver.Decode[api.Submission](fixture.submitHomework(fixture.Learner, "answer", photoKey))
 	fixture.server.Clock.Advance(2 * day)
 
-	retried := testserver.Decode[api.Submission](fixture.submitWork(fixture.Learner, "answer", photoKey))
+	retried := testserver.Decode[api.Submission](fixture.submitHomework(fixture.Learner, "answer", photoKey))
 
 	require.Equal(t, first, retried)
 }
@@ -41,9 +41,9 @@ func TestSubmitHomework_RetryAfterTheDueTimeChangesNothing(t *testing.T) {
 func TestSubmitHomework_ChangeReplacesTextAndPhotos(t *testing.T) {
 	fixture := newHomeworkFixture(t)
 	removedKey, keptKey, addedKey := fixture.createPhoto(fixture.Learner), fixture.createPhoto(fixture.Learner), fixture.createPhoto(fixture.Learner)
-	fixture.submitWork(fixture.Learner, "first", removedKey, keptKey)
+	fixture.submitHomework(fixture.Learner, "first", removedKey, keptKey)
 
-	submission := testserver.Decode[api.Submission](fixture.submitWork(fixture.Learner, "second", keptKey, addedKey))
+	submission := testserver.Decode[api.Submission](fixture.submitHomework(fixture.Learner, "second", keptKey, addedKey))
 
 	require.Equal(t, "second", submission.Text)
 	require.Equal(t, []uuid.UUID{keptKey, addedKey}, submission.PhotoKeys)
@@ -52,16 +52,16 @@ func TestSubmitHomework_ChangeReplacesTextAndPhotos(t *testing.T) {
 
 func TestSubmitHomework_ReturnedWorkCannotBeChanged(t *testing.T) {
 	fixture := newHomeworkFixture(t)
-	fixture.submitWork(fixture.Learner, "first")
-	fixture.returnWork(fixture.Learner.ID, api.SubmissionResult{Revision: 1, Mark: new(90)})
+	fixture.submitHomework(fixture.Learner, "first")
+	fixture.returnSubmission(fixture.Learner.ID, api.SubmissionResult{Revision: 1, Mark: new(90)})
 
-	fixture.submitWork(fixture.Learner, "second").RequireError(http.StatusUnprocessableEntity, "submission_returned")
+	fixture.submitHomework(fixture.Learner, "second").RequireError(http.StatusUnprocessableEntity, "submission_returned")
 }
 
 func TestSubmitHomework_EmptySubmissionIsRefused(t *testing.T) {
 	fixture := newHomeworkFixture(t)
 
-	fixture.submitWork(fixture.Learner, " \n").RequireFieldError("text", "required")
+	fixture.submitHomework(fixture.Learner, " \n").RequireFieldError("text", "required")
 
 	require.Zero(t, fixture.CountRows("submissions"))
 }
@@ -73,7 +73,7 @@ func TestSubmitHomework_SixPhotosAreRefusedWithTheLimit(t *testing.T) {
 		photoKeys = append(photoKeys, fixture.createPhoto(fixture.Learner))
 	}
 
-	fieldError := fixture.submitWork(fixture.Learner, "", photoKeys...).RequireFieldError("photoKeys", "too_many")
+	fieldError := fixture.submitHomework(fixture.Learner, "", photoKeys...).RequireFieldError("photoKeys", "too_many")
 
 	require.Equal(t, 5, *fieldError.Limit)
 }
@@ -82,19 +82,19 @@ func TestSubmitHomework_PhotoIsRefusedWhereOnlyTextIsAllowed(t *testing.T) {
 	fixture := newHomeworkFixture(t)
 	fixture.server.Send(fixture.Teacher, http.MethodPut, fixture.path, api.HomeworkUpdate{Title: "Essay", DueAt: fixture.Now, AllowPhoto: false})
 
-	fixture.submitWork(fixture.Learner, "", fixture.createPhoto(fixture.Learner)).RequireFieldError("photoKeys", "photos_not_allowed")
+	fixture.submitHomework(fixture.Learner, "", fixture.createPhoto(fixture.Learner)).RequireFieldError("photoKeys", "photos_not_allowed")
 }
 
 func TestSubmitHomework_AnotherUploadersKeyIsNotFound(t *testing.T) {
 	fixture := newHomeworkFixture(t)
 
-	fixture.submitWork(fixture.Learner, "", fixture.createPhoto(fixture.Classmate)).RequireStatus(http.StatusNotFound)
+	fixture.submitHomework(fixture.Learner, "", fixture.createPhoto(fixture.Classmate)).RequireStatus(http.StatusNotFound)
 }
 
 func TestGetSubmission_SiblingOnTheSameLoginIsRefused(t *testing.T) {
 	fixture := newHomeworkFixture(t)
 	sibling := fixture.AttachLogin(fixture.LearnerIDs[2], fixture.Learner)
-	submission := testserver.Decode[api.Submission](fixture.submitWork(fixture.Learner, "answer"))
+	submission := testserver.Decode[api.Submission](fixture.submitHomework(fixture.Learner, "answer"))
 
 	fixture.server.Get(sibling, "/submissions/"+submission.ID.String()).RequireStatus(http.StatusNotFound)
 }

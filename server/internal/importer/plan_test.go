@@ -185,3 +185,13 @@ func TestPreview_RefusesAColumnOfTheWrongLength(t *testing.T) {
 
 	f.sendRequest("/preview", draft).RequireFieldError("sheets", "invalid")
 }
+
+func TestImport_NeverMergesARowIntoAJoinRequest(t *testing.T) {
+	t.Parallel()
+	f := newImportFixture(t)
+	f.CreatePendingEnrolment(f.CreateClass("Hifz", factory.DailySchedule), f.CreateMember(api.RoleLearner, "Nadia Noor").ID, f.Now)
+	draft := f.pasteLines("Name,Class", "Nadia Noor,Hifz")
+	draft.DuplicatePolicy = api.ImportDuplicatePolicyMerge
+
+	require.Equal(t, []api.ImportOutcome{api.ImportOutcomeAdded}, f.previewOutcomes(draft))
+}

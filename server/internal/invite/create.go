@@ -32,8 +32,8 @@ func (h Handler) CreateInvite(ctx context.Context, request api.CreateInviteReque
 // CreateLoginInvite invites a login for an existing membership.
 func (h Handler) CreateLoginInvite(ctx context.Context, request api.CreateLoginInviteRequestObject) (api.CreateLoginInviteResponseObject, error) {
 	caller, draft := access.GetCaller(ctx), request.Body
-	if caller.Role != api.RoleAdmin {
-		return nil, api.ErrNotFound
+	if err := caller.RequireAdminScope(); err != nil {
+		return nil, err
 	}
 	invite := applink.Invite{ID: draft.ID, MasjidID: caller.MasjidID, Email: draft.Email, MembershipID: draft.MembershipID}
 	return api.CreateLoginInvite204Response{}, h.issueInvite(ctx, invite, refuseMemberWithLogin)
@@ -41,7 +41,7 @@ func (h Handler) CreateLoginInvite(ctx context.Context, request api.CreateLoginI
 
 type inviteRule func(context.Context, database.Tx, applink.Invite) error
 
-// issueInvite succeeds without a second mail if the masjid already has an invite with invite.ID.
+// issueInvite inserts invite, or updates the one that the masjid already has with invite.ID.
 func (h Handler) issueInvite(ctx context.Context, invite applink.Invite, checkRule inviteRule) error {
 	var isValid bool
 	if invite.Email, isValid = mail.ParseAddress(invite.Email); !isValid {
@@ -57,7 +57,7 @@ func (h Handler) issueInvite(ctx context.Context, invite applink.Invite, checkRu
 		return access.ConsumeRateLimits(ctx, tx.Queries, h.Now(), getMailLimit(invite.MasjidID))
 	})
 	if errors.Is(err, pgx.ErrNoRows) {
-		_, err = h.DB.GetInviteID(ctx, query.GetInviteIDParams{ID: invite.ID, MasjidID: invite.MasjidID})
+		err = h.DB.RunInTransaction(ctx, func(tx database.Tx) error { return h.updateRetriedInvite(ctx, tx, invite) })
 	}
 	if err == nil {
 		h.publishInviteChange(ctx, invite.MasjidID)

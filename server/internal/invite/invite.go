@@ -59,11 +59,16 @@ func (h Handler) ResendInvite(ctx context.Context, request api.ResendInviteReque
 	return api.ResendInvite204Response{}, err
 }
 
-// RevokeInvite revokes an invite, and removes a membership that existed only for it.
+// RevokeInvite revokes an invite, and removes a membership that existed only for it. An invited
+// learner who is on a roster becomes active with no login.
 func (h Handler) RevokeInvite(ctx context.Context, request api.RevokeInviteRequestObject) (api.RevokeInviteResponseObject, error) {
 	caller := access.GetCaller(ctx)
 	err := h.changeInvite(ctx, request.InviteID, func(tx database.Tx, invite query.OpenInvite) error {
-		if invite.MembershipStatus != "invited" {
+		activatedCount, err := tx.ActivateRosterLearner(ctx, invite.MembershipID)
+		if err != nil {
+			return fmt.Errorf("activate roster learner: %w", err)
+		}
+		if invite.MembershipStatus != "invited" || activatedCount > 0 {
 			return tx.RevokeInvite(ctx, query.RevokeInviteParams{ID: invite.ID, Now: caller.Now})
 		}
 		return erasure.RemoveMembership(ctx, tx, erasure.Target{

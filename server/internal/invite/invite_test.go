@@ -189,7 +189,7 @@ func TestCreateJoinLink_RetryReturnsTheSameLink(t *testing.T) {
 	require.Equal(t, client.URL+"/join/"+first.Code, second.URL)
 }
 
-func TestRevokeJoinLink_LinkSaysSoAndLeavesTheList(t *testing.T) {
+func TestRevokeJoinLink_ReturnsLinkRevokedAndLeavesTheList(t *testing.T) {
 	client := newAdminClient(t, testserver.New)
 	link := client.school.CreateJoinLink()
 
@@ -197,4 +197,26 @@ func TestRevokeJoinLink_LinkSaysSoAndLeavesTheList(t *testing.T) {
 
 	client.openLink(link.Code).RequireError(http.StatusGone, "link_revoked")
 	require.Empty(t, testserver.Decode[api.JoinLinkPage](client.Get(client.school.Admin, "/join-links")).Items)
+}
+
+func TestRevokeInvite_EnrolledLearnerBecomesActive(t *testing.T) {
+	client := newAdminClient(t, testserver.New)
+	invite := client.school.CreateInvite(api.RoleLearner, "Idris")
+	client.school.CreateEnrolment(client.school.ClassID, invite.MembershipID, client.school.Today)
+
+	client.revokeRecord("/invites", invite.ID)
+
+	require.Equal(t, "active", client.getMembershipStatus(t, invite.ID))
+	require.Empty(t, client.listInvites("").Items)
+}
+
+func TestCreateLoginInvite_KeepsTheClassOfTheInviteThatItRevokes(t *testing.T) {
+	client := newAdminClient(t, testserver.New)
+	first := client.school.CreateInvite(api.RoleLearner, "Idris")
+	client.school.Exec(`UPDATE invites SET class_id = $1 WHERE id = $2`, client.school.ClassID, first.ID)
+	draft := api.CreateLoginInviteJSONRequestBody{ID: uuid.New(), MembershipID: first.MembershipID, Email: "idris@example.org"}
+
+	client.sendPost("/login-invites", draft).RequireStatus(http.StatusNoContent)
+
+	require.Equal(t, &client.school.ClassID, factory.Must(client.DB.GetOpenInvite(t.Context(), draft.ID)).OpenInvite.ClassID)
 }

@@ -34,8 +34,12 @@ func (h Handler) sendInvite(ctx context.Context, job *river.Job[applink.SendInvi
 		return fmt.Errorf("get invite: %w", err)
 	}
 	invite, code := row.OpenInvite, rand.Text()
-	if err := h.DB.InsertInviteToken(ctx, query.InsertInviteTokenParams{TokenHash: access.HashToken(code), InviteID: invite.ID}); err != nil {
+	insertedCount, err := h.DB.InsertInviteToken(ctx, query.InsertInviteTokenParams{TokenHash: access.HashToken(code), InviteID: invite.ID, Email: invite.Email})
+	if err != nil {
 		return fmt.Errorf("insert invite token: %w", err)
+	}
+	if insertedCount == 0 {
+		return nil
 	}
 	err = mail.SendFromJob(ctx, h.Mail, mail.Content{
 		To: invite.Email, Language: *cmp.Or(row.UserLanguage, &row.MasjidLanguage),

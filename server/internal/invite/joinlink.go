@@ -38,11 +38,11 @@ func (h Handler) CreateJoinLink(ctx context.Context, request api.CreateJoinLinkR
 	if err := caller.RequireClassAdmin(draft.ClassID); err != nil {
 		return nil, err
 	}
-	err := h.DB.InsertJoinLink(ctx, query.InsertJoinLinkParams{
+	err := h.DB.UpsertJoinLink(ctx, query.UpsertJoinLinkParams{
 		ID: draft.ID, MasjidID: caller.MasjidID, ClassID: draft.ClassID, Code: rand.Text()[:joinCodeLength], Now: caller.Now,
 	})
 	if err != nil {
-		return nil, fmt.Errorf("insert join link: %w", err)
+		return nil, fmt.Errorf("upsert join link: %w", err)
 	}
 	row, err := h.DB.GetJoinLink(ctx, query.GetJoinLinkParams{ID: draft.ID, MasjidID: caller.MasjidID})
 	if err != nil {
@@ -55,8 +55,8 @@ func (h Handler) CreateJoinLink(ctx context.Context, request api.CreateJoinLinkR
 // RevokeJoinLink makes a link refuse further requests.
 func (h Handler) RevokeJoinLink(ctx context.Context, request api.RevokeJoinLinkRequestObject) (api.RevokeJoinLinkResponseObject, error) {
 	caller := access.GetCaller(ctx)
-	if caller.Role != api.RoleAdmin {
-		return nil, api.ErrNotFound
+	if err := caller.RequireAdminScope(); err != nil {
+		return nil, err
 	}
 	if _, err := h.DB.RevokeJoinLink(ctx, query.RevokeJoinLinkParams{ID: request.JoinLinkID, MasjidID: caller.MasjidID}); err != nil {
 		return nil, fmt.Errorf("revoke join link: %w", err)

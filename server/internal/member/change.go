@@ -15,14 +15,14 @@ import (
 )
 
 var (
-	learnerRole = []api.Role{api.RoleLearner}
-	staffRole   = []api.Role{api.RoleAdmin, api.RoleTeacher}
-	anyRole     = slices.Concat(learnerRole, staffRole)
+	learnerRoles = []api.Role{api.RoleLearner}
+	staffRoles   = []api.Role{api.RoleAdmin, api.RoleTeacher}
+	allRoles     = slices.Concat(learnerRoles, staffRoles)
 )
 
 // ChangeMemberRole makes a staff member an admin or a teacher. They keep the classes that they teach.
 func (h Handler) ChangeMemberRole(ctx context.Context, request api.ChangeMemberRoleRequestObject) (api.ChangeMemberRoleResponseObject, error) {
-	err := h.changeMember(ctx, request.MemberID, staffRole, func(tx database.Tx) error {
+	err := h.changeMember(ctx, request.MemberID, staffRoles, func(tx database.Tx) error {
 		if request.Body.Role == api.MemberRoleChangeRoleTeacher {
 			if err := erasure.RequireOtherAdmin(ctx, tx, access.GetCaller(ctx).MasjidID, request.MemberID); err != nil {
 				return err
@@ -35,7 +35,7 @@ func (h Handler) ChangeMemberRole(ctx context.Context, request api.ChangeMemberR
 
 // RemoveMember ends a member's access, enrolments and teaching.
 func (h Handler) RemoveMember(ctx context.Context, request api.RemoveMemberRequestObject) (api.RemoveMemberResponseObject, error) {
-	err := h.changeMember(ctx, request.MemberID, anyRole, func(tx database.Tx) error {
+	err := h.changeMember(ctx, request.MemberID, allRoles, func(tx database.Tx) error {
 		return erasure.RemoveMembership(ctx, tx, newErasureTarget(ctx, request.MemberID))
 	})
 	return api.RemoveMember204Response{}, err
@@ -43,15 +43,18 @@ func (h Handler) RemoveMember(ctx context.Context, request api.RemoveMemberReque
 
 // RestoreMember makes a removed learner active again.
 func (h Handler) RestoreMember(ctx context.Context, request api.RestoreMemberRequestObject) (api.RestoreMemberResponseObject, error) {
-	err := h.changeMember(ctx, request.MemberID, learnerRole, func(tx database.Tx) error {
+	err := h.changeMember(ctx, request.MemberID, learnerRoles, func(tx database.Tx) error {
 		return tx.RestoreMember(ctx, request.MemberID)
 	})
 	return api.RestoreMember204Response{}, err
 }
 
-// EraseMember removes a learner and deletes their personal data.
+// EraseMember removes a learner and deletes their personal data, also from their login.
 func (h Handler) EraseMember(ctx context.Context, request api.EraseMemberRequestObject) (api.EraseMemberResponseObject, error) {
-	err := h.changeMember(ctx, request.MemberID, learnerRole, func(tx database.Tx) error {
+	err := h.changeMember(ctx, request.MemberID, learnerRoles, func(tx database.Tx) error {
+		if err := tx.EraseMembershipLogin(ctx, request.MemberID); err != nil {
+			return fmt.Errorf("erase login: %w", err)
+		}
 		return erasure.EraseMembership(ctx, tx, h.Jobs, newErasureTarget(ctx, request.MemberID))
 	})
 	return api.EraseMember204Response{}, err
@@ -59,7 +62,7 @@ func (h Handler) EraseMember(ctx context.Context, request api.EraseMemberRequest
 
 // DetachMemberLogin leaves a learner with no login. The login keeps its other memberships.
 func (h Handler) DetachMemberLogin(ctx context.Context, request api.DetachMemberLoginRequestObject) (api.DetachMemberLoginResponseObject, error) {
-	err := h.changeMember(ctx, request.MemberID, learnerRole, func(tx database.Tx) error {
+	err := h.changeMember(ctx, request.MemberID, learnerRoles, func(tx database.Tx) error {
 		return tx.DetachMemberLogin(ctx, request.MemberID)
 	})
 	return api.DetachMemberLogin204Response{}, err
@@ -69,11 +72,18 @@ func (h Handler) DetachMemberLogin(ctx context.Context, request api.DetachMember
 // one of allowedRoles, and publishes the change.
 func (h Handler) changeMember(ctx context.Context, memberID uuid.UUID, allowedRoles []api.Role, applyChange func(database.Tx) error) error {
 	caller := access.GetCaller(ctx)
-	if err := requireRecordAccess(caller); err != nil {
+	if err := caller.RequireAdminScope(); err != nil {
 		return err
 	}
 	var member query.LockMemberRow
-	err := h.runExclusively(ctx, func(tx database.Tx) (err error) {
+	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) (err error) {
+		// Deleting an account locks in the same order: the login, the admins, the member.
+		if err := tx.LockMemberLogin(ctx, query.LockMemberLoginParams{ID: memberID, MasjidID: caller.MasjidID}); err != nil {
+			return fmt.Errorf("lock login: %w", err)
+		}
+		if _, err := tx.LockActiveAdmins(ctx, caller.MasjidID); err != nil {
+			return fmt.Errorf("lock active admins: %w", err)
+		}
 		if member, err = lockMember(ctx, tx, memberID); err != nil {
 			return err
 		}

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"hudur.app/server/internal/api"
+	"hudur.app/server/internal/factory"
 	"hudur.app/server/internal/testserver"
 )
 
@@ -60,7 +61,7 @@ func TestUpdateMember_SetsNameAndGuardianContact(t *testing.T) {
 	require.Equal(t, []string{"Adam Holm", "+4500000000"}, []string{member.DisplayName, member.GuardianContact})
 }
 
-func TestChangeMemberRole_LetsAnAdminHandOver(t *testing.T) {
+func TestChangeMemberRole_TransfersTheAdminRole(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
@@ -112,4 +113,16 @@ func TestRestoreMember_GivesALearnersLoginAccessAgain(t *testing.T) {
 	f.sendToMember(http.MethodDelete, f.Learner.ID, "/removal", nil).RequireStatus(http.StatusNoContent)
 
 	require.Len(t, f.listMemberships(f.Learner), 1)
+}
+
+func TestCreateLearner_RetryStoresAnEdit(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	id, otherClassID := uuid.New(), f.CreateClass("Hifz", factory.DailySchedule)
+	f.createLearner(api.LearnerCreation{ID: id, DisplayName: "Nuh", ClassID: &f.ClassID}).RequireStatus(http.StatusNoContent)
+
+	f.createLearner(api.LearnerCreation{ID: id, DisplayName: "Nuh Ali", ClassID: &otherClassID}).RequireStatus(http.StatusNoContent)
+
+	require.Equal(t, []string{"Nuh Ali"}, f.listRoster(otherClassID, 0))
+	require.NotContains(t, f.listRoster(f.ClassID, 0), "Nuh Ali")
 }

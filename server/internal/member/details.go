@@ -16,7 +16,7 @@ import (
 // GetMember returns a member with their login and enrolments.
 func (h Handler) GetMember(ctx context.Context, request api.GetMemberRequestObject) (api.GetMemberResponseObject, error) {
 	caller := access.GetCaller(ctx)
-	if err := requireRecordAccess(caller); err != nil {
+	if err := caller.RequireAdminScope(); err != nil {
 		return nil, err
 	}
 	member, err := h.DB.GetMemberDetails(ctx, query.GetMemberDetailsParams{ID: request.MemberID, MasjidID: caller.MasjidID})
@@ -52,38 +52,42 @@ func (h Handler) GetMember(ctx context.Context, request api.GetMemberRequestObje
 }
 
 // CreateLearner creates a learner with no login, and enrols them from today if a class is given.
+// A retry replaces their details and class.
 func (h Handler) CreateLearner(ctx context.Context, request api.CreateLearnerRequestObject) (api.CreateLearnerResponseObject, error) {
 	caller, body := access.GetCaller(ctx), request.Body
 	if err := caller.RequireAdmin(); err != nil {
 		return nil, err
 	}
-	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
-		insertedCount, err := tx.InsertLearnerIfMissing(ctx, query.InsertLearnerIfMissingParams{
+	var previousClassIDs []uuid.UUID
+	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) (err error) {
+		previousClassIDs, err = tx.UpsertLearner(ctx, query.UpsertLearnerParams{
 			ID: body.ID, MasjidID: caller.MasjidID, Now: caller.Now,
 			DisplayName: strings.TrimSpace(body.DisplayName), GuardianContact: strings.TrimSpace(body.GuardianContact),
 		})
 		if err != nil {
 			return err
 		}
-		if insertedCount == 0 { // A retry finds its learner, and another masjid's id is a 404.
-			_, err = lockMember(ctx, tx, body.ID)
-			return err
+		learnerIDs := []uuid.UUID{body.ID}
+		for _, classID := range previousClassIDs {
+			if err := tx.EndEnrolments(ctx, query.EndEnrolmentsParams{ClassID: classID, LearnerIDs: learnerIDs, EffectiveOn: caller.Today}); err != nil {
+				return err
+			}
 		}
 		if body.ClassID == nil {
 			return nil
 		}
-		return startEnrolments(ctx, tx, *body.ClassID, []uuid.UUID{body.ID}, caller.Today)
+		return startEnrolments(ctx, tx, *body.ClassID, learnerIDs, caller.Today)
 	})
 	if err != nil {
 		return nil, fmt.Errorf("create learner: %w", err)
 	}
-	h.publishMemberChange(ctx, collectIDs(body.ClassID))
+	h.publishMemberChange(ctx, append(previousClassIDs, collectIDs(body.ClassID)...))
 	return api.CreateLearner204Response{}, nil
 }
 
 // UpdateMember sets a member's name and guardian contact.
 func (h Handler) UpdateMember(ctx context.Context, request api.UpdateMemberRequestObject) (api.UpdateMemberResponseObject, error) {
-	err := h.changeMember(ctx, request.MemberID, anyRole, func(tx database.Tx) error {
+	err := h.changeMember(ctx, request.MemberID, allRoles, func(tx database.Tx) error {
 		return tx.UpdateMemberDetails(ctx, query.UpdateMemberDetailsParams{
 			ID: request.MemberID, DisplayName: strings.TrimSpace(request.Body.DisplayName), GuardianContact: strings.TrimSpace(request.Body.GuardianContact),
 		})

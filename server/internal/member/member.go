@@ -1,4 +1,4 @@
-// Package member manages a masjid's members, their enrolments and place requests.
+// Package member manages a masjid's members and their enrolments, pending ones included.
 package member
 
 import (
@@ -7,22 +7,12 @@ import (
 	"github.com/google/uuid"
 
 	"hudur.app/server/internal/access"
-	"hudur.app/server/internal/api"
 	"hudur.app/server/internal/backend"
 	"hudur.app/server/internal/live"
 )
 
 // Handler implements the operations of api/features/member.yaml.
 type Handler struct{ *backend.Services }
-
-// requireRecordAccess returns a 404 unless the caller is an admin. No other role sees a member's
-// record or a place request, so neither is a 403.
-func requireRecordAccess(caller *access.Caller) error {
-	if caller.Role != api.RoleAdmin {
-		return api.ErrNotFound
-	}
-	return nil
-}
 
 // publishMemberChange tells the admins, the changed members, and the classes whose pages show them.
 func (h Handler) publishMemberChange(ctx context.Context, classIDs []uuid.UUID, memberIDs ...uuid.UUID) {

@@ -26,7 +26,7 @@ var (
 	errOtherLoginAttached  = api.NewRuleError("other_login_attached", "existingLearnerId is attached to another login")
 )
 
-// ListPendingEnrolments returns the place requests that await a decision, oldest first.
+// ListPendingEnrolments returns the enrolments that await a decision, oldest first.
 func (h Handler) ListPendingEnrolments(ctx context.Context, _ api.ListPendingEnrolmentsRequestObject) (api.ListPendingEnrolmentsResponseObject, error) {
 	caller := access.GetCaller(ctx)
 	if err := caller.RequireAdmin(); err != nil {
@@ -79,7 +79,7 @@ func (h Handler) DeclineEnrolment(ctx context.Context, request api.DeclineEnrolm
 // newStatus is left as it is, so that a retry succeeds.
 func (h Handler) decideEnrolment(ctx context.Context, enrolmentID uuid.UUID, newStatus string, applyDecision func(database.Tx, query.LockEnrolmentRow) error) error {
 	caller := access.GetCaller(ctx)
-	if err := requireRecordAccess(caller); err != nil {
+	if err := caller.RequireAdminScope(); err != nil {
 		return err
 	}
 	var enrolment query.LockEnrolmentRow

@@ -12,7 +12,7 @@ import (
 	"hudur.app/server/internal/testserver"
 )
 
-// requestFixture adds Soren, who has asked for a place in the class.
+// requestFixture adds Soren, who has a pending enrolment in the class.
 type requestFixture struct {
 	fixture
 	requester   factory.Member

@@ -23,17 +23,14 @@ func (h Handler) ListNotices(ctx context.Context, request api.ListNoticesRequest
 	if err != nil {
 		return nil, err
 	}
-	filter := query.ListNoticesParams{
-		MasjidID: caller.MasjidID, ClassIDs: caller.ClassIDs, IncludesMasjidWide: caller.CanSeeMasjidContent(),
+	classIDs, err := caller.FilterClassIDs(request.Params.ClassID)
+	if err != nil {
+		return nil, err
+	}
+	rows, err := h.DB.ListNotices(ctx, query.ListNoticesParams{
+		MasjidID: caller.MasjidID, ClassIDs: classIDs, IncludesMasjidWide: request.Params.ClassID == nil && caller.CanSeeMasjidContent(),
 		CursorTime: cursor.Time, CursorID: cursor.ID, RowLimit: api.PageSize + 1,
-	}
-	if classID := request.Params.ClassID; classID != nil {
-		if !caller.CanSeeClass(*classID) {
-			return nil, api.ErrNotFound
-		}
-		filter.ClassIDs, filter.IncludesMasjidWide = []uuid.UUID{*classID}, false
-	}
-	rows, err := h.DB.ListNotices(ctx, filter)
+	})
 	if err != nil {
 		return nil, fmt.Errorf("list notices: %w", err)
 	}

@@ -182,3 +182,21 @@ func TestDeleteNotice_RemovesItForLearners(t *testing.T) {
 
 	f.server.Get(f.Learner, path).RequireStatus(http.StatusNotFound)
 }
+
+func TestCreateNotice_RetryStoresAnEdit(t *testing.T) {
+	t.Parallel()
+	f := newNoticeFixture(t)
+	id := f.CreateNotice(factory.Notice{AuthorID: f.Admin.ID, Title: "At 10:00"})
+
+	f.server.Send(f.Admin, http.MethodPost, "/notices", api.NewNotice{ID: id, Title: "At 11:00"}).RequireStatus(http.StatusCreated)
+
+	require.Equal(t, []string{"At 11:00"}, f.listTitles(f.Learner, ""))
+}
+
+func TestCreateNotice_RefusesTheIDOfAnotherAuthorsNotice(t *testing.T) {
+	t.Parallel()
+	f := newNoticeFixture(t)
+	id := f.CreateNotice(factory.Notice{ClassID: &f.ClassID, AuthorID: f.Admin.ID, Title: "Trip"})
+
+	f.server.Send(f.Teacher, http.MethodPost, "/notices", api.NewNotice{ID: id, ClassID: &f.ClassID, Title: "No trip"}).RequireStatus(http.StatusNotFound)
+}

@@ -15,26 +15,23 @@ import (
 	"hudur.app/server/internal/live"
 )
 
-// CreateNotice posts a notice and inserts the one job that notifies its audience.
+// CreateNotice posts a notice and inserts the one job that notifies its audience. A retry replaces
+// the notice, and notifies nobody again.
 func (h Handler) CreateNotice(ctx context.Context, request api.CreateNoticeRequestObject) (api.CreateNoticeResponseObject, error) {
 	caller, notice := access.GetCaller(ctx), request.Body
 	if err := requireAudience(caller, notice.ClassID); err != nil {
 		return nil, err
 	}
 	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
-		insertedCount, err := tx.InsertNotice(ctx, query.InsertNoticeParams{
-			ID:       notice.ID,
-			MasjidID: caller.MasjidID,
-			ClassID:  notice.ClassID,
-			Title:    strings.TrimSpace(notice.Title),
-			Body:     strings.TrimSpace(notice.Body),
-			AuthorID: caller.MembershipID,
-			PostedAt: caller.Now,
+		isInserted, err := tx.UpsertNotice(ctx, query.UpsertNoticeParams{
+			ID: notice.ID, MasjidID: caller.MasjidID, AuthorID: caller.MembershipID, PostedAt: caller.Now,
+			ClassID: notice.ClassID, Title: strings.TrimSpace(notice.Title), Body: strings.TrimSpace(notice.Body),
+			ClassIDs: caller.ClassIDs, IncludesMasjidWide: caller.Role == api.RoleAdmin,
 		})
 		if err != nil {
-			return fmt.Errorf("insert notice: %w", err)
+			return fmt.Errorf("upsert notice: %w", err)
 		}
-		if insertedCount == 0 {
+		if !isInserted {
 			return nil
 		}
 		return h.Jobs.Enqueue(ctx, tx, jobs.NotifyArgs{Event: jobs.EventNoticePosted, SubjectID: notice.ID})

@@ -3,6 +3,7 @@ package quiz_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -109,4 +110,15 @@ func TestErasure_DeletesTheLearnersAnswers(t *testing.T) {
 	require.NoError(t, f.DB.EraseMembership(t.Context(), query.EraseMembershipParams{MembershipID: f.Learner.ID, Now: f.Now}))
 
 	require.Zero(t, f.CountRows("answers"))
+}
+
+func TestResults_AnErasedLearnerIsNotMissing(t *testing.T) {
+	t.Parallel()
+	f := newOpenFixture(t)
+	f.takeQuiz(f.Learner, "")
+	f.server.Clock.Advance(72 * time.Hour)
+
+	requireSuccess(f.server.Send(f.Admin, http.MethodDelete, "/members/"+f.Learner.ID.String(), nil))
+
+	require.Len(t, f.getResults().MissingLearners, 2)
 }

@@ -13,6 +13,7 @@ import (
 	"hudur.app/server/internal/api"
 	"hudur.app/server/internal/database"
 	"hudur.app/server/internal/database/query"
+	"hudur.app/server/internal/erasure"
 	"hudur.app/server/internal/live"
 )
 
@@ -23,6 +24,9 @@ func (h Handler) SubmitQuizAttempt(ctx context.Context, request api.SubmitQuizAt
 	caller := access.GetCaller(ctx)
 	var quiz query.Quiz
 	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) (err error) {
+		if err := erasure.RequireNotErased(ctx, tx, caller.MasjidID, caller.MembershipID); err != nil {
+			return err
+		}
 		if quiz, err = loadQuizForShare(ctx, tx, request.QuizID); err != nil {
 			return err
 		}
@@ -43,6 +47,10 @@ func (h Handler) SubmitQuizAttempt(ctx context.Context, request api.SubmitQuizAt
 // insertAttempt checks the quiz's status after the insert, so that a retry succeeds once it has closed.
 func insertAttempt(ctx context.Context, tx database.Tx, quiz query.Quiz, input api.QuizAttemptInput) error {
 	caller := access.GetCaller(ctx)
+	for index, answer := range input.Answers {
+		slices.Sort(answer.SelectedOptions)
+		input.Answers[index].Text = strings.TrimSpace(answer.Text)
+	}
 	rowCount, err := tx.InsertQuizAttempt(ctx, query.InsertQuizAttemptParams{
 		ID: input.ID, MasjidID: quiz.MasjidID, QuizID: quiz.ID, LearnerID: caller.MembershipID, Now: caller.Now,
 	})
@@ -50,7 +58,7 @@ func insertAttempt(ctx context.Context, tx database.Tx, quiz query.Quiz, input a
 	case err != nil:
 		return fmt.Errorf("insert quiz attempt: %w", err)
 	case rowCount == 0:
-		return requireSameAttempt(ctx, tx, quiz.ID, input.ID)
+		return requireSameAttempt(ctx, tx, quiz.ID, input)
 	case !hasOpened(quiz, caller.Now):
 		return errNotYetOpen
 	case getStatus(quiz, caller.Now) != api.QuizStatusOpen:
@@ -60,15 +68,30 @@ func insertAttempt(ctx context.Context, tx database.Tx, quiz query.Quiz, input a
 	}
 }
 
-func requireSameAttempt(ctx context.Context, tx database.Tx, quizID, attemptID uuid.UUID) error {
+func requireSameAttempt(ctx context.Context, tx database.Tx, quizID uuid.UUID, input api.QuizAttemptInput) error {
 	storedID, err := tx.GetQuizAttemptID(ctx, query.GetQuizAttemptIDParams{QuizID: quizID, LearnerID: access.GetCaller(ctx).MembershipID})
 	if err != nil {
 		return fmt.Errorf("get quiz attempt id: %w", err)
 	}
-	if storedID != attemptID {
-		return api.NewRuleError("quiz_already_taken", "the learner has an attempt with another id")
+	storedAnswers, err := tx.ListQuizAttemptAnswers(ctx, storedID)
+	if err != nil {
+		return fmt.Errorf("list quiz attempt answers: %w", err)
+	}
+	if storedID != input.ID || !areAnswersEqual(storedAnswers, input.Answers) {
+		return api.NewRuleError("quiz_already_taken", "the learner has an attempt with another id or other answers")
 	}
 	return nil
+}
+
+func areAnswersEqual(storedAnswers []query.ListQuizAttemptAnswersRow, answers []api.QuizAnswerInput) bool {
+	for _, stored := range storedAnswers {
+		if !slices.ContainsFunc(answers, func(answer api.QuizAnswerInput) bool {
+			return answer.QuestionID == stored.QuestionID && answer.Text == stored.Text && slices.Equal(answer.SelectedOptions, stored.SelectedOptions)
+		}) {
+			return false
+		}
+	}
+	return len(answers) == len(storedAnswers)
 }
 
 func insertAnswers(ctx context.Context, tx database.Tx, quiz query.Quiz, input api.QuizAttemptInput) error {
@@ -78,10 +101,6 @@ func insertAnswers(ctx context.Context, tx database.Tx, quiz query.Quiz, input a
 	}
 	if err := validateAnswers(input.Answers, questions); err != nil {
 		return err
-	}
-	for index, answer := range input.Answers {
-		slices.Sort(answer.SelectedOptions)
-		input.Answers[index].Text = strings.TrimSpace(answer.Text)
 	}
 	answersJSON, err := json.Marshal(input.Answers)
 	if err != nil {

@@ -70,16 +70,23 @@ func TestSubmit_IsAcceptedOnlyWhileOpen(t *testing.T) {
 	requireSuccess(f.submitAttempt(f.Learner, attempt))
 }
 
-func TestSubmit_RetryAfterClosingSucceedsAndKeepsTheFirstAnswers(t *testing.T) {
+func TestSubmit_RetryAfterClosingSucceeds(t *testing.T) {
+	t.Parallel()
+	f := newOpenFixture(t)
+	attempt := f.buildAttempt(" First ")
+	requireSuccess(f.submitAttempt(f.Learner, attempt))
+	f.server.Clock.Set(f.input.Schedule.ClosesAt)
+
+	requireSuccess(f.submitAttempt(f.Learner, attempt))
+}
+
+func TestSubmit_RefusesARetryWithOtherAnswers(t *testing.T) {
 	t.Parallel()
 	f := newOpenFixture(t)
 	retry := f.buildAttempt("Second")
 	retry.ID = f.takeQuiz(f.Learner, "First")
-	f.server.Clock.Set(f.input.Schedule.ClosesAt)
 
-	requireSuccess(f.submitAttempt(f.Learner, retry))
-
-	require.Equal(t, "First", f.getAttempt(f.Learner, retry.ID).Answers[freeIndex].Text)
+	requireRuleError(f.submitAttempt(f.Learner, retry), "quiz_already_taken")
 }
 
 func TestSubmit_SecondAttemptIsRefused(t *testing.T) {

@@ -151,3 +151,13 @@ func TestSaveMarks_DefaultExcusedMarkFollowsAReversedApproval(t *testing.T) {
 
 	require.Equal(t, absent, *fixture.getRegister().Entries[0].Status)
 }
+
+func TestSaveMarks_DefaultExcusedMarkThatArrivesAfterAReversalIsAbsent(t *testing.T) {
+	t.Parallel()
+	fixture := newRegisterFixture(t, 2)
+	fixture.createReport(api.ReportStatusRejected, nil)
+
+	fixture.saveMarks("phone", fixture.newDefaultMark(excused))
+
+	require.Equal(t, absent, *fixture.getRegister().Entries[0].Status)
+}

@@ -22,27 +22,27 @@ const maxResourceCount = 500
 // Handler implements the operations of api/features/resource.yaml.
 type Handler struct{ *backend.Services }
 
-// CreateResource adds a file or link at version 1. A retry adds nothing.
+// CreateResource adds a file or link at version 1, which takes the resource's id. A retry replaces both.
 func (h Handler) CreateResource(ctx context.Context, request api.CreateResourceRequestObject) (api.CreateResourceResponseObject, error) {
 	caller, body := access.GetCaller(ctx), request.Body
 	if err := caller.RequireClassStaff(request.ClassID); err != nil {
 		return nil, err
 	}
-	firstVersion := api.NewResourceVersion{ID: uuid.New(), FileKey: body.FileKey, URL: body.URL}
+	firstVersion := api.NewResourceVersion{ID: body.ID, FileKey: body.FileKey, URL: body.URL}
 	kind := api.ResourceKindFile
 	if body.URL != nil {
 		kind = api.ResourceKindLink
 	}
 	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
-		insertedCount, err := tx.InsertResource(ctx, query.InsertResourceParams{
+		rowCount, err := tx.UpsertResource(ctx, query.UpsertResourceParams{
 			ID: body.ID, MasjidID: caller.MasjidID, ClassID: request.ClassID,
 			Topic: strings.TrimSpace(body.Topic), Title: strings.TrimSpace(body.Title), Kind: string(kind),
 		})
 		if err != nil {
-			return fmt.Errorf("insert resource: %w", err)
+			return fmt.Errorf("upsert resource: %w", err)
 		}
-		if insertedCount == 0 {
-			return nil
+		if rowCount == 0 {
+			return api.ErrNotFound
 		}
 		if err := validateResourceCount(ctx, tx, request.ClassID); err != nil {
 			return err

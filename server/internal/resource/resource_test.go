@@ -170,3 +170,14 @@ func TestDeleteResource_HidesItsFiles(t *testing.T) {
 
 	fixture.server.Get(fixture.Learner, "/files/"+key.String()).RequireStatus(http.StatusNotFound)
 }
+
+func TestCreateResource_RetryStoresAnEdit(t *testing.T) {
+	fixture := newResourceFixture(t)
+	id := uuid.New()
+	fixture.postResource(api.NewResource{ID: id, Title: "Chart", FileKey: fixture.createFile(fixture.Teacher, "chart.pdf")}).RequireStatus(http.StatusCreated)
+
+	history := testserver.Decode[api.ResourceHistory](fixture.postResource(api.NewResource{ID: id, Title: "Video", URL: new(linkURL)}))
+
+	require.Equal(t, "Video", history.Resource.Title)
+	require.Equal(t, api.ResourceVersion{Version: 1, URL: new(linkURL), UploadedAt: fixture.Now}, history.Resource.Current)
+}

@@ -19,6 +19,8 @@ type SessionFilter struct {
 	Location *time.Location
 	// IncludeRegisters adds each taken register's summary, which only staff may see.
 	IncludeRegisters bool
+	// LearnerID, if set, keeps only the sessions whose roster has that learner.
+	LearnerID *uuid.UUID
 }
 
 type sessionKey struct {
@@ -64,7 +66,24 @@ func ListSessions(ctx context.Context, queries *query.Queries, filter SessionFil
 		}
 	}
 	slices.SortStableFunc(sessions, func(a, b api.Session) int { return a.StartsAt.Compare(b.StartsAt) })
-	return sessions, nil
+	return filterByLearner(ctx, queries, filter, sessions)
+}
+
+func filterByLearner(ctx context.Context, queries *query.Queries, filter SessionFilter, sessions []api.Session) ([]api.Session, error) {
+	if filter.LearnerID == nil {
+		return sessions, nil
+	}
+	periods, err := queries.ListLearnerRosterPeriods(ctx, query.ListLearnerRosterPeriodsParams{
+		LearnerID: *filter.LearnerID, FromDate: filter.Dates.From, ToDate: filter.Dates.To,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("list learner roster periods: %w", err)
+	}
+	return slices.DeleteFunc(sessions, func(session api.Session) bool {
+		return !slices.ContainsFunc(periods, func(period query.ListLearnerRosterPeriodsRow) bool {
+			return period.ClassID == session.ClassID && DateRange{From: period.StartsOn, To: period.EndsOn}.Contains(session.Date.Time)
+		})
+	}), nil
 }
 
 func loadCancellations(ctx context.Context, queries *query.Queries, filter SessionFilter) (map[uuid.UUID][]query.ListClassCancellationsRow, error) {
