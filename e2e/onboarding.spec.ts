@@ -68,6 +68,7 @@ test('a new masjid gets from the public page to an exported register', async ({
     await officePhone.tapButton('Back');
     await officePhone.tapButton('Place requests');
     await officePhone.tapButton('Approve');
+    await officePhone.tapButton('Back');
     await expect(
       otherPhone.getText('Approved. You have a place.'),
     ).toBeVisible();

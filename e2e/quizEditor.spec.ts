@@ -22,7 +22,7 @@ test.beforeEach(async ({ phone, school }) => {
 
 async function scheduleQuiz(phone: Phone, { teacher, classId }: School) {
   await phone.tapButton('Schedule quiz');
-  await expect(phone.getButton('Edit quiz')).toBeVisible();
+  await expect(phone.getButton('More actions')).toBeVisible();
   const { data } = await listClassQuizzes({
     ...actAs(teacher),
     path: { classId },

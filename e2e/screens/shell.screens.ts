@@ -37,10 +37,12 @@ test('a learner’s navigation', async ({ phone, demo, capture }) => {
 });
 
 test('a failed start', async ({ phone, capture }) => {
-  await phone.context.addInitScript(() =>
+  await phone.launchApp();
+  await phone.page.goto('/metadata.json');
+  await phone.page.evaluate(() =>
     localStorage.setItem('database', 'not base64!'),
   );
-  await phone.launchApp();
+  await phone.restartApp();
   await expect(phone.getText(t('common.startup.title'))).toBeVisible();
   await capture('startup-error');
 });

@@ -44,7 +44,7 @@ export async function captureScreen(
   expect.soft(problems, `problems on the screen ${name}`).toEqual([]);
 }
 
-/** Runs in the page. Finds small targets, and text that is cut off at the side of the screen. */
+/** Runs in the page. Finds small targets, text outside the screen, and words that do not fit a line. */
 function findLayoutProblems(minTargetSize: number): string[] {
   const findVisible = (selector: string) =>
     [...document.querySelectorAll(selector)].filter(
@@ -64,7 +64,22 @@ function findLayoutProblems(minTargetSize: number): string[] {
       return left < -1 || right > document.documentElement.clientWidth + 1;
     },
   );
+  const splitWords = findVisible('[dir=auto]').flatMap(({ firstChild }) => {
+    const words =
+      firstChild?.nodeValue?.matchAll(
+        /(?<!\S)\p{sc=Latin}+(?=\p{P}?(\s|$))/gu,
+      ) ?? [];
+    return [...words].filter(({ 0: word, index }) => {
+      const range = document.createRange();
+      range.setStart(firstChild!, index);
+      range.setEnd(firstChild!, index + word.length);
+      return (
+        new Set([...range.getClientRects()].map(({ top }) => top)).size > 1
+      );
+    });
+  });
   return [
+    ...splitWords.map(([word]) => `word split across lines: ${word}`),
     ...smallControls.map(
       control => `target under ${minTargetSize} dp: ${control.ariaLabel}`,
     ),

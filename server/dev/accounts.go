@@ -28,7 +28,7 @@ func readAccounts() ([]seed.Account, error) {
 func printAccounts(accounts []seed.Account) {
 	fmt.Println("Test logins:")
 	for _, account := range accounts {
-		fmt.Printf("  %-8s %-22s %s\n", account.Role, account.Email, account.Password)
+		fmt.Printf("  %-20s %-18s %s\n", account.Email, account.Password, account.Description)
 	}
 }
 

@@ -96,6 +96,9 @@ WHERE c.id IN (
 )
 ORDER BY c.name, c.id;
 
+-- name: HasRosterPeriod :one
+SELECT EXISTS (SELECT FROM roster_periods WHERE learner_id = @learner_id AND class_id = @class_id);
+
 -- name: CountAttendanceMarks :one
 -- A learner's own marks include those of classes that they have left.
 SELECT

@@ -13,8 +13,7 @@ WHERE f.key = @key AND (
         SELECT FROM submission_photos p
         JOIN submissions s ON s.id = p.submission_id
         JOIN homework h ON h.id = s.homework_id
-        WHERE p.file_key = @key AND h.class_id = ANY(sqlc.arg(class_ids)::uuid[])
-            AND (sqlc.arg(is_staff)::boolean OR s.learner_id = @membership_id)
+        WHERE p.file_key = @key AND (s.learner_id = @membership_id OR (sqlc.arg(is_staff)::boolean AND h.class_id = ANY(sqlc.arg(class_ids)::uuid[])))
     )
 );
 

@@ -22,25 +22,37 @@ SELECT class_id FROM homework WHERE id = @id;
 SELECT class_id, allow_photo FROM homework WHERE id = @id AND class_id = ANY(sqlc.arg(class_ids)::uuid[]) FOR KEY SHARE;
 
 -- name: ListVisibleHomework :many
--- Keeps the order of homework_ids.
+-- Keeps the order of homework_ids. Here and in the lists, a learner who has left a class keeps the
+-- homework for which they have a submission.
 SELECT h.id, h.class_id, c.name AS class_name, h.title, h.instructions, h.due_at, h.allow_photo
 FROM homework h
 JOIN classes c ON c.id = h.class_id
-WHERE h.id = ANY(sqlc.arg(homework_ids)::uuid[]) AND h.class_id = ANY(sqlc.arg(class_ids)::uuid[])
+WHERE h.id = ANY(sqlc.arg(homework_ids)::uuid[]) AND (
+    h.class_id = ANY(sqlc.arg(class_ids)::uuid[])
+    OR h.id = ANY(ARRAY(SELECT o.homework_id FROM submissions o WHERE o.learner_id = sqlc.narg(learner_id)::uuid))
+)
 ORDER BY array_position(sqlc.arg(homework_ids)::uuid[], h.id);
 
 -- name: ListOpenHomeworkIDs :many
-SELECT id FROM homework WHERE class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND due_at >= @now ORDER BY due_at, id;
+SELECT h.id FROM homework h
+WHERE h.due_at >= @now AND (
+    h.class_id = ANY(sqlc.arg(class_ids)::uuid[])
+    OR h.id = ANY(ARRAY(SELECT o.homework_id FROM submissions o WHERE o.learner_id = sqlc.narg(learner_id)::uuid))
+)
+ORDER BY h.due_at, h.id;
 
 -- name: ListPastHomework :many
-SELECT id, due_at FROM homework
-WHERE class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND due_at < @now
-    AND (due_at, id) < (sqlc.arg(cursor_time)::timestamptz, sqlc.arg(cursor_id)::uuid)
-ORDER BY due_at DESC, id DESC
+SELECT h.id, h.due_at FROM homework h
+WHERE h.due_at < @now AND (h.due_at, h.id) < (sqlc.arg(cursor_time)::timestamptz, sqlc.arg(cursor_id)::uuid) AND (
+    h.class_id = ANY(sqlc.arg(class_ids)::uuid[])
+    OR h.id = ANY(ARRAY(SELECT o.homework_id FROM submissions o WHERE o.learner_id = sqlc.narg(learner_id)::uuid))
+)
+ORDER BY h.due_at DESC, h.id DESC
 LIMIT sqlc.arg(row_limit)::int;
 
 -- name: ListStaffDueHomeworkIDs :many
 SELECT h.id FROM homework h
+JOIN classes c ON c.id = h.class_id AND c.archived_on IS NULL
 WHERE h.class_id = ANY(sqlc.arg(class_ids)::uuid[])
     AND (h.due_at >= @now OR EXISTS (SELECT FROM submissions s WHERE s.homework_id = h.id AND s.returned_at IS NULL))
 ORDER BY abs(extract(epoch FROM h.due_at - sqlc.arg(now)::timestamptz)), h.id
@@ -50,8 +62,12 @@ LIMIT 4;
 -- Work to do comes first, then returned work, then work that awaits its mark.
 SELECT h.id FROM homework h
 LEFT JOIN submissions s ON s.homework_id = h.id AND s.learner_id = @learner_id
-WHERE h.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND CASE
+WHERE (
+    h.class_id = ANY(sqlc.arg(class_ids)::uuid[])
+    OR h.id = ANY(ARRAY(SELECT o.homework_id FROM submissions o WHERE o.learner_id = @learner_id))
+) AND CASE
     WHEN s.id IS NULL THEN h.due_at > sqlc.arg(now)::timestamptz - interval '14 days'
+        AND (SELECT c.archived_on IS NULL FROM classes c WHERE c.id = h.class_id)
         AND EXISTS (SELECT FROM homework_learners l WHERE l.homework_id = h.id AND l.learner_id = @learner_id)
     WHEN s.returned_at IS NULL THEN h.due_at >= sqlc.arg(now)::timestamptz
     ELSE s.returned_at > sqlc.arg(now)::timestamptz - interval '7 days'
@@ -88,8 +104,7 @@ SELECT
     ARRAY(SELECT p.file_key FROM submission_photos p WHERE p.submission_id = s.id ORDER BY p.position)::uuid[] AS photo_keys
 FROM submissions s
 JOIN homework h ON h.id = s.homework_id
-WHERE s.id = @id AND h.class_id = ANY(sqlc.arg(class_ids)::uuid[])
-    AND (sqlc.arg(is_staff)::boolean OR s.learner_id = @membership_id);
+WHERE s.id = @id AND (s.learner_id = @membership_id OR (sqlc.arg(is_staff)::boolean AND h.class_id = ANY(sqlc.arg(class_ids)::uuid[])));
 
 -- name: LockSubmission :one
 -- Inserts an empty submission at revision 0 if there is none, so that there is always a row to lock.

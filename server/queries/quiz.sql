@@ -4,8 +4,12 @@ VALUES (@id, @masjid_id, @class_id, @title, @now)
 ON CONFLICT DO NOTHING;
 
 -- name: GetQuiz :one
-SELECT * FROM quizzes
-WHERE id = @id AND class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND (opens_at IS NOT NULL OR sqlc.arg(includes_drafts)::boolean);
+-- A learner who has left a class keeps the quizzes for which they have an attempt.
+SELECT z.* FROM quizzes z
+WHERE z.id = @id AND (z.opens_at IS NOT NULL OR sqlc.arg(includes_drafts)::boolean) AND (
+    z.class_id = ANY(sqlc.arg(class_ids)::uuid[])
+    OR z.id = ANY(ARRAY(SELECT o.quiz_id FROM attempts o WHERE o.learner_id = @membership_id))
+);
 
 -- name: LockQuizForUpdate :exec
 SELECT 1 FROM quizzes WHERE id = @id AND masjid_id = @masjid_id FOR UPDATE;
@@ -34,7 +38,10 @@ LIMIT @row_limit;
 
 -- name: ListCurrentQuizIDs :many
 SELECT z.id FROM quizzes z
-WHERE z.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND (
+WHERE (
+    z.class_id = ANY(sqlc.arg(class_ids)::uuid[])
+    OR z.id = ANY(ARRAY(SELECT o.quiz_id FROM attempts o WHERE o.learner_id = @membership_id))
+) AND (
     z.closes_at > sqlc.arg(now)::timestamptz
     OR z.released_at > sqlc.arg(released_after)::timestamptz
     OR (z.released_at IS NULL AND EXISTS (SELECT 1 FROM attempts t WHERE t.quiz_id = z.id))
@@ -53,7 +60,7 @@ SELECT
 FROM quizzes z
 JOIN classes c ON c.id = z.class_id
 LEFT JOIN attempts own ON own.quiz_id = z.id AND own.learner_id = @membership_id
-WHERE z.id = ANY(sqlc.arg(ids)::uuid[]) AND z.class_id = ANY(sqlc.arg(class_ids)::uuid[])
+WHERE z.id = ANY(sqlc.arg(ids)::uuid[]) AND (z.class_id = ANY(sqlc.arg(class_ids)::uuid[]) OR own.id IS NOT NULL)
     AND (z.opens_at IS NOT NULL OR sqlc.arg(includes_drafts)::boolean)
 ORDER BY z.created_at DESC, z.id DESC;
 

@@ -43,7 +43,7 @@ export const typefaces = {
     regular: 'NotoNastaliqUrdu_400Regular',
     semibold: 'NotoNastaliqUrdu_700Bold',
     heavy: 'NotoNastaliqUrdu_700Bold',
-    lineHeightRatio: 2.1,
+    lineHeightRatio: 2.25,
   },
 } satisfies Record<string, Typeface>;
 

@@ -93,7 +93,6 @@ export function useQuizEditor(
     hasAttempts,
     step,
     stepIndex,
-    focusRequest,
     expandedIndex,
     setExpandedIndex,
     showPreviousStep: () => setStep(EDITOR_STEPS[stepIndex - 1] ?? step),

@@ -7,6 +7,8 @@ import {
   getLocalTime,
   type Instant,
 } from '../utils/dates';
+import { RIGHT_TO_LEFT_MARK } from './formatText';
+import { isRightToLeft } from './languages';
 
 /** Formats dates as people say them, in one language, time zone and day. */
 export class DateFormatter {
@@ -77,7 +79,8 @@ export class DateFormatter {
 
   /** "10:00–11:00". */
   formatTimeRange(start: Instant, end: Instant): string {
-    return `${this.formatTime(start)}–${this.formatTime(end)}`;
+    const mark = isRightToLeft(this.language) ? RIGHT_TO_LEFT_MARK : '';
+    return `${mark}${this.formatTime(start)}–${this.formatTime(end)}`;
   }
 
   /** "Today, 18:00". */

@@ -4,7 +4,7 @@ import { hasArabicLetters, hasLatinLetters } from '../utils/text';
 import { isRightToLeft } from './languages';
 
 const LEFT_TO_RIGHT_MARK = '\u200E';
-const RIGHT_TO_LEFT_MARK = '\u200F';
+export const RIGHT_TO_LEFT_MARK = '\u200F';
 
 /**
  * Wraps `text` in Unicode isolates if it has letters that run against the UI's direction. The
@@ -21,7 +21,9 @@ export function isolateText(text: string): string {
 export function joinDetails(
   ...parts: (string | false | null | undefined)[]
 ): string {
-  return parts.flatMap(part => (part ? isolateText(part) : [])).join(' · ');
+  // In Arabic script a dot reads as the digit zero.
+  const separator = isRightToLeft(i18next.language) ? '، ' : ' · ';
+  return parts.flatMap(part => (part ? isolateText(part) : [])).join(separator);
 }
 
 /** The API sends an empty name for a learner whose data is erased. */

@@ -4,8 +4,7 @@ test('Arabic plurals work without Intl.PluralRules, which Hermes lacks', () => {
   Reflect.deleteProperty(Intl, 'PluralRules');
   jest.resetModules();
   jest.requireActual('./index');
-  const i18next =
-    jest.requireActual<i18n>('i18next');
+  const i18next = jest.requireActual<i18n>('i18next');
 
   const usedKeys = [1, 2, 3, 11, 100].map(
     count =>

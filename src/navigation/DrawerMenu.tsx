@@ -13,12 +13,14 @@ import { HeroBackground } from '../components/common/HeroBackground';
 import { Icon } from '../components/common/Icon';
 import { Logo } from '../components/common/Logo';
 import { radius, spacing } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useLayout';
 import { createThemedStyles } from '../store/ThemeContext';
 import { useRoutes } from './RoutesContext';
 
 export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
   const { drawerItems } = useRoutes();
@@ -63,7 +65,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
                 isInFooter && styles.footerItem,
               ]}
             >
-              <Icon name={icon} color="onHero" />
+              {!isLargeText && <Icon name={icon} color="onHero" />}
               <AppText variant="bodyStrong" color="onHero" style={styles.label}>
                 {t(labelKey)}
               </AppText>

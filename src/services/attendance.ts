@@ -23,9 +23,13 @@ export function countMarks(counts: StatusCounts): number {
 }
 
 /** Returns the fraction of marks that are present or late, or undefined with no marks. */
-export function computeAttendanceRate(counts: StatusCounts): number | undefined {
+export function computeAttendanceRate(
+  counts: StatusCounts,
+): number | undefined {
   const markCount = countMarks(counts);
-  return markCount === 0 ? undefined : (counts.present + counts.late) / markCount;
+  return markCount === 0
+    ? undefined
+    : (counts.present + counts.late) / markCount;
 }
 
 /** Returns the attendance rate of the four weeks before today's, and then of today's. */

@@ -15,7 +15,8 @@ import (
 // Account is an entry of dev/accounts.json.
 type Account struct {
 	api.Credentials
-	Role api.Role `json:"role"`
+	Role        api.Role `json:"role"`
+	Description string   `json:"description"`
 }
 
 // Logins are the demo's users, each acting as a membership of the main masjid.

@@ -3,9 +3,10 @@ package absence
 import (
 	"context"
 	"fmt"
-	"slices"
 	"strings"
 	"time"
+
+	"github.com/google/uuid"
 
 	"hudur.app/server/internal/access"
 	"hudur.app/server/internal/api"
@@ -22,8 +23,8 @@ func (h Handler) CreateAbsenceReport(ctx context.Context, request api.CreateAbse
 	if err != nil {
 		return nil, err
 	}
-	if body.ClassID != nil && !slices.ContainsFunc(learner.classes, func(class api.AttendanceClass) bool { return class.ID == *body.ClassID }) {
-		return nil, api.ErrNotFound
+	if err := h.requireReportClass(ctx, learner.ID, body.ClassID); err != nil {
+		return nil, err
 	}
 	if caller.Role == api.RoleTeacher || !caller.CanSeeMasjidContent() {
 		return nil, api.ErrForbidden
@@ -60,6 +61,21 @@ func (h Handler) CreateAbsenceReport(ctx context.Context, request api.CreateAbse
 	}
 	h.publishReportChange(ctx, caller, report)
 	return api.CreateAbsenceReport201JSONResponse(report), nil
+}
+
+// requireReportClass accepts no class, or one that the learner is or was in.
+func (h Handler) requireReportClass(ctx context.Context, learnerID uuid.UUID, classID *uuid.UUID) error {
+	if classID == nil {
+		return nil
+	}
+	hasPeriod, err := h.DB.HasRosterPeriod(ctx, query.HasRosterPeriodParams{LearnerID: learnerID, ClassID: *classID})
+	if err != nil {
+		return fmt.Errorf("find roster period: %w", err)
+	}
+	if !hasPeriod {
+		return api.ErrNotFound
+	}
+	return nil
 }
 
 func (h Handler) storeReport(ctx context.Context, report query.UpsertAbsenceReportParams) (isStored bool, err error) {

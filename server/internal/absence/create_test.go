@@ -129,3 +129,14 @@ func TestCreateAbsenceReport_RetryCannotEditAReviewedReport(t *testing.T) {
 
 	fixture.sendReport(fixture.Learner, body).RequireError(http.StatusUnprocessableEntity, "absence_report_reviewed")
 }
+
+func TestCreateAbsenceReport_AcceptsAClassThatTheLearnerHasLeft(t *testing.T) {
+	t.Parallel()
+	fixture := newAbsenceFixture(t)
+	fixture.EndEnrolments(fixture.Learner.ID, fixture.GetDate(-1))
+	fixture.createSaturdayClass()
+	body := fixture.newReportBody(api.AbsenceReportKindExplanation, -2, -2)
+	body.ClassID = &fixture.ClassID
+
+	fixture.sendReport(fixture.Learner, body).RequireStatus(http.StatusCreated)
+}

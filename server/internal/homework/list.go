@@ -22,14 +22,18 @@ func (h Handler) ListHomework(ctx context.Context, request api.ListHomeworkReque
 	if err != nil {
 		return nil, err
 	}
+	var learnerID *uuid.UUID
+	if request.Params.ClassID == nil {
+		learnerID = caller.GetLearnerID()
+	}
 	var ids []uuid.UUID
 	if request.Params.Cursor == nil {
-		if ids, err = h.DB.ListOpenHomeworkIDs(ctx, query.ListOpenHomeworkIDsParams{ClassIDs: classIDs, Now: caller.Now}); err != nil {
+		if ids, err = h.DB.ListOpenHomeworkIDs(ctx, query.ListOpenHomeworkIDsParams{ClassIDs: classIDs, LearnerID: learnerID, Now: caller.Now}); err != nil {
 			return nil, fmt.Errorf("list open homework: %w", err)
 		}
 	}
 	pastRows, err := h.DB.ListPastHomework(ctx, query.ListPastHomeworkParams{
-		ClassIDs: classIDs, Now: caller.Now, CursorTime: cursor.Time, CursorID: cursor.ID, RowLimit: api.PageSize + 1,
+		ClassIDs: classIDs, LearnerID: learnerID, Now: caller.Now, CursorTime: cursor.Time, CursorID: cursor.ID, RowLimit: api.PageSize + 1,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list past homework: %w", err)

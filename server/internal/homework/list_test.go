@@ -112,3 +112,12 @@ func TestListDueHomework_LearnerSeesWorkToDoBeforeReturnedAndSubmittedWork(t *te
 
 	require.Equal(t, []string{"Surah al-Mulk", "Missed", "Returned", "Submitted"}, fixture.listTitles(fixture.Learner, "/due-homework"))
 }
+
+func TestListDueHomework_OmitsAnArchivedClass(t *testing.T) {
+	fixture := newHomeworkFixture(t)
+
+	fixture.Exec(`UPDATE classes SET archived_on = $1 WHERE id = $2`, fixture.Today, fixture.ClassID)
+
+	require.Empty(t, fixture.listTitles(fixture.Teacher, "/due-homework"))
+	require.Empty(t, fixture.listTitles(fixture.Learner, "/due-homework"))
+}

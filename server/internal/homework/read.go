@@ -43,7 +43,7 @@ func (h Handler) loadHomework(ctx context.Context, caller *access.Caller, id uui
 
 // loadHomeworkItems returns those of ids that the caller may see, in the same order.
 func (h Handler) loadHomeworkItems(ctx context.Context, caller *access.Caller, ids []uuid.UUID) ([]api.Homework, error) {
-	rows, err := h.DB.ListVisibleHomework(ctx, query.ListVisibleHomeworkParams{HomeworkIds: ids, ClassIDs: caller.ClassIDs})
+	rows, err := h.DB.ListVisibleHomework(ctx, query.ListVisibleHomeworkParams{HomeworkIds: ids, ClassIDs: caller.ClassIDs, LearnerID: caller.GetLearnerID()})
 	if err != nil {
 		return nil, fmt.Errorf("list visible homework: %w", err)
 	}

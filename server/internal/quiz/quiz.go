@@ -54,7 +54,9 @@ func canSeeResults(caller *access.Caller, quiz query.Quiz) bool {
 // loadQuiz returns a quiz in the caller's scope, which for a learner holds no draft.
 func loadQuiz(ctx context.Context, queries *query.Queries, quizID uuid.UUID) (query.Quiz, error) {
 	caller := access.GetCaller(ctx)
-	quiz, err := queries.GetQuiz(ctx, query.GetQuizParams{ID: quizID, ClassIDs: caller.ClassIDs, IncludesDrafts: caller.IsStaff()})
+	quiz, err := queries.GetQuiz(ctx, query.GetQuizParams{
+		ID: quizID, ClassIDs: caller.ClassIDs, MembershipID: caller.MembershipID, IncludesDrafts: caller.IsStaff(),
+	})
 	if err != nil {
 		return query.Quiz{}, fmt.Errorf("get quiz: %w", err)
 	}

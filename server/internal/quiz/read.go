@@ -45,7 +45,7 @@ func (h Handler) ListClassQuizzes(ctx context.Context, request api.ListClassQuiz
 func (h Handler) ListCurrentQuizzes(ctx context.Context, _ api.ListCurrentQuizzesRequestObject) (api.ListCurrentQuizzesResponseObject, error) {
 	caller := access.GetCaller(ctx)
 	quizIDs, err := h.DB.ListCurrentQuizIDs(ctx, query.ListCurrentQuizIDsParams{
-		ClassIDs: caller.ClassIDs, Now: caller.Now, ReleasedAfter: caller.Now.Add(-recentReleasePeriod),
+		ClassIDs: caller.ClassIDs, MembershipID: caller.MembershipID, Now: caller.Now, ReleasedAfter: caller.Now.Add(-recentReleasePeriod),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list current quiz ids: %w", err)

@@ -133,3 +133,16 @@ func TestListCurrentQuizzes_KeepsAQuizThatAwaitsRelease(t *testing.T) {
 
 	require.Equal(t, &api.QuizProgress{AttemptCount: 1, MissingCount: 2, UnmarkedCount: 1}, quizzes[0].Progress)
 }
+
+func TestGetQuiz_AfterLeavingTheClassNeedsAnAttempt(t *testing.T) {
+	t.Parallel()
+	f := newOpenFixture(t)
+	attemptID := f.takeQuiz(f.Learner, "")
+
+	f.EndEnrolments(f.Learner.ID, f.GetDate(-1))
+	f.EndEnrolments(f.Classmate.ID, f.GetDate(-1))
+
+	require.Equal(t, attemptID, f.getQuiz(f.Learner).Summary.OwnAttempt.ID)
+	require.NotEmpty(t, f.getAttempt(f.Learner, attemptID).Answers)
+	f.server.Get(f.Classmate, f.getPath("")).RequireStatus(http.StatusNotFound)
+}

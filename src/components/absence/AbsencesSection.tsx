@@ -15,9 +15,7 @@ export function AbsencesSection() {
   const { role } = useMembership();
   const hasClasses = !!useClasses().data?.length;
   return (
-    hasClasses && (
-      role === 'learner' ? <LearnerSection /> : <StaffSection />
-    )
+    hasClasses && (role === 'learner' ? <LearnerSection /> : <StaffSection />)
   );
 }
 

@@ -41,7 +41,9 @@ export function AttendanceMarkRow({
       pill: { label: t('absence.learner.explain'), icon: 'pencil-outline' },
       onPress: () =>
         navigation.navigate('AbsenceReportEditor', {
-learnerId, mark        }),
+          learnerId,
+          mark,
+        }),
     };
   }
 

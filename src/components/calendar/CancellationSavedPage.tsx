@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../i18n/formatText';
 import type { Cancellation } from '../../services/generated';
 import { useDates } from '../../store/DatesContext';
 import type { ScreenProps } from '../../types/navigation';
@@ -9,7 +10,6 @@ import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
-import { joinDetails } from '../../i18n/formatText';
 
 /** Confirms a cancellation, and offers to post it as a notice. */
 export function CancellationSavedPage({
@@ -40,7 +40,11 @@ export function CancellationSavedPage({
             icon="bullhorn-outline"
             label={t('calendar.notice.post')}
             onPress={() =>
-              navigation.replace('NoticeEditor', { classId, title, body: reason })
+              navigation.replace('NoticeEditor', {
+                classId,
+                title,
+                body: reason,
+              })
             }
           />
           <Button

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useLayout';
 import { createThemedStyles } from '../../store/ThemeContext';
 import { EntranceView } from '../animations/EntranceView';
 import { AppText } from './AppText';
@@ -29,11 +30,17 @@ export function ConfirmDialog({
 }: Confirmation & { onAnswer: (isConfirmed: boolean) => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <ModalLayer label={title} position="center" onClose={() => onAnswer(false)}>
-      <EntranceView offsetY={12} style={styles.dialog}>
+      <EntranceView
+        offsetY={12}
+        style={[styles.dialog, isLargeText && styles.wideDialog]}
+      >
         <ScrollView contentContainerStyle={styles.content}>
-          <IconBox icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
+          {!isLargeText && (
+            <IconBox icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
+          )}
           <AppText variant="title" role="heading">
             {title}
           </AppText>
@@ -63,6 +70,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
+  wideDialog: { marginHorizontal: spacing.sm },
   content: { padding: spacing.xl, gap: spacing.md },
   message: { marginBottom: spacing.xs },
 }));

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { spacing, type Tone } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useLayout';
 import { useTheme } from '../../store/ThemeContext';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -29,29 +30,10 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps) {
-  const color = useTheme().colors[tone];
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      <View aria-hidden style={styles.star}>
-        <Svg
-          width={STAR_SIZE}
-          height={STAR_SIZE}
-          style={StyleSheet.absoluteFill}
-        >
-          <Path
-            d={buildStarPath(STAR_SIZE / 2, 72)}
-            fill="none"
-            stroke={color}
-            strokeOpacity={0.25}
-          />
-          <Path
-            d={buildStarPath(STAR_SIZE / 2, 60)}
-            fill={color}
-            fillOpacity={0.12}
-          />
-        </Svg>
-        <Icon name={icon} color={tone} size={48} />
-      </View>
+      {!isLargeText && <Star icon={icon} tone={tone} />}
       <AppText
         variant="title"
         align="center"
@@ -65,6 +47,28 @@ export function EmptyState({
       </AppText>
       {action && <Button {...action} style={styles.action} />}
       {children}
+    </View>
+  );
+}
+
+function Star({ icon, tone }: { icon: IconName; tone: Tone }) {
+  const color = useTheme().colors[tone];
+  return (
+    <View aria-hidden style={styles.star}>
+      <Svg width={STAR_SIZE} height={STAR_SIZE} style={StyleSheet.absoluteFill}>
+        <Path
+          d={buildStarPath(STAR_SIZE / 2, 72)}
+          fill="none"
+          stroke={color}
+          strokeOpacity={0.25}
+        />
+        <Path
+          d={buildStarPath(STAR_SIZE / 2, 60)}
+          fill={color}
+          fillOpacity={0.12}
+        />
+      </Svg>
+      <Icon name={icon} color={tone} size={48} />
     </View>
   );
 }

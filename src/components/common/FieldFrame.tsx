@@ -46,6 +46,11 @@ export function FieldFrame({
       : undefined;
     return () => subscription?.remove();
   }, [isFocused, scrollToView]);
+  useEffect(() => {
+    if (isFocused && error) {
+      scrollToView?.(frameRef.current);
+    }
+  }, [isFocused, error, scrollToView]);
   useAnnouncement(error);
   const note = error ?? hint;
   return (

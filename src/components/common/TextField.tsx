@@ -5,8 +5,8 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useDirection, useIsLargeText } from '../../hooks/useLayout';
 import { useTheme } from '../../store/ThemeContext';
-import { getFontStyle } from './AppText';
 import { FieldBox, FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { getFontStyle } from './fontStyle';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useClass } from '../../hooks/useClasses';
 import { joinDetails } from '../../i18n/formatText';
+import { countMarks } from '../../services/attendance';
 import type { TrackedSession } from '../../services/register/sessionStates';
 import { useMembership } from '../../store/AccountContext';
 import { useDates } from '../../store/DatesContext';
@@ -16,8 +18,6 @@ import {
   sessionAppearances,
   SessionRow,
 } from '../register/SessionRow';
-import { useClass } from '../../hooks/useClasses';
-import { countMarks } from '../../services/attendance';
 
 export function TodaysClasses({
   query,
@@ -77,11 +77,17 @@ function TodaysRows({ sessions }: { sessions: TrackedSession[] }) {
 function StaffSessionRow({ session }: { session: TrackedSession }) {
   const { t } = useTranslation();
   const learnerCount = useClass(session.classId)?.learnerCount ?? 0;
-  const unmarkedCount = session.register ? learnerCount - countMarks(session.register.counts) : 0;
+  const unmarkedCount = session.register
+    ? learnerCount - countMarks(session.register.counts)
+    : 0;
   const subtitle = joinDetails(
     useDates().formatTime(session.startsAt),
     describeSession(t, session),
-    unmarkedCount > 0 && t('register.countLabel', { status: t('register.notMarked'), total: unmarkedCount }),
+    unmarkedCount > 0 &&
+      t('register.countLabel', {
+        status: t('register.notMarked'),
+        total: unmarkedCount,
+      }),
   );
   return (
     <SessionRow {...session} title={session.className} subtitle={subtitle} />

@@ -24,7 +24,10 @@ export function HomeworkList({ classId }: { classId?: string }) {
   const isStaff = role !== 'learner';
   const hasActiveClass = useActiveClasses(classId).length > 0;
   const needsClass = role === 'admin' && !classId && !hasActiveClass;
-  const createClassAction = { label: t('classes.create'), onPress: () => navigation.navigate('ClassEditor') };
+  const createClassAction = {
+    label: t('classes.create'),
+    onPress: () => navigation.navigate('ClassEditor'),
+  };
   const HomeworkItem = isStaff ? HomeworkCard : HomeworkRow;
 
   return (

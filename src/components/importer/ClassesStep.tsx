@@ -5,7 +5,7 @@ import { useClassOptions } from '../classes/useClassOptions';
 import { GroupedList } from '../layout/GroupedList';
 import { QueryContent } from '../layout/QueryContent';
 import { ClassDecisionRow } from './ClassDecisionRow';
-import { ScheduleCard } from './ScheduleCard';
+import { ScheduleFields } from './ScheduleFields';
 import { StepBody, type StepProps } from './StepBody';
 
 export function ClassesStep({ editor, onBack, onNext }: StepProps) {
@@ -52,7 +52,7 @@ export function ClassesStep({ editor, onBack, onNext }: StepProps) {
               />
             )}
             footer={
-              hasNewClasses && <ScheduleCard control={scheduleForm.control} />
+              hasNewClasses && <ScheduleFields control={scheduleForm.control} />
             }
           />
         )}

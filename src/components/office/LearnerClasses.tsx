@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useClass } from '../../hooks/useClasses';
+import { joinDetails } from '../../i18n/formatText';
 import type { MemberDetails, MemberEnrolment } from '../../services/generated';
 import { useDates } from '../../store/DatesContext';
 import { ActionSheet } from '../common/ActionSheet';
@@ -10,8 +12,6 @@ import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../layout/Section';
 import { describePeriod } from './memberFormat';
-import { useClass } from '../../hooks/useClasses';
-import { joinDetails } from '../../i18n/formatText';
 
 export function LearnerClasses({ member }: { member: MemberDetails }) {
   const { t } = useTranslation();
@@ -96,7 +96,10 @@ function EnrolmentRow({
   return (
     <ListRow
       title={enrolment.className}
-      subtitle={joinDetails(isArchived && t('classes.archivedClass'), describePeriod(t, dates, enrolment))}
+      subtitle={joinDetails(
+        isArchived && t('classes.archivedClass'),
+        describePeriod(t, dates, enrolment),
+      )}
       leading={
         <IconBox
           icon="school-outline"

@@ -3,12 +3,12 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import type { Tone } from '../../constants/theme';
+import { countMarks } from '../../services/attendance';
 import type { Session } from '../../services/generated';
 import type { SessionState } from '../../services/register/sessionStates';
 import type { IconName } from '../common/Icon';
 import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
-import { countMarks } from '../../services/attendance';
 
 export const sessionAppearances: Record<
   SessionState,

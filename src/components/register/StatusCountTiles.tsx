@@ -30,7 +30,7 @@ export function StatusCountTiles({ counts }: { counts: StatusCounts }) {
             })}
             style={[
               styles.tile,
-              isLargeText && styles.halfWidth,
+              isLargeText && styles.wrappedTile,
               { backgroundColor: colors[`${tone}Tint`] },
             ]}
           >
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: radius.control,
   },
-  halfWidth: { flexBasis: '45%' },
+  wrappedTile: { flexBasis: 'auto', minWidth: '35%', maxWidth: '100%' },
   count: {
     flexDirection: 'row',
     alignItems: 'center',

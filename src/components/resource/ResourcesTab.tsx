@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useClass } from '../../hooks/useClasses';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useResources } from '../../hooks/useResources';
 import type { Resource, ResourceKind } from '../../services/generated';
@@ -15,7 +16,6 @@ import { QueryContent } from '../layout/QueryContent';
 import { ScreenBody } from '../layout/Screen';
 import { ResourceIcon } from './ResourceIcon';
 import { describeVersionContent } from './resourceTypes';
-import { useClass } from '../../hooks/useClasses';
 
 export function ResourcesTab({ classId }: ClassTabProps) {
   const { t } = useTranslation();
@@ -23,7 +23,9 @@ export function ResourcesTab({ classId }: ClassTabProps) {
   const isStaff = useMembership().role !== 'learner';
   const isArchived = useClass(classId)?.isArchived;
   return (
-    <ScreenBody actionBar={isStaff && !isArchived && <AddButtons classId={classId} />}>
+    <ScreenBody
+      actionBar={isStaff && !isArchived && <AddButtons classId={classId} />}
+    >
       <QueryContent query={query}>
         {({ items, topics }) => (
           <GroupedList

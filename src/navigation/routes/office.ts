@@ -28,7 +28,7 @@ export type OfficeParams = {
   Members: undefined;
   MemberDetail: { memberId: string };
   MemberEditor: { memberId: string };
-  NewLearner: { classId: string } | undefined;
+  NewLearner: { classId?: string } | undefined;
   LearnerPicker: { classId: string };
   EnrolmentEditor: {
     action: 'add' | 'move' | 'end';

@@ -11,6 +11,7 @@ import { SubmissionForm } from '../../components/homework/SubmissionForm';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { useClass } from '../../hooks/useClasses';
 import { useHomework } from '../../hooks/useHomework';
 import { useSubmissionDraft } from '../../hooks/useSubmissionDraft';
 import type { ScreenProps } from '../../types/navigation';
@@ -25,7 +26,8 @@ export function LearnerHomeworkScreen({
   const [isEditing, setIsEditing] = useState(() => !!draft.readDraft());
   const submission = query.data?.submission;
   const isReturned = submission?.status === 'returned';
-  const shownSubmission = isEditing && !isReturned ? undefined : submission;
+  const canChange = !!useClass(query.data?.classId) && !isReturned;
+  const shownSubmission = isEditing && canChange ? undefined : submission;
 
   useEffect(() => {
     if (isReturned) {
@@ -53,12 +55,12 @@ export function LearnerHomeworkScreen({
       <QueryContent query={query} skeleton={<DetailSkeleton />}>
         {homework =>
           shownSubmission ? (
-            <ScreenBody actionBar={!isReturned && changeButton}>
+            <ScreenBody actionBar={canChange && changeButton}>
               <ScrollBody onRefresh={query.refetch}>
                 {isReturned && <ResultCard submission={shownSubmission} />}
                 <InstructionsCard homework={homework} />
                 <SubmissionCard submission={shownSubmission} />
-                {!isReturned && (
+                {canChange && (
                   <IconNote
                     icon="timer-sand"
                     text={t('homework.handIn.awaitingMark')}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AbsencesSection } from '../../components/absence/AbsencesSection';
 import { JoinEnrolmentList } from '../../components/account/JoinEnrolmentList';
 import { PressableScale } from '../../components/animations/PressableScale';
+import { UpcomingCancellations } from '../../components/calendar/UpcomingCancellations';
 import { Avatar } from '../../components/common/Avatar';
 import { HeroCard } from '../../components/home/HeroCard';
 import { TeacherHero } from '../../components/home/TeacherHero';
@@ -26,7 +27,6 @@ import { useRegisterQueue } from '../../hooks/useRegisterQueue';
 import { useSessions } from '../../hooks/useSessions';
 import { useMembership } from '../../store/AccountContext';
 import type { ScreenProps } from '../../types/navigation';
-import { UpcomingCancellations } from '../../components/calendar/UpcomingCancellations';
 
 /** Each section loads by itself, so none waits for or blanks another. */
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {

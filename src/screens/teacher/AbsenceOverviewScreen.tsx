@@ -92,8 +92,18 @@ export function AbsenceOverviewScreen({
             emptyState={{
               icon: 'account-group-outline',
               title: t('absence.overview.emptyTitle'),
-              message: t(isAdmin ? 'member.empty.learners.message' : 'register.empty.message'),
-              action: isAdmin ? { label: t('member.add.one'), onPress: () => navigation.navigate('NewLearner', { classId }) } : undefined,
+              message: t(
+                isAdmin
+                  ? 'member.empty.learners.message'
+                  : 'register.empty.message',
+              ),
+              action: isAdmin
+                ? {
+                    label: t('member.add.one'),
+                    onPress: () =>
+                      navigation.navigate('NewLearner', { classId }),
+                  }
+                : undefined,
             }}
             onRefresh={query.refetch}
           />

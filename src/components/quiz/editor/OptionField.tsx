@@ -7,7 +7,8 @@ import { useDirection } from '../../../hooks/useLayout';
 import type { QuizQuestionType } from '../../../services/generated';
 import { createThemedStyles, useTheme } from '../../../store/ThemeContext';
 import { PressableScale } from '../../animations/PressableScale';
-import { AppText, getFontStyle } from '../../common/AppText';
+import { AppText } from '../../common/AppText';
+import { getFontStyle } from '../../common/fontStyle';
 import { IconButton } from '../../common/IconButton';
 import { getNextKeyProps } from '../../form/FormTextField';
 import {

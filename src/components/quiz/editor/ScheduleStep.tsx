@@ -1,6 +1,4 @@
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { QuizEditor, QuizForm } from '../../../hooks/useQuizEditor';
@@ -16,7 +14,7 @@ import { ScrollBody } from '../../layout/ScrollBody';
 import { describeSize } from '../describeQuiz';
 
 export function ScheduleStep({
-  editor: { form, hasAttempts, submission, focusRequest, saveDraft },
+  editor: { form, hasAttempts, submission, saveDraft },
 }: {
   editor: QuizEditor;
 }) {
@@ -27,17 +25,9 @@ export function ScheduleStep({
     (sum, { points }) => sum + parseWholeNumber(points),
     0,
   );
-  const scrollView = useRef<ScrollView>(null);
-
-  // A picker field cannot take the focus, so its error is scrolled into view.
-  useEffect(() => {
-    if (focusRequest) {
-      scrollView.current?.scrollToEnd();
-    }
-  }, [focusRequest]);
 
   return (
-    <ScrollBody ref={scrollView}>
+    <ScrollBody>
       <RowGroup>
         <ListRow
           title={details.title}
