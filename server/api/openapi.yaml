@@ -4092,6 +4092,7 @@ components:
         - status
         - classNames
         - hasPendingEnrolment
+        - isDeclined
       properties:
         id:
           type: string
@@ -4109,6 +4110,9 @@ components:
             type: string
         hasPendingEnrolment:
           type: boolean
+        isDeclined:
+          type: boolean
+          description: The member has enrolments, and all were declined.
     MemberDetails:
       type: object
       required:

@@ -12,7 +12,8 @@ SELECT
         ))
         ORDER BY c.name
     )::text[] AS class_names,
-    EXISTS (SELECT FROM enrolments e WHERE e.learner_id = m.id AND e.status = 'pending') AS has_pending_enrolment
+    EXISTS (SELECT FROM enrolments e WHERE e.learner_id = m.id AND e.status = 'pending') AS has_pending_enrolment,
+    (SELECT coalesce(bool_and(e.status = 'declined'), false) FROM enrolments e WHERE e.learner_id = m.id)::boolean AS is_declined
 FROM memberships m
 WHERE m.masjid_id = @masjid_id AND m.display_name <> ''
     AND sqlc.arg(member_group)::text = CASE WHEN m.status = 'removed' THEN 'removed' WHEN m.role = 'learner' THEN 'learners' ELSE 'staff' END

@@ -11,9 +11,18 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   const { device } = usePlatform();
   const appearance = useObservable(useServices().appearance);
   useEffect(() => device.setAppearance(appearance), [device, appearance]);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = themes[appearance === 'system' ? systemScheme : appearance];
+  const systemTheme = useSystemTheme();
+  const theme = appearance === 'system' ? systemTheme : themes[appearance];
   return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+/** For a screen that renders without the stored preference. */
+export function SystemThemeProvider({ children }: PropsWithChildren) {
+  return <ThemeContext value={useSystemTheme()}>{children}</ThemeContext>;
+}
+
+function useSystemTheme(): Theme {
+  return useColorScheme() === 'dark' ? themes.dark : themes.light;
 }
 
 export function useTheme(): Theme {

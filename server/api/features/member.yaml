@@ -206,7 +206,16 @@ components:
         nextCursor: { type: string }
     MemberSummary:
       type: object
-      required: [id, displayName, role, status, classNames, hasPendingEnrolment]
+      required:
+        [
+          id,
+          displayName,
+          role,
+          status,
+          classNames,
+          hasPendingEnrolment,
+          isDeclined,
+        ]
       properties:
         id: { type: string, format: uuid }
         displayName: { type: string }
@@ -217,6 +226,9 @@ components:
           description: The active classes that the member teaches, attends or will attend.
           items: { type: string }
         hasPendingEnrolment: { type: boolean }
+        isDeclined:
+          type: boolean
+          description: The member has enrolments, and all were declined.
     MemberDetails:
       type: object
       required:

@@ -46,7 +46,7 @@ func (h Handler) ListMembers(ctx context.Context, request api.ListMembersRequest
 			Role:                api.Role(row.Role),
 			Status:              api.MemberStatus(row.Status),
 			ClassNames:          row.ClassNames,
-			HasPendingEnrolment: row.HasPendingEnrolment,
+			HasPendingEnrolment: row.HasPendingEnrolment, IsDeclined: row.IsDeclined,
 		})
 	}
 	return page, nil

@@ -150,3 +150,14 @@ func TestApproveEnrolment_ExistingLearnerMustBeALearnerOfTheMasjid(t *testing.T)
 	f.approveRequest(new(f.CreateMembership(api.RoleAdmin, "Søren"))).RequireStatus(http.StatusNotFound)
 	f.approveRequest(new(f.server.CreateSchool(2).CreateMembership(api.RoleLearner, "Søren"))).RequireStatus(http.StatusNotFound)
 }
+
+func TestDeclineEnrolment_FlagsTheRequesterInTheMemberList(t *testing.T) {
+	t.Parallel()
+	f := newRequestFixture(t)
+
+	f.declineRequest()
+
+	members := testserver.Decode[api.MemberPage](f.server.Get(f.Admin, "/members?group=learners")).Items
+	require.False(t, members[0].IsDeclined)
+	require.True(t, members[len(members)-1].IsDeclined)
+}

@@ -1,11 +1,11 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EditorPlaceholder } from '../../components/form/EditorPlaceholder';
 import { FormScreen } from '../../components/form/FormScreen';
-import { FormTextField } from '../../components/form/FormTextField';
+import { MemberFields } from '../../components/office/MemberFields';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useMember, useMemberMutations } from '../../hooks/useMembers';
 import type { MemberDetails } from '../../services/generated';
@@ -44,23 +44,9 @@ function MemberForm({ member }: { member: MemberDetails }) {
       submission={submission}
       submitButton={{ label: t('common.save') }}
     >
-      <FormTextField
-        control={form.control}
-        name="displayName"
-        label={t('member.form.name')}
-        icon="account-outline"
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
-      {member.role === 'learner' && (
-        <FormTextField
-          control={form.control}
-          name="guardianContact"
-          label={t('member.form.guardianContact')}
-          hint={t('member.form.guardianContactHint')}
-          icon="phone-outline"
-        />
-      )}
+      <FormProvider {...form}>
+        <MemberFields isLearner={member.role === 'learner'} />
+      </FormProvider>
     </FormScreen>
   );
 }

@@ -81,6 +81,9 @@ function getStatusPill(
   if (member.status === 'invited') {
     return { label: t('member.invited'), tone: 'info' };
   }
+  if (member.isDeclined) {
+    return { label: t('member.requests.declined'), tone: 'neutral' };
+  }
   return member.hasPendingEnrolment
     ? { label: t('member.waiting'), tone: 'warning' }
     : undefined;

@@ -1,6 +1,6 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
@@ -9,10 +9,7 @@ import { RowGroup } from '../../components/common/Card';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormSelectField } from '../../components/form/FormSelectField';
-import {
-  FormTextField,
-  getNextKeyProps,
-} from '../../components/form/FormTextField';
+import { MemberFields } from '../../components/office/MemberFields';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useMemberMutations } from '../../hooks/useMembers';
 import { useNewRecordId } from '../../hooks/useNewRecordId';
@@ -81,24 +78,9 @@ export function NewLearnerScreen({
       submission={submission}
       submitButton={{ label: t('common.save') }}
     >
-      <FormTextField
-        control={form.control}
-        name="displayName"
-        label={t('member.form.name')}
-        hint={t('member.add.nameHint')}
-        icon="account-outline"
-        autoFocus
-        autoCapitalize="words"
-        autoCorrect={false}
-        {...getNextKeyProps(() => form.setFocus('guardianContact'))}
-      />
-      <FormTextField
-        control={form.control}
-        name="guardianContact"
-        label={t('member.form.guardianContact')}
-        hint={t('member.form.guardianContactHint')}
-        icon="phone-outline"
-      />
+      <FormProvider {...form}>
+        <MemberFields isLearner isNew />
+      </FormProvider>
       <FormSelectField
         control={form.control}
         name="classId"

@@ -48,7 +48,7 @@ export function LearnerHomeworkScreen({
       title={t(
         query.data && !shownSubmission
           ? 'homework.handIn.action'
-          : 'homework.title',
+          : 'homework.detailTitle',
       )}
       subtitle={query.data?.className}
     >

@@ -43,7 +43,7 @@ export function HomeworkSubmissionsScreen({
 
   return (
     <Screen
-      title={t('homework.title')}
+      title={t('homework.detailTitle')}
       subtitle={homework?.className}
       headerActions={
         homework && (
