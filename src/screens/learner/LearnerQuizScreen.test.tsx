@@ -71,3 +71,12 @@ test('a send that fails in the last minute is unconfirmed until the server answe
   expect(screen.getByText('Your answers were not received')).toBeOnTheScreen();
   expect(screen.getByText('Reciting well')).toBeOnTheScreen();
 });
+
+test('text that is still being typed survives a restart', async () => {
+  fireEvent.changeText(screen.getByLabelText('Your answer'), 'Reciting we');
+
+  await restartApp(platform);
+  await pressButton(/^Tajwid/);
+
+  expect(screen.getByDisplayValue('Reciting we')).toBeOnTheScreen();
+});

@@ -38,6 +38,14 @@ export function matchAnswers(
   });
 }
 
+export function upsertAnswer(
+  answers: QuizAnswerInput[],
+  answer: QuizAnswerInput,
+): QuizAnswerInput[] {
+  const answersById = new Map(answers.map(other => [other.questionId, other]));
+  return [...answersById.set(answer.questionId, answer).values()];
+}
+
 /** Returns the selected indexes after a press on the option at `index`. */
 export function toggleOption(
   type: QuizQuestionType,

@@ -25,7 +25,7 @@ import { QuestionToolbar } from './QuestionToolbar';
 /** Keeps the collapsed question above the expanded one in view. */
 const PREVIOUS_ROW_INSET = 96;
 /** The collapsed questions on each side of the expanded one. A keystroke's layout cost grows with them. */
-const NEIGHBOUR_COUNT = 7;
+const NEIGHBOUR_COUNT = 4;
 
 /** Only the expanded question has mounted fields, so a keystroke renders no other question. */
 export function QuestionsStep({
