@@ -54,5 +54,5 @@ func (m *Masjid) AttachLogin(membershipID uuid.UUID, login Member) Member {
 
 // GenerateCredentials returns a random email and password.
 func GenerateCredentials() api.Credentials {
-	return api.Credentials{Email: strings.ToLower(rand.Text()[:12]) + "@example.org", Password: rand.Text()}
+	return api.Credentials{Email: "user-" + strings.ToLower(rand.Text()[:12]) + "@example.org", Password: rand.Text()}
 }
