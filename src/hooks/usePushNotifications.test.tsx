@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../dev/fakes/fakePlatform';
+import { addHomeworkHandlers } from '../../dev/fakes/homework';
 import { advanceTime, launchSignedIn } from '../../dev/fakes/launchApp';
+import { createQuiz } from '../../dev/fakes/quizData';
 import {
   type FakeUser,
   quranClass,
@@ -49,4 +53,27 @@ test('another user’s notification is discarded', async () => {
 
   expect(server.listRequests(GET_REGISTER_ROUTE)).toEqual([]);
   expect(pushGateway.tappedMessage.get()).toBeUndefined();
+});
+
+test.each([
+  ['homework', 'Hand in'],
+  ['quizzes', 'Start quiz'],
+])('a %s notification opens its record', async (category, buttonLabel) => {
+  const platform = await createFakePlatform();
+  addHomeworkHandlers(platform.server);
+  platform.server.setHandler('GET /quizzes/*', () => createQuiz());
+  await launchSignedIn(platform, users.learner);
+  const membershipId = users.learner.memberships[0].id;
+  const message = {
+    category,
+    membershipId,
+    recordId: randomUUID(),
+    date: TODAY,
+  };
+
+  act(() => platform.pushGateway.tappedMessage.set(message));
+
+  expect(
+    await screen.findByRole('button', { name: buttonLabel }),
+  ).toBeOnTheScreen();
 });
