@@ -1,6 +1,10 @@
 import { t } from 'i18next';
 
-import { changeEnrolments } from '../../src/services/generated';
+import {
+  archiveClass,
+  changeEnrolments,
+  listClasses,
+} from '../../src/services/generated';
 import { addDays } from '../../src/utils/dates';
 import { expect, test } from '../support/fixtures';
 import { createEmptyMasjid, openFromOffice } from '../support/office';
@@ -151,4 +155,25 @@ test('a teacher’s view of the members', async ({ phone, school, capture }) => 
   await phone.signIn(school.teacher);
   await phone.openClassTab('Qur’an 2', t('member.title'));
   await capture('class-members-teacher');
+});
+
+test('the requests and links of archived classes', async ({
+  phone,
+  demo,
+  capture,
+}) => {
+  const { data } = await listClasses(actAs(demo.admin));
+  for (const { id: classId } of data.items) {
+    await archiveClass({ ...actAs(demo.admin), path: { classId } });
+  }
+  await phone.signIn(demo.admin);
+  await openFromOffice(phone, 'JoinLinks');
+  await expect(phone.getText(t('classes.archivedClass'))).toBeVisible();
+  await capture('invite-links-archived');
+  await phone.tapButton(t('common.back'));
+  await phone.tapButton(t('member.requests.title'));
+  await expect(
+    phone.getButton(t('member.errors.enrolment_class_archived')).first(),
+  ).toBeVisible();
+  await capture('office-requests-archived');
 });

@@ -4020,6 +4020,9 @@ components:
           type: string
         url:
           type: string
+        classId:
+          type: string
+          format: uuid
         className:
           type: string
         createdAt:
@@ -4320,6 +4323,7 @@ components:
         - learnerId
         - displayName
         - guardianContact
+        - classId
         - className
         - requestedAt
         - isNewLearner
@@ -4337,6 +4341,9 @@ components:
           type: string
         loginEmail:
           type: string
+        classId:
+          type: string
+          format: uuid
         className:
           type: string
         requestedAt:

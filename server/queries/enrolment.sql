@@ -38,7 +38,7 @@ WHERE e.class_id = @class_id AND e.learner_id = ANY(sqlc.arg(learner_ids)::uuid[
 
 -- name: ListPendingEnrolments :many
 SELECT
-    e.id, e.learner_id, e.requested_at, m.display_name, m.guardian_contact, u.email AS login_email, c.name AS class_name,
+    e.id, e.learner_id, e.class_id, e.requested_at, m.display_name, m.guardian_contact, u.email AS login_email, c.name AS class_name,
     (NOT EXISTS (SELECT FROM roster_periods p WHERE p.learner_id = m.id))::boolean AS is_new_learner,
     (m.search_name IN (
         SELECT other.search_name FROM memberships other

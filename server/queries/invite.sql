@@ -70,13 +70,13 @@ VALUES (@id, @masjid_id, @code, sqlc.narg(class_id), @now)
 ON CONFLICT (id) DO UPDATE SET class_id = excluded.class_id WHERE stored.masjid_id = excluded.masjid_id;
 
 -- name: GetJoinLink :one
-SELECT l.id, l.code, l.created_at, c.name AS class_name
+SELECT l.id, l.code, l.created_at, l.class_id, c.name AS class_name
 FROM join_links l
 LEFT JOIN classes c ON c.id = l.class_id
 WHERE l.id = @id AND l.masjid_id = @masjid_id;
 
 -- name: ListJoinLinks :many
-SELECT l.id, l.code, l.created_at, c.name AS class_name
+SELECT l.id, l.code, l.created_at, l.class_id, c.name AS class_name
 FROM join_links l
 LEFT JOIN classes c ON c.id = l.class_id
 WHERE l.masjid_id = @masjid_id AND NOT l.is_revoked

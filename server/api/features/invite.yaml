@@ -174,5 +174,6 @@ components:
         id: { type: string, format: uuid }
         code: { type: string }
         url: { type: string }
+        classId: { type: string, format: uuid }
         className: { type: string }
         createdAt: { type: string, format: date-time }

@@ -356,6 +356,7 @@ components:
           learnerId,
           displayName,
           guardianContact,
+          classId,
           className,
           requestedAt,
           isNewLearner,
@@ -367,6 +368,7 @@ components:
         displayName: { type: string }
         guardianContact: { type: string }
         loginEmail: { type: string }
+        classId: { type: string, format: uuid }
         className: { type: string }
         requestedAt: { type: string, format: date-time }
         isNewLearner:

@@ -68,6 +68,6 @@ func (h Handler) RevokeJoinLink(ctx context.Context, request api.RevokeJoinLinkR
 func (h Handler) convertJoinLink(row query.ListJoinLinksRow) api.JoinLink {
 	return api.JoinLink{
 		ID: row.ID, Code: row.Code, URL: applink.BuildURL(h.PublicURL, applink.KindJoin, row.Code),
-		ClassName: row.ClassName, CreatedAt: row.CreatedAt,
+		ClassID: row.ClassID, ClassName: row.ClassName, CreatedAt: row.CreatedAt,
 	}
 }

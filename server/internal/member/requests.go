@@ -44,6 +44,7 @@ func (h Handler) ListPendingEnrolments(ctx context.Context, _ api.ListPendingEnr
 			DisplayName:      row.DisplayName,
 			GuardianContact:  row.GuardianContact,
 			LoginEmail:       row.LoginEmail,
+			ClassID:          row.ClassID,
 			ClassName:        row.ClassName,
 			RequestedAt:      row.RequestedAt,
 			IsNewLearner:     row.IsNewLearner,

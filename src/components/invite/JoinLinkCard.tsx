@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
+import { useClass } from '../../hooks/useClasses';
 import { useJoinLinkActions } from '../../hooks/useInvites';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { JoinLink } from '../../services/generated';
@@ -25,6 +26,7 @@ export function JoinLinkCard({ link }: { link: JoinLink }) {
   const { revokeJoinLink } = useJoinLinkActions();
   const { runAction, isBusy } = useAction();
   const isOnline = useIsOnline();
+  const isClassArchived = useClass(link.classId)?.isArchived;
 
   // The URL stays outside the translation, whose direction marks would become part of it.
   const sharedText = `${t('invite.links.shareText', { masjidName })}\n${link.url}`;
@@ -49,6 +51,11 @@ export function JoinLinkCard({ link }: { link: JoinLink }) {
           date: dates.formatInstant(link.createdAt),
         })}
         leading={<IconBox icon="link-variant" />}
+        pill={
+          isClassArchived
+            ? { label: t('classes.archivedClass'), tone: 'neutral' }
+            : undefined
+        }
       />
       <View style={styles.code}>
         <AppText variant="bodyStrong" align="center" selectable>
@@ -70,6 +77,7 @@ export function JoinLinkCard({ link }: { link: JoinLink }) {
           variant="secondary"
           icon="share-variant-outline"
           label={t('invite.links.share')}
+          isDisabled={isClassArchived}
           onPress={() =>
             runAction({ sendRequest: () => files.shareText(sharedText) })
           }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
+import { useClass } from '../../hooks/useClasses';
 import { useEnrolmentMutations } from '../../hooks/useEnrolments';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { PendingEnrolment } from '../../services/generated';
@@ -33,6 +34,7 @@ export function PendingEnrolmentCard({
     loginEmail,
     guardianContact,
   } = enrolment;
+  const isClassArchived = useClass(enrolment.classId)?.isArchived;
   return (
     <>
       <ListRow
@@ -53,6 +55,17 @@ export function PendingEnrolmentCard({
             tone="warning"
             icon="account-multiple-outline"
             title={t('member.requests.duplicateName')}
+          />
+        )}
+        {isClassArchived && (
+          <Banner
+            isInset
+            tone="warning"
+            icon="archive-outline"
+            title={t('member.errors.enrolment_class_archived')}
+            onPress={() =>
+              navigation.navigate('ClassDetail', { classId: enrolment.classId })
+            }
           />
         )}
         <DecisionButtons enrolment={enrolment} />

@@ -12,6 +12,7 @@ import {
 } from '../../components/resource/ResourceVersions';
 import { useClass } from '../../hooks/useClasses';
 import { useDeleteResource, useResource } from '../../hooks/useResources';
+import { joinDetails } from '../../i18n/formatText';
 import { useMembership } from '../../store/AccountContext';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -29,8 +30,8 @@ export function ResourceDetailScreen({
 
   return (
     <Screen
-      title={resource?.topic || t('resource.title')}
-      subtitle={schoolClass?.name}
+      title={t('resource.title')}
+      subtitle={joinDetails(schoolClass?.name, resource?.topic)}
       headerActions={
         isStaff &&
         resource && (
