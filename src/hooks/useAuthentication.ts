@@ -1,6 +1,6 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
+import { describeSignOut } from '../i18n/formatText';
 import {
   deleteUserRows,
   listDraftPhotoNames,
@@ -63,12 +63,6 @@ export function useAccountActions() {
   };
 }
 
-export function describeSignOut(t: TFunction, queuedCount: number): string {
-  return queuedCount > 0
-    ? t('account.signOut.queuedWarning', { count: queuedCount })
-    : t('account.signOut.message');
-}
-
 /** Returns a function that signs out after a confirmation, which warns of unsent registers. */
 export function useConfirmedSignOut(): () => Promise<void> {
   const { t } = useTranslation();
@@ -79,7 +73,7 @@ export function useConfirmedSignOut(): () => Promise<void> {
     const isConfirmed = await requestConfirmation({
       icon: 'logout',
       title: t('account.signOut.title'),
-      message: describeSignOut(t, queue.registers.get().length),
+      message: describeSignOut(queue.registers.get().length),
       confirmLabel: t('account.signOut.action'),
     });
     if (isConfirmed) {

@@ -42,3 +42,9 @@ export function formatPercent(fraction: number | undefined): string {
     ? '–'
     : i18next.t('common.percent', { value: Math.round(100 * fraction) });
 }
+
+export function describeSignOut(queuedCount: number): string {
+  return queuedCount > 0
+    ? i18next.t('account.signOut.queuedWarning', { count: queuedCount })
+    : i18next.t('account.signOut.message');
+}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHasScreenLock } from '../../hooks/useAppLock';
-import { describeSignOut } from '../../hooks/useAuthentication';
+import { describeSignOut } from '../../i18n/formatText';
 import { createRegisterSync } from '../../services/register/registerSync';
 import type { Services } from '../../services/startServices';
 import { useServices } from '../../store/ServicesContext';
@@ -58,7 +58,7 @@ function SignOutCard({ onCancel }: { onCancel: () => void }) {
       <AppText variant="title" role="heading">
         {t('account.signOut.title')}
       </AppText>
-      <AppText color="textMuted">{describeSignOut(t, count)}</AppText>
+      <AppText color="textMuted">{describeSignOut(count)}</AppText>
       <Button
         label={t('account.signOut.action')}
         onPress={() => void services.auth.signOut()}
