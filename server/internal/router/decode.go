@@ -1,6 +1,7 @@
 package router
 
 import (
+	"bytes"
 	"io"
 	"net/http"
 	"slices"
@@ -8,16 +9,21 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/go-json-experiment/json/jsontext"
 )
 
 func init() {
 	openapi3filter.RegisterBodyDecoder("application/json", decodeJSONBody)
 }
 
-// decodeJSONBody refuses a key that differs from a property only in case. The validator would skip
-// its value as unknown, and encoding/json would then assign it to that property.
+// decodeJSONBody refuses a key that is repeated, or that differs from a property only in case. The
+// validator would skip one of the values, and encoding/json would then assign it to that property.
 func decodeJSONBody(body io.Reader, header http.Header, schema *openapi3.SchemaRef, getEncoding openapi3filter.EncodingFn) (any, error) {
-	value, err := openapi3filter.JSONBodyDecoder(body, header, schema, getEncoding)
+	text, err := jsontext.NewDecoder(body, jsontext.AllowInvalidUTF8(true)).ReadValue()
+	if err != nil {
+		return nil, err
+	}
+	value, err := openapi3filter.JSONBodyDecoder(bytes.NewReader(text), header, schema, getEncoding)
 	if hasMiscasedKey(schema, value) {
 		return nil, errMalformedRequest
 	}

@@ -18,6 +18,7 @@ func TestValidate_RefusesAMalformedBody(t *testing.T) {
 		"empty":         ``,
 		"truncated":     `{"email":`,
 		"wrong type":    `{"email": 1, "password": "x"}`,
+		"repeated key":  `{"email": "a", "email": "b", "password": "x"}`,
 		"NUL character": `{"email": "a\u0000", "password": "x"}`,
 	} {
 		t.Run(name, func(t *testing.T) {
