@@ -1,5 +1,6 @@
 -- name: UpsertHomework :one
--- Returns no row for another author's id, or for a change of class after a submission. xmax is 0 in an inserted row.
+-- Returns no row for another author's id, or for a change of class after a submission.
+-- xmax is 0 in an inserted row, and a subquery reads the row as it was before this statement.
 INSERT INTO homework AS stored (id, masjid_id, class_id, title, instructions, due_at, allow_photo, created_by, created_at)
 VALUES (@id, @masjid_id, @class_id, @title, @instructions, @due_at, @allow_photo, @created_by, @now)
 ON CONFLICT (id) DO UPDATE
@@ -7,7 +8,9 @@ SET class_id = excluded.class_id, title = excluded.title, instructions = exclude
     due_at = excluded.due_at, allow_photo = excluded.allow_photo
 WHERE stored.created_by = excluded.created_by AND stored.class_id = ANY(sqlc.arg(class_ids)::uuid[])
     AND (stored.class_id = excluded.class_id OR NOT EXISTS (SELECT FROM submissions s WHERE s.homework_id = stored.id))
-RETURNING (xmax = 0)::boolean AS is_inserted;
+RETURNING (
+    stored.xmax = 0 OR EXISTS (SELECT FROM homework previous WHERE previous.id = stored.id AND previous.class_id <> stored.class_id)
+)::boolean AS has_new_audience;
 
 -- name: UpdateHomework :exec
 UPDATE homework SET title = @title, instructions = @instructions, due_at = @due_at, allow_photo = @allow_photo WHERE id = @id;
@@ -51,10 +54,17 @@ ORDER BY h.due_at DESC, h.id DESC
 LIMIT sqlc.arg(row_limit)::int;
 
 -- name: ListStaffDueHomeworkIDs :many
+-- An archived class counts only for submissions that arrived on or after archived_on.
 SELECT h.id FROM homework h
-JOIN classes c ON c.id = h.class_id AND c.archived_on IS NULL
-WHERE h.class_id = ANY(sqlc.arg(class_ids)::uuid[])
-    AND (h.due_at >= @now OR EXISTS (SELECT FROM submissions s WHERE s.homework_id = h.id AND s.returned_at IS NULL))
+JOIN classes c ON c.id = h.class_id
+WHERE h.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND (
+    (h.due_at >= @now AND c.archived_on IS NULL)
+    OR EXISTS (
+        SELECT FROM submissions s
+        WHERE s.homework_id = h.id AND s.returned_at IS NULL
+            AND (c.archived_on IS NULL OR (s.submitted_at AT TIME ZONE sqlc.arg(timezone)::text)::date >= c.archived_on)
+    )
+)
 ORDER BY abs(extract(epoch FROM h.due_at - sqlc.arg(now)::timestamptz)), h.id
 LIMIT 4;
 

@@ -18,7 +18,8 @@ WHERE n.id = @id AND n.masjid_id = @masjid_id
     AND (n.class_id = ANY(sqlc.arg(class_ids)::uuid[]) OR (n.class_id IS NULL AND sqlc.arg(includes_masjid_wide)::boolean));
 
 -- name: UpsertNotice :one
--- Returns no row for another author's id. xmax is 0 in an inserted row.
+-- Returns no row for another author's id.
+-- xmax is 0 in an inserted row, and a subquery reads the row as it was before this statement.
 INSERT INTO notices AS stored (id, masjid_id, class_id, title, body, author_id, posted_at)
 VALUES (@id, @masjid_id, @class_id, @title, @body, @author_id, @posted_at)
 ON CONFLICT (id) DO UPDATE
@@ -26,7 +27,9 @@ SET class_id = excluded.class_id, title = excluded.title, body = excluded.body,
     edited_at = CASE WHEN stored.title = excluded.title AND stored.body = excluded.body THEN stored.edited_at ELSE excluded.posted_at END
 WHERE stored.author_id = excluded.author_id
     AND (stored.class_id = ANY(sqlc.arg(class_ids)::uuid[]) OR (stored.class_id IS NULL AND sqlc.arg(includes_masjid_wide)::boolean))
-RETURNING (xmax = 0)::boolean AS is_inserted;
+RETURNING (
+    stored.xmax = 0 OR EXISTS (SELECT FROM notices previous WHERE previous.id = stored.id AND previous.class_id IS DISTINCT FROM stored.class_id)
+)::boolean AS has_new_audience;
 
 -- name: UpdateNotice :exec
 UPDATE notices SET title = @title, body = @body, edited_at = sqlc.arg(now)::timestamptz

@@ -20,21 +20,22 @@ import (
 // Handler implements the operations of api/features/homework.yaml.
 type Handler struct{ *backend.Services }
 
-// CreateHomework sets homework and notifies the class. A retry replaces it, and notifies nobody again.
+// CreateHomework sets homework and notifies the class. A retry replaces it, and notifies again only
+// if it changes the class.
 func (h Handler) CreateHomework(ctx context.Context, request api.CreateHomeworkRequestObject) (api.CreateHomeworkResponseObject, error) {
 	caller, body := access.GetCaller(ctx), request.Body
 	if err := caller.RequireClassStaff(request.ClassID); err != nil {
 		return nil, err
 	}
 	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
-		isInserted, err := tx.UpsertHomework(ctx, query.UpsertHomeworkParams{
+		hasNewAudience, err := tx.UpsertHomework(ctx, query.UpsertHomeworkParams{
 			ID: body.ID, MasjidID: caller.MasjidID, ClassID: request.ClassID, CreatedBy: caller.MembershipID, ClassIDs: caller.ClassIDs, Now: caller.Now,
 			Title: strings.TrimSpace(body.Title), Instructions: body.Instructions, DueAt: body.DueAt, AllowPhoto: body.AllowPhoto,
 		})
 		if err != nil {
 			return fmt.Errorf("upsert homework: %w", err)
 		}
-		if !isInserted {
+		if !hasNewAudience {
 			return nil
 		}
 		return h.Jobs.Enqueue(ctx, tx, jobs.NotifyArgs{Event: jobs.EventHomeworkSet, SubjectID: body.ID})

@@ -73,3 +73,14 @@ func TestCreateHomework_RetryStoresAnEdit(t *testing.T) {
 
 	require.Equal(t, []string{"Surah al-Mulk", "Ghunnah"}, fixture.listTitles(fixture.Learner, "/homework"))
 }
+
+func TestCreateHomework_RetryInAnotherClassNotifiesAgain(t *testing.T) {
+	fixture := newHomeworkFixture(t)
+	body := api.NewHomework{ID: uuid.New(), Title: "Qalqalah", DueAt: fixture.Now.Add(2 * day)}
+	fixture.postHomework(body).RequireStatus(http.StatusCreated)
+	fixture.ClassID = fixture.CreateClass("Seerah", factory.DailySchedule, fixture.Teacher.ID)
+
+	fixture.postHomework(body).RequireStatus(http.StatusCreated)
+
+	require.Equal(t, 2, fixture.server.CountJobs(jobs.NotifyArgs{Event: jobs.EventHomeworkSet, SubjectID: body.ID}))
+}

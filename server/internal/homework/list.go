@@ -59,7 +59,9 @@ func (h Handler) ListDueHomework(ctx context.Context, _ api.ListDueHomeworkReque
 
 func (h Handler) listDueIDs(ctx context.Context, caller *access.Caller) ([]uuid.UUID, error) {
 	if caller.IsStaff() {
-		return h.DB.ListStaffDueHomeworkIDs(ctx, query.ListStaffDueHomeworkIDsParams{ClassIDs: caller.ClassIDs, Now: caller.Now})
+		return h.DB.ListStaffDueHomeworkIDs(ctx, query.ListStaffDueHomeworkIDsParams{
+			ClassIDs: caller.ClassIDs, Now: caller.Now, Timezone: caller.Location.String(),
+		})
 	}
 	return h.DB.ListLearnerDueHomeworkIDs(ctx, query.ListLearnerDueHomeworkIDsParams{
 		ClassIDs: caller.ClassIDs, Now: caller.Now, LearnerID: caller.MembershipID,

@@ -121,3 +121,14 @@ func TestListDueHomework_OmitsAnArchivedClass(t *testing.T) {
 	require.Empty(t, fixture.listTitles(fixture.Teacher, "/due-homework"))
 	require.Empty(t, fixture.listTitles(fixture.Learner, "/due-homework"))
 }
+
+func TestListDueHomework_StaffSeeWorkSubmittedAfterTheClassWasArchived(t *testing.T) {
+	fixture := newHomeworkFixture(t)
+	fixture.addHomework("Submitted before", -day).submitHomework(fixture.Learner, "answer")
+	fixture.server.Clock.Advance(day)
+	fixture.Exec(`UPDATE classes SET archived_on = $1 WHERE id = $2`, fixture.GetDate(1), fixture.ClassID)
+
+	fixture.addHomework("Submitted after", -day).submitHomework(fixture.Learner, "answer")
+
+	require.Equal(t, []string{"Submitted after"}, fixture.listTitles(fixture.Teacher, "/due-homework"))
+}

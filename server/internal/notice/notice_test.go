@@ -125,6 +125,17 @@ func TestCreateNotice_RetryMakesOneNoticeAndOneJob(t *testing.T) {
 	require.Equal(t, 1, f.server.CountJobs(jobs.NotifyArgs{Event: jobs.EventNoticePosted, SubjectID: notice.ID}))
 }
 
+func TestCreateNotice_RetryToAnotherAudienceNotifiesAgain(t *testing.T) {
+	t.Parallel()
+	f := newNoticeFixture(t)
+	id := uuid.New()
+	f.server.Send(f.Admin, http.MethodPost, "/notices", api.NewNotice{ID: id, ClassID: &f.ClassID, Title: "Trip"}).RequireStatus(http.StatusCreated)
+
+	f.server.Send(f.Admin, http.MethodPost, "/notices", api.NewNotice{ID: id, Title: "Trip"}).RequireStatus(http.StatusCreated)
+
+	require.Equal(t, 2, f.server.CountJobs(jobs.NotifyArgs{Event: jobs.EventNoticePosted, SubjectID: id}))
+}
+
 func TestCreateNotice_IDOfHiddenNoticeIsNotFound(t *testing.T) {
 	t.Parallel()
 	f := newNoticeFixture(t)

@@ -16,14 +16,14 @@ import (
 )
 
 // CreateNotice posts a notice and inserts the one job that notifies its audience. A retry replaces
-// the notice, and notifies nobody again.
+// the notice, and notifies again only if it changes the audience.
 func (h Handler) CreateNotice(ctx context.Context, request api.CreateNoticeRequestObject) (api.CreateNoticeResponseObject, error) {
 	caller, notice := access.GetCaller(ctx), request.Body
 	if err := requireAudience(caller, notice.ClassID); err != nil {
 		return nil, err
 	}
 	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
-		isInserted, err := tx.UpsertNotice(ctx, query.UpsertNoticeParams{
+		hasNewAudience, err := tx.UpsertNotice(ctx, query.UpsertNoticeParams{
 			ID: notice.ID, MasjidID: caller.MasjidID, AuthorID: caller.MembershipID, PostedAt: caller.Now,
 			ClassID: notice.ClassID, Title: strings.TrimSpace(notice.Title), Body: strings.TrimSpace(notice.Body),
 			ClassIDs: caller.ClassIDs, IncludesMasjidWide: caller.Role == api.RoleAdmin,
@@ -31,7 +31,7 @@ func (h Handler) CreateNotice(ctx context.Context, request api.CreateNoticeReque
 		if err != nil {
 			return fmt.Errorf("upsert notice: %w", err)
 		}
-		if !isInserted {
+		if !hasNewAudience {
 			return nil
 		}
 		return h.Jobs.Enqueue(ctx, tx, jobs.NotifyArgs{Event: jobs.EventNoticePosted, SubjectID: notice.ID})
