@@ -122,18 +122,18 @@ WHERE m.learner_id = @learner_id AND (m.learner_id = @caller_id OR m.class_id = 
 ORDER BY m.date DESC, c.name, m.class_id, r.status;
 
 -- name: ListAbsenceReports :many
--- The one definition of who may see a report. Each NULL filter matches every report.
+-- The one definition of who may see a report. Each NULL filter matches every report. With joins or
+-- EXISTS in place of the scalar subqueries, the prepared plan scans every masjid's rows.
 SELECT
-    r.id, r.learner_id, learner.display_name AS learner_name, r.class_id, c.name AS class_name,
-    r.kind, r.from_date, r.to_date, r.status, r.reason, r.reviewer_note, r.created_at
+    r.id, r.learner_id, r.class_id, r.kind, r.from_date, r.to_date, r.status, r.reason, r.reviewer_note, r.created_at,
+    (SELECT m.display_name FROM memberships m WHERE m.id = r.learner_id) AS learner_name,
+    coalesce((SELECT c.name FROM classes c WHERE c.id = r.class_id), '')::text AS class_name
 FROM absence_reports r
-JOIN memberships learner ON learner.id = r.learner_id
-LEFT JOIN classes c ON c.id = r.class_id
 WHERE r.masjid_id = @masjid_id
-    AND (sqlc.arg(caller_role)::text = 'admin' OR r.learner_id = @caller_id OR sqlc.arg(caller_role)::text = 'teacher' AND EXISTS (
-        SELECT FROM report_coverage rc
-        JOIN membership_classes mc ON mc.membership_id = rc.learner_id AND mc.class_id = rc.class_id
-        WHERE rc.report_id = r.id AND rc.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND mc.ends_on >= sqlc.arg(today)::date
+    AND (sqlc.arg(caller_role)::text = 'admin' OR r.learner_id = @caller_id OR sqlc.arg(caller_role)::text = 'teacher' AND (
+        SELECT bool_or(mc.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND mc.class_id = coalesce(r.class_id, mc.class_id))
+        FROM membership_classes mc
+        WHERE mc.membership_id = r.learner_id AND mc.ends_on >= sqlc.arg(today)::date
     ))
     AND r.id = coalesce(sqlc.narg(report_id)::uuid, r.id)
     AND r.learner_id = coalesce(sqlc.narg(learner_id)::uuid, r.learner_id)

@@ -40,3 +40,9 @@ VALUES (
 )
 ON CONFLICT (id) DO NOTHING
 RETURNING id;
+
+-- name: AssignInvitedStaff :exec
+INSERT INTO class_teachers (masjid_id, class_id, teacher_id)
+SELECT i.masjid_id, i.class_id, i.membership_id FROM open_invites i
+WHERE i.id = @invite_id AND i.role <> 'learner' AND i.class_id IS NOT NULL
+ON CONFLICT DO NOTHING;

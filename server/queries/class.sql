@@ -1,6 +1,5 @@
 -- name: ListClasses :many
--- The schedule is the one in force on @today, or the first one of a class that has not started.
-SELECT DISTINCT ON (c.name, c.id)
+SELECT
     c.id, c.name, c.room, c.archived_on, s.weekdays, s.duration_min,
     to_char(s.start_time, 'HH24:MI') AS start_time,
     (
@@ -15,9 +14,9 @@ SELECT DISTINCT ON (c.name, c.id)
         ORDER BY m.display_name
     )::text[] AS teacher_names
 FROM classes c
-JOIN class_schedules s ON s.class_id = c.id
+JOIN schedule_periods s ON s.class_id = c.id AND s.dates @> sqlc.arg(today)::date
 WHERE c.id = ANY(sqlc.arg(class_ids)::uuid[])
-ORDER BY c.name, c.id, s.valid_from > sqlc.arg(today)::date, abs(s.valid_from - sqlc.arg(today)::date);
+ORDER BY c.name, c.id;
 
 -- name: GetClassSettings :one
 SELECT c.name, c.room, ARRAY(SELECT t.teacher_id FROM class_teachers t WHERE t.class_id = c.id)::uuid[] AS teacher_ids
@@ -26,11 +25,8 @@ WHERE c.id = @id;
 
 -- name: ListCurrentAndFutureSchedules :many
 SELECT s.valid_from, s.weekdays, to_char(s.start_time, 'HH24:MI') AS start_time, s.duration_min
-FROM class_schedules s
-WHERE s.class_id = @class_id AND NOT EXISTS (
-    SELECT FROM class_schedules later
-    WHERE later.class_id = s.class_id AND later.valid_from > s.valid_from AND later.valid_from <= @today
-)
+FROM schedule_periods s
+WHERE s.class_id = @class_id AND s.dates && daterange(sqlc.arg(today)::date, NULL)
 ORDER BY s.valid_from;
 
 -- name: InsertClassIfMissing :exec
@@ -65,13 +61,18 @@ WITH deleted AS (
 SELECT deleted.teacher_id FROM deleted UNION ALL SELECT inserted.teacher_id FROM inserted;
 
 -- name: SetClassSchedule :exec
--- A back-dated schedule replaces those that have started since. Schedules after @today stay.
+-- A back-dated schedule replaces those that have started since. Schedules after @today stay, and so
+-- do those with no weekdays, which are archived periods.
 WITH replaced AS (
-    DELETE FROM class_schedules s
-    WHERE s.class_id = @class_id AND s.valid_from > @valid_from AND s.valid_from <= sqlc.arg(today)::date
+    UPDATE class_schedules s SET weekdays = @weekdays, start_time = sqlc.arg(start_time)::text::time, duration_min = @duration_min
+    WHERE s.class_id = @class_id AND s.valid_from > sqlc.arg(valid_from)::date AND s.valid_from <= sqlc.arg(today)::date AND s.weekdays <> '{}'
 )
 INSERT INTO class_schedules (class_id, valid_from, weekdays, start_time, duration_min)
-VALUES (@class_id, @valid_from, @weekdays, sqlc.arg(start_time)::text::time, @duration_min)
+SELECT @class_id, sqlc.arg(valid_from)::date, @weekdays, sqlc.arg(start_time)::text::time, @duration_min
+WHERE NOT EXISTS (
+    SELECT FROM schedule_periods p
+    WHERE p.class_id = @class_id AND p.dates @> sqlc.arg(valid_from)::date AND p.valid_from <= sqlc.arg(valid_from)::date AND p.weekdays = '{}'
+)
 ON CONFLICT (class_id, valid_from) DO UPDATE
 SET weekdays = excluded.weekdays, start_time = excluded.start_time, duration_min = excluded.duration_min;
 
@@ -90,10 +91,8 @@ UPDATE classes SET archived_on = sqlc.arg(today)::date WHERE id = @id AND archiv
 -- Copies the schedule in force on @date, so that a schedule starts on that date.
 INSERT INTO class_schedules (class_id, valid_from, weekdays, start_time, duration_min)
 SELECT s.class_id, sqlc.arg(date)::date, s.weekdays, s.start_time, s.duration_min
-FROM class_schedules s
-WHERE s.class_id = @class_id AND s.valid_from <= sqlc.arg(date)::date
-ORDER BY s.valid_from DESC
-LIMIT 1
+FROM schedule_periods s
+WHERE s.class_id = @class_id AND s.dates @> sqlc.arg(date)::date AND s.valid_from <= sqlc.arg(date)::date
 ON CONFLICT DO NOTHING;
 
 -- name: RestoreClass :exec

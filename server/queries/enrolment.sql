@@ -26,8 +26,11 @@ WHERE m.id = ANY(sqlc.arg(learner_ids)::uuid[])
 ON CONFLICT (id) DO UPDATE SET status = 'approved', starts_on = excluded.starts_on;
 
 -- name: EndEnrolments :exec
--- Enrolments end on the day before @effective_on. One that has not started by then is deleted.
-WITH deleted AS (
+-- Enrolments end on the day before @effective_on. One that has not started by then is deleted, and
+-- accepting an invite no longer starts one.
+WITH updated_invites AS (
+    UPDATE invites i SET class_id = NULL WHERE i.membership_id = ANY(sqlc.arg(learner_ids)::uuid[]) AND i.class_id = @class_id
+), deleted AS (
     DELETE FROM enrolments d
     WHERE d.class_id = @class_id AND d.learner_id = ANY(sqlc.arg(learner_ids)::uuid[])
         AND d.status = 'approved' AND d.starts_on >= sqlc.arg(effective_on)::date
@@ -35,6 +38,13 @@ WITH deleted AS (
 UPDATE enrolments e SET ends_on = least(e.ends_on, sqlc.arg(effective_on)::date - 1)
 WHERE e.class_id = @class_id AND e.learner_id = ANY(sqlc.arg(learner_ids)::uuid[])
     AND e.status = 'approved' AND e.starts_on < sqlc.arg(effective_on)::date;
+
+-- name: HaveEarlierEnd :one
+-- Whether the learners have current or planned enrolments, and all of them end before the day that precedes @effective_on.
+SELECT coalesce(bool_and(coalesce(ends_on, 'infinity') < sqlc.arg(effective_on)::date - 1), false)::boolean
+FROM enrolments
+WHERE class_id = @class_id AND learner_id = ANY(sqlc.arg(learner_ids)::uuid[])
+    AND status = 'approved' AND coalesce(ends_on, 'infinity') >= sqlc.arg(today)::date;
 
 -- name: ListPendingEnrolments :many
 SELECT

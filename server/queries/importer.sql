@@ -1,6 +1,3 @@
--- name: LockMasjidForImport :exec
-SELECT id FROM masjids WHERE id = @masjid_id FOR NO KEY UPDATE;
-
 -- name: ListImportClasses :many
 SELECT id, name FROM classes WHERE masjid_id = @masjid_id AND archived_on IS NULL ORDER BY created_at, id;
 

@@ -18,11 +18,12 @@ SELECT * FROM open_invites WHERE id = @id FOR NO KEY UPDATE;
 SELECT id FROM invites WHERE id = @id AND masjid_id = @masjid_id AND email = @email;
 
 -- name: UpdateInvitedPerson :exec
--- A learner keeps no teaching assignment, and a staff member no enrolment.
+-- A learner keeps no teaching assignment. A staff member keeps no enrolment, nor the invite's previous class.
 WITH updated_invite AS (
     UPDATE invites i SET class_id = sqlc.narg(class_id)::uuid WHERE i.id = @invite_id
 ), deleted_assignments AS (
-    DELETE FROM class_teachers t WHERE t.teacher_id = @membership_id AND sqlc.arg(role)::text = 'learner'
+    DELETE FROM class_teachers t
+    WHERE t.teacher_id = @membership_id AND (sqlc.arg(role)::text = 'learner' OR t.class_id = sqlc.narg(previous_class_id)::uuid)
 ), deleted_enrolments AS (
     DELETE FROM enrolments e WHERE e.learner_id = @membership_id AND sqlc.arg(role)::text <> 'learner'
 )

@@ -6,20 +6,15 @@ WITH used_invite AS (
     UPDATE memberships m SET user_id = sqlc.arg(user_id)::uuid, status = 'active'
     FROM used_invite u WHERE m.id = u.membership_id
     RETURNING m.id, m.masjid_id, m.role, u.class_id
-), assignment AS (
-    SELECT a.id, a.masjid_id, a.role, a.class_id, (sqlc.arg(now)::timestamptz AT TIME ZONE j.timezone)::date AS today
-    FROM attached_membership a
-    JOIN classes c ON c.id = a.class_id AND c.archived_on IS NULL
-    JOIN masjids j ON j.id = a.masjid_id
-), inserted_teacher AS (
-    INSERT INTO class_teachers (masjid_id, class_id, teacher_id)
-    SELECT s.masjid_id, s.class_id, s.id FROM assignment s WHERE s.role <> 'learner'
-    ON CONFLICT DO NOTHING
 )
 INSERT INTO enrolments (id, masjid_id, class_id, learner_id, status, requested_at, starts_on)
-SELECT gen_random_uuid(), s.masjid_id, s.class_id, s.id, 'approved', sqlc.arg(now)::timestamptz, s.today
-FROM assignment s
-WHERE s.role = 'learner' AND NOT EXISTS (SELECT FROM enrolments e WHERE e.learner_id = s.id AND e.class_id = s.class_id);
+SELECT
+    gen_random_uuid(), a.masjid_id, a.class_id, a.id, 'approved', sqlc.arg(now)::timestamptz,
+    (sqlc.arg(now)::timestamptz AT TIME ZONE j.timezone)::date
+FROM attached_membership a
+JOIN classes c ON c.id = a.class_id AND c.archived_on IS NULL
+JOIN masjids j ON j.id = a.masjid_id
+WHERE a.role = 'learner' AND NOT EXISTS (SELECT FROM enrolments e WHERE e.learner_id = a.id AND e.class_id = a.class_id);
 
 -- name: GetUserStaffMembership :one
 SELECT id, role FROM memberships
@@ -28,13 +23,10 @@ WHERE user_id = sqlc.arg(user_id)::uuid AND masjid_id = @masjid_id AND role <> '
 -- name: AcceptInviteAsPromotion :exec
 WITH used_invite AS (
     UPDATE invites i SET used_at = sqlc.arg(now)::timestamptz, membership_id = @teacher_id WHERE i.id = @invite_id
-    RETURNING i.class_id
 ), promoted_teacher AS (
     UPDATE memberships t SET role = 'admin' WHERE t.id = @teacher_id
 ), inserted_assignments AS (
     INSERT INTO class_teachers (masjid_id, class_id, teacher_id)
-    SELECT c.masjid_id, c.id, sqlc.arg(teacher_id)::uuid FROM used_invite u JOIN classes c ON c.id = u.class_id AND c.archived_on IS NULL
-    UNION
     SELECT a.masjid_id, a.class_id, sqlc.arg(teacher_id)::uuid FROM class_teachers a WHERE a.teacher_id = @invited_membership_id
     ON CONFLICT DO NOTHING
 )
@@ -47,14 +39,10 @@ JOIN masjids j ON j.id = l.masjid_id
 WHERE l.id = @join_link_id;
 
 -- name: ListJoinLinkClasses :many
--- The schedule is today's, or the first one of a class that has not started.
 SELECT c.id, c.name, s.weekdays, to_char(s.start_time, 'HH24:MI') AS start_time
 FROM join_links l
 JOIN classes c ON c.masjid_id = l.masjid_id AND c.id = coalesce(l.class_id, c.id)
-JOIN class_schedules s ON s.class_id = c.id AND s.valid_from = (
-    SELECT coalesce(max(v.valid_from) FILTER (WHERE v.valid_from <= sqlc.arg(today)::date), min(v.valid_from))
-    FROM class_schedules v WHERE v.class_id = c.id
-)
+JOIN schedule_periods s ON s.class_id = c.id AND s.dates @> sqlc.arg(today)::date
 WHERE l.id = @join_link_id AND c.archived_on IS NULL
 ORDER BY c.name, c.id;
 
@@ -87,6 +75,12 @@ WITH inserted AS (
 )
 INSERT INTO join_enrolments (enrolment_id) SELECT inserted.id FROM inserted
 RETURNING enrolment_id;
+
+-- name: UpdateRequesterContact :exec
+-- The contact of a learner who is on a roster is the office's to change, unless it is empty.
+UPDATE memberships m SET guardian_contact = sqlc.arg(guardian_contact)::text
+WHERE m.id = @id AND sqlc.arg(guardian_contact)::text <> ''
+    AND (m.guardian_contact = '' OR NOT EXISTS (SELECT FROM roster_periods p WHERE p.learner_id = @id));
 
 -- name: UpdatePendingJoinEnrolment :exec
 -- The learner's details change only if this request created the learner, who is on no roster yet.

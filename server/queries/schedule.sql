@@ -33,7 +33,11 @@ CROSS JOIN LATERAL (
         count(*) FILTER (WHERE m.status = 'absent')::int AS absent_count,
         count(*) FILTER (WHERE m.status = 'late')::int AS late_count,
         count(*) FILTER (WHERE m.status = 'excused')::int AS excused_count
-    FROM (SELECT e.status FROM effective_marks e WHERE e.class_id = s.class_id AND e.date = s.date OFFSET 0) m
+    FROM (
+        SELECT e.status FROM effective_marks e
+        WHERE e.class_id = s.class_id AND e.date = s.date AND sqlc.arg(includes_counts)::boolean
+        OFFSET 0
+    ) m
 ) counts
 WHERE s.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND s.date >= @from_date AND s.date <= @to_date;
 

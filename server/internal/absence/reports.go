@@ -83,12 +83,14 @@ func newReport(row query.ListAbsenceReportsRow, callerRole api.Role) api.Absence
 		LearnerID:   row.LearnerID,
 		LearnerName: row.LearnerName,
 		ClassID:     row.ClassID,
-		ClassName:   row.ClassName,
 		Kind:        api.AbsenceReportKind(row.Kind),
 		FromDate:    api.NewDate(row.FromDate),
 		ToDate:      api.NewDate(row.ToDate),
 		Status:      api.ReportStatus(row.Status),
 		CreatedAt:   row.CreatedAt,
+	}
+	if row.ClassID != nil {
+		report.ClassName = &row.ClassName
 	}
 	// The reviewer's note is withheld too, because it can reveal the reason.
 	if callerRole != api.RoleTeacher {

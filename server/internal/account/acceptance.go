@@ -25,6 +25,10 @@ func (h Handler) planAcceptance(ctx context.Context, inviteID uuid.UUID) (joinPl
 		masjidID:    row.OpenInvite.MasjidID,
 		displayName: row.OpenInvite.DisplayName,
 		attachMembership: func(tx database.Tx, userID uuid.UUID) (uuid.UUID, error) {
+			// The office's changes to this invite or its membership lock the admins first.
+			if _, err := tx.LockActiveAdmins(ctx, row.OpenInvite.MasjidID); err != nil {
+				return uuid.Nil, fmt.Errorf("lock active admins: %w", err)
+			}
 			return h.acceptInvite(ctx, tx, inviteID, userID)
 		},
 	}, nil

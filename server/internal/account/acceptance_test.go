@@ -35,16 +35,36 @@ func TestAcceptInvite_AttachesAnExistingLearnerWithTheirClasses(t *testing.T) {
 	require.Len(t, f.listClasses(member), 1)
 }
 
-func TestAcceptInvite_AssignsTheInvitedClass(t *testing.T) {
+func (f fixture) createClassInvite(role api.Role) factory.Invite {
+	invite := f.CreateInvite(role, "Fatima Noor")
+	f.Exec(`UPDATE invites SET class_id = $1 WHERE id = $2`, f.ClassID, invite.ID)
+	return invite
+}
+
+func TestAcceptInvite_EnrolsALearnerInTheInvitedClass(t *testing.T) {
 	f := newFixture(t)
-	for _, role := range []api.Role{api.RoleTeacher, api.RoleLearner} {
-		invite := f.CreateInvite(role, "Fatima Noor")
-		f.Exec(`UPDATE invites SET class_id = $1 WHERE id = $2`, f.ClassID, invite.ID)
 
-		member := f.joinSignedOut(factory.NewJoinCredentials(invite.Code, nil))
+	member := f.joinSignedOut(factory.NewJoinCredentials(f.createClassInvite(api.RoleLearner).Code, nil))
 
-		require.Len(t, f.listClasses(member), 1, role)
-	}
+	require.Len(t, f.listClasses(member), 1)
+}
+
+func TestAcceptInvite_DoesNotEnrolALearnerWhoWasTakenOutOfTheClass(t *testing.T) {
+	f := newFixture(t)
+	invite := f.createClassInvite(api.RoleLearner)
+	f.CreateEnrolment(f.ClassID, invite.MembershipID, f.Today)
+	change := api.EnrolmentChange{LearnerIds: []uuid.UUID{invite.MembershipID}, FromClassID: &f.ClassID, EffectiveOn: api.NewDate(f.Today)}
+	f.server.Send(f.Admin, http.MethodPost, "/enrolments/changes", change).RequireStatus(http.StatusNoContent)
+
+	require.Empty(t, f.listClasses(f.joinSignedOut(factory.NewJoinCredentials(invite.Code, nil))))
+}
+
+func TestAcceptInvite_DoesNotRestoreAClassThatATeacherNoLongerHas(t *testing.T) {
+	f := newFixture(t)
+
+	member := f.joinSignedOut(factory.NewJoinCredentials(f.createClassInvite(api.RoleTeacher).Code, nil))
+
+	require.Empty(t, f.listClasses(member))
 }
 
 func TestAcceptInvite_NeverSetsThePasswordOfAnExistingLogin(t *testing.T) {
@@ -141,11 +161,10 @@ func TestGetAppLink_RefusesAnUnknownOrMalformedCode(t *testing.T) {
 func TestAcceptInvite_PromotedTeacherGainsTheInvitedClasses(t *testing.T) {
 	f := newFixture(t)
 	invite := f.CreateInvite(api.RoleAdmin, "Amina")
-	inviteClassID, assignedClassID := f.CreateClass("Hifz", factory.DailySchedule), f.CreateClass("Seerah", factory.DailySchedule, invite.MembershipID)
-	f.Exec(`UPDATE invites SET class_id = $1 WHERE id = $2`, inviteClassID, invite.ID)
+	assignedClassID := f.CreateClass("Seerah", factory.DailySchedule, invite.MembershipID)
 
 	f.sendSignedInJoin(f.Teacher, invite.Code, nil).RequireStatus(http.StatusOK)
 
 	member := testserver.Decode[api.MemberDetails](f.server.Get(f.Admin, "/members/"+f.Teacher.ID.String()))
-	require.ElementsMatch(t, []uuid.UUID{f.ClassID, inviteClassID, assignedClassID}, member.TaughtClassIds)
+	require.ElementsMatch(t, []uuid.UUID{f.ClassID, assignedClassID}, member.TaughtClassIds)
 }

@@ -47,14 +47,14 @@ func (h Handler) UpdateAccount(ctx context.Context, request api.UpdateAccountReq
 	}
 	for _, membership := range account.Memberships {
 		if change.DisplayName != nil && membership.Role != api.RoleLearner {
-			h.publishMemberChange(ctx, membership.MasjidID, membership.ID)
+			h.publishToStaff(ctx, membership.MasjidID, membership.ID)
 		}
 	}
 	return api.UpdateAccount200JSONResponse(account), nil
 }
 
-// publishMemberChange tells a masjid's staff that membershipID joined, left or was renamed.
-func (h Handler) publishMemberChange(ctx context.Context, masjidID, membershipID uuid.UUID) {
+// publishToStaff tells a masjid's staff that membershipID joined, left or was renamed.
+func (h Handler) publishToStaff(ctx context.Context, masjidID, membershipID uuid.UUID) {
 	for _, tag := range []string{"member", "class", "register"} {
 		h.PublishChange(ctx, live.Change{MasjidID: masjidID, Tag: tag, Audience: live.AudienceStaff, MembershipID: membershipID})
 	}

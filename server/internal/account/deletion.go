@@ -38,7 +38,7 @@ func (h Handler) DeleteAccount(ctx context.Context, request api.DeleteAccountReq
 		return nil, fmt.Errorf("delete account: %w", err)
 	}
 	for _, membership := range memberships {
-		h.publishMemberChange(ctx, membership.MasjidID, membership.ID)
+		h.publishToStaff(ctx, membership.MasjidID, membership.ID)
 	}
 	return api.DeleteAccount204Response{}, nil
 }

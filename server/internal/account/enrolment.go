@@ -96,5 +96,5 @@ func storePendingEnrolment(ctx context.Context, tx database.Tx, learner query.In
 	if _, err := tx.InsertJoinEnrolment(ctx, enrolment); err != nil {
 		return fmt.Errorf("insert enrolment: %w", err)
 	}
-	return nil
+	return tx.UpdateRequesterContact(ctx, query.UpdateRequesterContactParams{ID: enrolment.LearnerID, GuardianContact: learner.GuardianContact})
 }

@@ -173,3 +173,15 @@ func TestListJoinEnrolments_ShowsAnAnswerUntilItIsDismissed(t *testing.T) {
 	require.Empty(t, f.listEnrolments(f.Learner))
 	require.Len(t, f.listClasses(f.Learner), 2)
 }
+
+func TestJoin_RequestAfterADeclinedOneStoresItsContact(t *testing.T) {
+	f := newFixture(t)
+	credentials := f.newEnrolmentCredentials("Idris")
+	credentials.Enrolment.GuardianContact = "0001"
+	f.Exec(`UPDATE enrolments SET status = 'declined' WHERE learner_id = $1`, f.joinSignedOut(credentials).ID)
+	credentials.Enrolment.ID, credentials.Enrolment.GuardianContact = uuid.New(), "0002"
+
+	learner := f.joinSignedOut(credentials)
+
+	require.Equal(t, "0002", testserver.Decode[api.MemberDetails](f.server.Get(f.Admin, "/members/"+learner.ID.String())).GuardianContact)
+}

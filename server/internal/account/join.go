@@ -137,7 +137,7 @@ func (h Handler) executeJoin(ctx context.Context, plan joinPlan, user joiningUse
 	if plan.isPending {
 		h.PublishChange(ctx, live.Change{MasjidID: plan.masjidID, Tag: "member", Audience: live.AudienceAdmins})
 	} else {
-		h.publishMemberChange(ctx, plan.masjidID, membershipID)
+		h.publishToStaff(ctx, plan.masjidID, membershipID)
 	}
 	return membershipID, nil
 }

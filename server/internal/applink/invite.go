@@ -29,7 +29,8 @@ func (SendInviteArgs) Kind() string { return "send_invite" }
 type Invite struct {
 	ID, MasjidID uuid.UUID
 	Email        string
-	ClassID      *uuid.UUID
+	// ClassID is assigned to staff at once, and to a learner when they accept.
+	ClassID *uuid.UUID
 	// MembershipID is zero for a new person, who gets a membership with Role and DisplayName.
 	MembershipID uuid.UUID
 	Role         api.Role
@@ -40,7 +41,8 @@ type Invite struct {
 // invite.ID exists it returns pgx.ErrNoRows, and tx must be rolled back.
 func IssueInvite(ctx context.Context, services *backend.Services, tx database.Tx, invite Invite) error {
 	now := services.Now()
-	if invite.MembershipID == uuid.Nil {
+	isNewPerson := invite.MembershipID == uuid.Nil
+	if isNewPerson {
 		invite.MembershipID = uuid.New()
 		err := tx.InsertInvitedMembership(ctx, query.InsertInvitedMembershipParams{
 			ID: invite.MembershipID, MasjidID: invite.MasjidID, Role: string(invite.Role),
@@ -56,6 +58,11 @@ func IssueInvite(ctx context.Context, services *backend.Services, tx database.Tx
 	})
 	if err != nil {
 		return fmt.Errorf("insert invite: %w", err)
+	}
+	if isNewPerson {
+		if err := tx.AssignInvitedStaff(ctx, invite.ID); err != nil {
+			return fmt.Errorf("assign invited staff: %w", err)
+		}
 	}
 	return services.Jobs.Enqueue(ctx, tx, SendInviteArgs{InviteID: invite.ID})
 }

@@ -30,6 +30,20 @@ func TestRestoreClass_LeavesTheArchivedPeriodWithoutSessions(t *testing.T) {
 	require.Equal(t, []string{"2027-01-02", "2027-01-31"}, listDates(fixture.listSessions(fixture.school.Teacher, "2027-01-01", "2027-01-31")))
 }
 
+func TestUpdateClass_BackDatedScheduleLeavesAnArchivedPeriodWithoutSessions(t *testing.T) {
+	t.Parallel()
+	for _, validFrom := range []string{"2027-01-04", "2027-01-09", "2027-01-15"} {
+		fixture := newSessionFixture(t, saturday)
+		fixture.sendToClass(http.MethodPut, "/archive", nil)
+		fixture.server.Clock.Set(factory.ParseInstant("2027-01-25T12:00:00Z"))
+		fixture.sendToClass(http.MethodDelete, "/archive", nil)
+
+		fixture.updateClass(buildInput(validFrom, sunday))
+
+		require.Equal(t, []string{"2027-01-31"}, listDates(fixture.listSessions(fixture.school.Admin, "2027-01-04", "2027-01-31")), validFrom)
+	}
+}
+
 func TestRestoreClass_OnTheSameDayLosesNoSession(t *testing.T) {
 	t.Parallel()
 	fixture := newSessionFixture(t, saturday)

@@ -21,7 +21,7 @@ func (h Handler) changeClass(ctx context.Context, classID uuid.UUID, applyChange
 	if err := caller.RequireClassAdmin(&classID); err != nil {
 		return err
 	}
-	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
+	err := h.DB.RunExclusively(ctx, caller.MasjidID, func(tx database.Tx) error {
 		class, err := lockClass(ctx, tx, classID)
 		if err != nil {
 			return err
@@ -34,14 +34,8 @@ func (h Handler) changeClass(ctx context.Context, classID uuid.UUID, applyChange
 	return err
 }
 
-// lockClass locks the masjid's admins first, as a change of enrolments does. The opposite order
-// deadlocks when an admin teaches the class.
 func lockClass(ctx context.Context, tx database.Tx, classID uuid.UUID) (lockedClass, error) {
-	masjidID := access.GetCaller(ctx).MasjidID
-	if _, err := tx.LockActiveAdmins(ctx, masjidID); err != nil {
-		return lockedClass{}, fmt.Errorf("lock active admins: %w", err)
-	}
-	archivedOn, err := tx.LockMasjidClass(ctx, query.LockMasjidClassParams{ID: classID, MasjidID: masjidID})
+	archivedOn, err := tx.LockMasjidClass(ctx, query.LockMasjidClassParams{ID: classID, MasjidID: access.GetCaller(ctx).MasjidID})
 	if err != nil {
 		return lockedClass{}, fmt.Errorf("lock class: %w", err)
 	}

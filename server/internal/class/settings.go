@@ -45,7 +45,7 @@ func (h Handler) CreateClass(ctx context.Context, request api.CreateClassRequest
 	}
 	classID, input := request.Body.ID, request.Body.Settings
 	var changedTeacherIDs []uuid.UUID
-	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
+	err := h.DB.RunExclusively(ctx, caller.MasjidID, func(tx database.Tx) error {
 		err := tx.InsertClassIfMissing(ctx, query.InsertClassIfMissingParams{ID: classID, MasjidID: caller.MasjidID, Name: input.Name, Now: caller.Now})
 		if err != nil {
 			return err

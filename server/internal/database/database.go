@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -59,5 +60,16 @@ func Open(ctx context.Context, databaseURL string) (*DB, error) {
 func (db *DB) RunInTransaction(ctx context.Context, run func(tx Tx) error) error {
 	return pgx.BeginFunc(ctx, db.Pool, func(tx pgx.Tx) error {
 		return run(Tx{Queries: query.New(tx), Tx: tx})
+	})
+}
+
+// RunExclusively runs a transaction that first locks the masjid's admins. Changes to its classes,
+// members and invites are therefore serialised, and cannot deadlock on the rows that they lock afterwards.
+func (db *DB) RunExclusively(ctx context.Context, masjidID uuid.UUID, run func(tx Tx) error) error {
+	return db.RunInTransaction(ctx, func(tx Tx) error {
+		if _, err := tx.LockActiveAdmins(ctx, masjidID); err != nil {
+			return fmt.Errorf("lock active admins: %w", err)
+		}
+		return run(tx)
 	})
 }

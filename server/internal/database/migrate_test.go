@@ -2,33 +2,52 @@ package database_test
 
 import (
 	"testing"
+	"time"
 
+	"github.com/golang-migrate/migrate/v4"
 	"github.com/stretchr/testify/require"
 
+	"hudur.app/server/internal/api"
+	"hudur.app/server/internal/database"
 	"hudur.app/server/internal/devdb"
+	"hudur.app/server/internal/factory"
 )
 
-func TestMigrations_ApplyAgainAfterRollingBack(t *testing.T) {
+func openMigratedDatabase(t *testing.T) (*database.DB, *migrate.Migrate) {
 	t.Parallel()
 	db, dropDatabase, err := devdb.OpenTemporary(t.Context())
 	require.NoError(t, err)
-	defer dropDatabase()
-	migrator, err := db.NewMigrator()
-	require.NoError(t, err)
-	defer migrator.Close()
+	t.Cleanup(dropDatabase)
+	migrator := factory.Must(db.NewMigrator())
+	t.Cleanup(func() { migrator.Close() })
+	return db, migrator
+}
+
+func TestMigrations_ApplyAgainAfterRollingBack(t *testing.T) {
+	_, migrator := openMigratedDatabase(t)
 
 	require.NoError(t, migrator.Down())
 
 	require.NoError(t, migrator.Up())
 }
 
+func TestMigrations_TeacherInvitedAtVersion11KeepsTheInvitedClass(t *testing.T) {
+	db, migrator := openMigratedDatabase(t)
+	require.NoError(t, migrator.Migrate(11))
+	masjid := factory.CreateMasjid(db, "Masjid An-Nur", "Europe/Copenhagen", time.Now())
+	masjid.CreateInvite(api.RoleTeacher, "Fatima Noor")
+	masjid.CreateInvite(api.RoleLearner, "Idris Noor")
+	masjid.Exec(`UPDATE invites SET class_id = $1`, masjid.CreateClass("Hifz", factory.DailySchedule))
+
+	require.NoError(t, migrator.Up())
+
+	require.Equal(t, 1, masjid.CountRows("class_teachers"))
+}
+
 func TestRequireMigrated_AcceptsADatabaseThatIsAhead(t *testing.T) {
-	t.Parallel()
-	db, dropDatabase, err := devdb.OpenTemporary(t.Context())
-	require.NoError(t, err)
-	defer dropDatabase()
-	_, err = db.Pool.Exec(t.Context(), `UPDATE schema_migrations SET version = version + 1`)
-	require.NoError(t, err)
+	db, _ := openMigratedDatabase(t)
+
+	factory.Must(db.Pool.Exec(t.Context(), `UPDATE schema_migrations SET version = version + 1`))
 
 	require.NoError(t, db.RequireMigrated(t.Context()))
 }

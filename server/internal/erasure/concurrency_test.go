@@ -2,12 +2,9 @@ package erasure_test
 
 import (
 	"net/http"
-	"sync"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 
 	"hudur.app/server/internal/api"
 	"hudur.app/server/internal/database"
@@ -17,22 +14,13 @@ import (
 )
 
 // sendDuringErasure sends Learner's request while their erasure is uncommitted, so that it is still
-// authenticated. It commits once the request waits for the erasure's lock.
-func (f fixture) sendDuringErasure(t *testing.T, method, path string, body any) (response testserver.Response) {
+// authenticated.
+func (f fixture) sendDuringErasure(t *testing.T, method, path string, body any) testserver.Response {
 	t.Helper()
-	var request sync.WaitGroup
 	target := erasure.Target{MasjidID: f.ID, MembershipID: f.Learner.ID, Now: f.Now, Today: f.Today}
-	require.NoError(t, f.DB.RunInTransaction(t.Context(), func(tx database.Tx) error {
-		require.NoError(t, erasure.EraseMembership(t.Context(), tx, f.server.Jobs, target))
-		request.Go(func() { response = f.server.Send(f.Learner, method, path, body) })
-		require.Eventually(t, func() bool {
-			blocked := factory.Must(tx.Exec(t.Context(), `SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))`))
-			return blocked.RowsAffected() > 0
-		}, 20*time.Second, 10*time.Millisecond)
-		return nil
-	}))
-	request.Wait()
-	return response
+	return f.server.SendDuringChange(f.ID,
+		func(tx database.Tx) error { return erasure.EraseMembership(t.Context(), tx, f.server.Jobs, target) },
+		func() testserver.Response { return f.server.Send(f.Learner, method, path, body) })
 }
 
 func TestEraseMembership_RefusesAConcurrentSubmission(t *testing.T) {

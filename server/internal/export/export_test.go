@@ -124,6 +124,15 @@ func TestExportLearners_ListsEachCurrentLearnerOnceWithTheirClasses(t *testing.T
 	}, f.fetchRecords("learners"))
 }
 
+func TestExportLearners_OmitsSomeoneWhoOnlyAskedForAnEnrolment(t *testing.T) {
+	t.Parallel()
+	f := newExportFixture(t, testserver.New(t))
+
+	f.CreatePendingEnrolment(f.classID, f.CreateMember(api.RoleLearner, "Applicant").ID, f.Now)
+
+	require.Equal(t, [][]string{{"Søren Ærø", "Hifz", "", ""}}, f.fetchRecords("learners")[1:])
+}
+
 func TestExportEnrolments_CallsAnEndedEnrolmentLeft(t *testing.T) {
 	t.Parallel()
 	f := newExportFixture(t, testserver.New(t))

@@ -19,6 +19,8 @@ const (
 		WHERE c.masjid_id = $1 AND k.date BETWEEN $3 AND $4
 		ORDER BY k.date, c.name, c.id, m.display_name, m.id`
 
+	// learnersSQL omits those who have only asked for an enrolment. With a join on users, the prepared
+	// plan scans every login.
 	learnersSQL = `
 		SELECT coalesce(nullif(m.display_name, ''), $2) AS name,
 			array_to_string(ARRAY(
@@ -28,10 +30,11 @@ const (
 					AND $3 BETWEEN e.starts_on AND coalesce(e.ends_on, 'infinity')
 				ORDER BY c.name
 			), '; ') AS class,
-			m.guardian_contact AS "guardian contact", coalesce(u.email, '') AS login
+			m.guardian_contact AS "guardian contact",
+			coalesce((SELECT u.email FROM users u WHERE u.id = m.user_id), '') AS login
 		FROM memberships m
-		LEFT JOIN users u ON u.id = m.user_id
 		WHERE m.masjid_id = $1 AND m.role = 'learner' AND m.status <> 'removed'
+			AND (SELECT bool_or(e.status = 'approved') FROM enrolments e WHERE e.learner_id = m.id) IS NOT false
 		ORDER BY m.display_name, m.id`
 
 	enrolmentsSQL = `

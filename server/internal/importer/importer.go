@@ -58,7 +58,7 @@ func (h Handler) ConfirmImport(ctx context.Context, request api.ConfirmImportReq
 		return nil, err
 	}
 	var summary api.ImportSummary
-	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) (err error) {
+	err := h.DB.RunExclusively(ctx, caller.MasjidID, func(tx database.Tx) (err error) {
 		summary, err = storeDraft(ctx, tx.Queries, caller, *request.Body)
 		return err
 	})

@@ -40,6 +40,16 @@ func TestPreview_DuplicateOutcomes(t *testing.T) {
 	}
 }
 
+func TestPreview_RecognisesTheSpellingsThatSearchTreatsAsEqual(t *testing.T) {
+	t.Parallel()
+	f := newImportFixture(t)
+	f.confirmDraft(f.pasteLines(cleanHeader, "Søren Ærø;Lørdag;", "Đenan Łukić;Lørdag;", "فاطمة علي;Lørdag;"))
+
+	draft := f.pasteLines(cleanHeader, "Soren Aero;Lordag;", "Denan Lukic;Lordag;", "فاطمہ علی;Lordag;")
+
+	require.Equal(t, []api.ImportOutcome{"existing", "existing", "existing"}, f.previewOutcomes(draft))
+}
+
 func TestPreview_LearnerWhoLeftTheClassIsNotEnrolledAgainWithoutAsking(t *testing.T) {
 	t.Parallel()
 	f := newImportFixture(t)

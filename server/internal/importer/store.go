@@ -22,11 +22,8 @@ func loadPlan(ctx context.Context, queries *query.Queries, caller *access.Caller
 	return buildPlan(draft, storedRecords{masjidID: caller.MasjidID, classes: classes, learners: learners})
 }
 
-// storeDraft must run in a transaction. Its lock makes the second of two concurrent imports see the first.
+// storeDraft must run exclusively, so that it sees every concurrent import or removal.
 func storeDraft(ctx context.Context, queries *query.Queries, caller *access.Caller, draft api.ImportDraft) (summary api.ImportSummary, err error) {
-	if err := queries.LockMasjidForImport(ctx, caller.MasjidID); err != nil {
-		return summary, fmt.Errorf("lock masjid: %w", err)
-	}
 	p, err := loadPlan(ctx, queries, caller, draft)
 	if err != nil {
 		return summary, err

@@ -9,6 +9,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"hudur.app/server/internal/api"
+	"hudur.app/server/internal/database"
+	"hudur.app/server/internal/database/query"
 	"hudur.app/server/internal/factory"
 	"hudur.app/server/internal/testserver"
 )
@@ -78,6 +80,21 @@ func TestConfirm_ConcurrentImportsOfOneFileAddEachLearnerOnce(t *testing.T) {
 	group.Wait()
 
 	require.ElementsMatch(t, cleanLearners, f.listStoredLearners())
+}
+
+func TestConfirm_DoesNotEnrolALearnerWhoIsRemovedConcurrently(t *testing.T) {
+	t.Parallel()
+	f := newImportFixture(t)
+	learnerID := f.CreateMembership(api.RoleLearner, "Omar")
+	removal := query.RemoveMembershipParams{MembershipID: learnerID, Now: f.Now, Today: f.Today}
+	draft := f.pasteLines(cleanHeader, "Omar;Hifz;")
+	draft.DuplicatePolicy = api.ImportDuplicatePolicyMerge
+
+	f.server.SendDuringChange(f.ID,
+		func(tx database.Tx) error { return tx.RemoveMembership(t.Context(), removal) },
+		func() testserver.Response { return f.sendRequest("", draft) })
+
+	require.Empty(t, testserver.Decode[api.MemberDetails](f.server.Get(f.admin, "/members/"+learnerID.String())).Enrolments)
 }
 
 func TestConfirm_DraftIDOfAnotherMasjidDoesNotCollide(t *testing.T) {

@@ -17,8 +17,11 @@ const (
 	tatweel         = 'ـ'
 )
 
-// equivalentRunes maps characters that differ only by the keyboard that typed them.
-var equivalentRunes = map[rune]rune{'ı': 'i', 'ی': 'ي', 'ى': 'ي', 'ک': 'ك'}
+// letterReplacer maps the letters that NFKD leaves, as fold_name does in the database.
+var letterReplacer = strings.NewReplacer(
+	"ø", "o", "ı", "i", "đ", "d", "ð", "d", "ł", "l", "æ", "ae",
+	"ٱ", "ا", "ة", "ه", "ہ", "ه", "ھ", "ه", "ى", "ي", "ی", "ي", "ک", "ك",
+)
 
 // cleanCell removes invisible characters and extra white space, and keeps line breaks. It cuts an
 // overlong cell to a length that still exceeds maxTextLength.
@@ -47,7 +50,8 @@ func cleanRune(r rune) rune {
 // foldText returns a key that ignores letter case, accents, apostrophes, hyphens and the script of digits.
 func foldText(text string) string {
 	// The first pass removes ´ before NFKD turns it into a space and a mark.
-	return collapseSpaces(strings.Map(foldRune, cases.Fold().String(norm.NFKD.String(strings.Map(foldRune, text)))))
+	text = cases.Fold().String(norm.NFKD.String(strings.Map(foldRune, text)))
+	return collapseSpaces(letterReplacer.Replace(strings.Map(foldRune, text)))
 }
 
 func foldRune(r rune) rune {
@@ -58,8 +62,6 @@ func foldRune(r rune) rune {
 		return ' '
 	case unicode.IsDigit(r) && unicode.Is(unicode.Arabic, r):
 		return '0' + r%16 // The low four bits of these code points are the digit's value.
-	case equivalentRunes[r] != 0:
-		return equivalentRunes[r]
 	default:
 		return r
 	}

@@ -47,7 +47,7 @@ func (h Handler) issueInvite(ctx context.Context, invite applink.Invite, checkRu
 	if invite.Email, isValid = mail.ParseAddress(invite.Email); !isValid {
 		return api.NewFieldError("email", "invalid", "email is not an email address")
 	}
-	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
+	err := h.DB.RunExclusively(ctx, invite.MasjidID, func(tx database.Tx) error {
 		if err := checkRule(ctx, tx, invite); err != nil {
 			return err
 		}
@@ -57,7 +57,7 @@ func (h Handler) issueInvite(ctx context.Context, invite applink.Invite, checkRu
 		return access.ConsumeRateLimits(ctx, tx.Queries, h.Now(), getMailLimit(invite.MasjidID))
 	})
 	if errors.Is(err, pgx.ErrNoRows) {
-		err = h.DB.RunInTransaction(ctx, func(tx database.Tx) error { return h.updateRetriedInvite(ctx, tx, invite) })
+		err = h.DB.RunExclusively(ctx, invite.MasjidID, func(tx database.Tx) error { return h.updateRetriedInvite(ctx, tx, invite) })
 	}
 	if err == nil {
 		h.publishInviteChange(ctx, invite.MasjidID)

@@ -81,7 +81,7 @@ func (h Handler) RevokeInvite(ctx context.Context, request api.RevokeInviteReque
 // changeInvite runs change on a locked open invite, which only its masjid's admins can see.
 func (h Handler) changeInvite(ctx context.Context, inviteID uuid.UUID, change func(database.Tx, query.OpenInvite) error) error {
 	caller := access.GetCaller(ctx)
-	err := h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
+	err := h.DB.RunExclusively(ctx, caller.MasjidID, func(tx database.Tx) error {
 		invite, err := tx.LockOpenInvite(ctx, inviteID)
 		if err != nil {
 			return fmt.Errorf("lock invite: %w", err)

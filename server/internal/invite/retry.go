@@ -33,11 +33,14 @@ func (h Handler) updateRetriedInvite(ctx context.Context, tx database.Tx, invite
 	}
 	if isNewPerson {
 		err := tx.UpdateInvitedPerson(ctx, query.UpdateInvitedPersonParams{
-			InviteID: invite.ID, MembershipID: stored.MembershipID,
+			InviteID: invite.ID, MembershipID: stored.MembershipID, PreviousClassID: stored.ClassID,
 			Role: string(invite.Role), DisplayName: strings.TrimSpace(invite.DisplayName), ClassID: invite.ClassID,
 		})
 		if err != nil {
 			return fmt.Errorf("update invited person: %w", err)
+		}
+		if err := tx.AssignInvitedStaff(ctx, invite.ID); err != nil {
+			return fmt.Errorf("assign invited staff: %w", err)
 		}
 	}
 	if stored.Email == invite.Email {

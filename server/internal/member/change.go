@@ -99,17 +99,6 @@ func (h Handler) changeMember(ctx context.Context, memberID uuid.UUID, allowedRo
 	return nil
 }
 
-// runExclusively runs a transaction that first locks the masjid's admins. Its admins' changes to
-// members are therefore serialised, and cannot deadlock on the rows that they lock afterwards.
-func (h Handler) runExclusively(ctx context.Context, run func(database.Tx) error) error {
-	return h.DB.RunInTransaction(ctx, func(tx database.Tx) error {
-		if _, err := tx.LockActiveAdmins(ctx, access.GetCaller(ctx).MasjidID); err != nil {
-			return fmt.Errorf("lock active admins: %w", err)
-		}
-		return run(tx)
-	})
-}
-
 // lockMember fails with a 404 for a member who is erased or outside the caller's masjid.
 func lockMember(ctx context.Context, tx database.Tx, memberID uuid.UUID) (query.LockMemberRow, error) {
 	member, err := tx.LockMember(ctx, query.LockMemberParams{ID: memberID, MasjidID: access.GetCaller(ctx).MasjidID})

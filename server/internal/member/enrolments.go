@@ -14,7 +14,10 @@ import (
 	"hudur.app/server/internal/database/query"
 )
 
-var errClassArchived = api.NewRuleError("enrolment_class_archived", "an archived class accepts no enrolment")
+var (
+	errClassArchived = api.NewRuleError("enrolment_class_archived", "an archived class accepts no enrolment")
+	errEndsEarlier   = api.NewFieldError("effectiveOn", "enrolment_ends_earlier", "every enrolment in fromClassId already ends before effectiveOn")
+)
 
 // ChangeEnrolments ends the learners' enrolments in one class, starts them in another, or both.
 // Repeating a change has no further effect.
@@ -31,7 +34,7 @@ func (h Handler) ChangeEnrolments(ctx context.Context, request api.ChangeEnrolme
 		return nil, api.ErrNotFound
 	}
 	var learners []query.LockEnrollableLearnersRow
-	err := h.runExclusively(ctx, func(tx database.Tx) (err error) {
+	err := h.DB.RunExclusively(ctx, caller.MasjidID, func(tx database.Tx) (err error) {
 		if learners, err = lockLearners(ctx, tx, change.LearnerIds...); err != nil {
 			return err
 		}
@@ -52,11 +55,8 @@ func (h Handler) ChangeEnrolments(ctx context.Context, request api.ChangeEnrolme
 
 func applyEnrolmentChange(ctx context.Context, tx database.Tx, change *api.EnrolmentChange) error {
 	if change.FromClassID != nil {
-		err := tx.EndEnrolments(ctx, query.EndEnrolmentsParams{
-			ClassID: *change.FromClassID, LearnerIDs: change.LearnerIds, EffectiveOn: change.EffectiveOn.Time,
-		})
-		if err != nil {
-			return fmt.Errorf("end enrolments: %w", err)
+		if err := endEnrolments(ctx, tx, *change.FromClassID, change.LearnerIds, change.EffectiveOn.Time); err != nil {
+			return err
 		}
 	}
 	if change.ToClassID == nil {
@@ -75,6 +75,20 @@ func lockLearners(ctx context.Context, tx database.Tx, learnerIDs ...uuid.UUID) 
 		return nil, api.ErrNotFound
 	}
 	return learners, nil
+}
+
+// endEnrolments never extends an enrolment, so it refuses a request that only postpones planned ends.
+func endEnrolments(ctx context.Context, tx database.Tx, classID uuid.UUID, learnerIDs []uuid.UUID, effectiveOn time.Time) error {
+	haveEarlierEnd, err := tx.HaveEarlierEnd(ctx, query.HaveEarlierEndParams{
+		ClassID: classID, LearnerIDs: learnerIDs, EffectiveOn: effectiveOn, Today: access.GetCaller(ctx).Today,
+	})
+	if err != nil {
+		return fmt.Errorf("check planned ends: %w", err)
+	}
+	if haveEarlierEnd {
+		return errEndsEarlier
+	}
+	return tx.EndEnrolments(ctx, query.EndEnrolmentsParams{ClassID: classID, LearnerIDs: learnerIDs, EffectiveOn: effectiveOn})
 }
 
 // startEnrolments enrols learnerIDs, which the caller has scoped, and approves their requests for classID.

@@ -122,3 +122,30 @@ func TestChangeEnrolments_NeedsAClass(t *testing.T) {
 
 	f.changeEnrolments(nil, nil, 0, f.Learner.ID).RequireFieldError("toClassId", "required")
 }
+
+func TestChangeEnrolments_RefusesToPostponeAPlannedEnd(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.EndEnrolments(f.Learner.ID, f.GetDate(9))
+
+	f.changeEnrolments(&f.ClassID, nil, 30, f.Learner.ID).RequireFieldError("effectiveOn", "enrolment_ends_earlier")
+}
+
+func TestChangeEnrolments_EndForAWholeClassKeepsAnEarlierPlannedEnd(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.EndEnrolments(f.Learner.ID, f.GetDate(9))
+
+	f.changeEnrolments(&f.ClassID, nil, 30, f.LearnerIDs...).RequireStatus(http.StatusNoContent)
+
+	require.Equal(t, []string{"Aisha Khan"}, f.listRoster(f.ClassID, 10))
+}
+
+func TestChangeEnrolments_RetryOfAPlannedEndSucceeds(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	for range 2 {
+		f.changeEnrolments(&f.ClassID, nil, 10, f.Learner.ID).RequireStatus(http.StatusNoContent)
+	}
+}

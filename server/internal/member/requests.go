@@ -84,7 +84,7 @@ func (h Handler) decideEnrolment(ctx context.Context, enrolmentID uuid.UUID, new
 		return err
 	}
 	var enrolment query.LockEnrolmentRow
-	err := h.runExclusively(ctx, func(tx database.Tx) (err error) {
+	err := h.DB.RunExclusively(ctx, caller.MasjidID, func(tx database.Tx) (err error) {
 		if enrolment, err = tx.LockEnrolment(ctx, query.LockEnrolmentParams{ID: enrolmentID, MasjidID: caller.MasjidID}); err != nil {
 			return fmt.Errorf("lock enrolment: %w", err)
 		}

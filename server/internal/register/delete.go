@@ -22,6 +22,6 @@ func (h Handler) DeleteRegister(ctx context.Context, request api.DeleteRegisterR
 	if err := h.DB.DeleteClassSession(ctx, query.DeleteClassSessionParams{ClassID: request.ClassID, Date: request.Date.Time}); err != nil {
 		return nil, fmt.Errorf("delete class session: %w", err)
 	}
-	h.PublishChange(ctx, live.Change{MasjidID: caller.MasjidID, Tag: "register", Audience: live.AudienceStaff, ClassID: request.ClassID})
+	h.PublishChange(ctx, live.Change{MasjidID: caller.MasjidID, Tag: "register", Audience: live.AudienceMembers, ClassID: request.ClassID})
 	return api.DeleteRegister204Response{}, nil
 }

@@ -29,7 +29,7 @@ func (h Handler) SaveMarks(ctx context.Context, request api.SaveMarksRequestObje
 	if err := h.mergeMarks(ctx, caller, request); err != nil {
 		return nil, err
 	}
-	h.PublishChange(ctx, live.Change{MasjidID: caller.MasjidID, Tag: "register", Audience: live.AudienceStaff, ClassID: request.ClassID})
+	h.PublishChange(ctx, live.Change{MasjidID: caller.MasjidID, Tag: "register", Audience: live.AudienceMembers, ClassID: request.ClassID})
 	register, rows, err := h.loadRegister(ctx, request.ClassID, request.Date.Time, caller.Today)
 	if err != nil {
 		return nil, err

@@ -102,7 +102,7 @@ func loadCancellations(ctx context.Context, queries *query.Queries, filter Sessi
 
 func loadRegisterSummaries(ctx context.Context, queries *query.Queries, filter SessionFilter) (map[sessionKey]*api.RegisterSummary, error) {
 	rows, err := queries.ListRegisterSummaries(ctx, query.ListRegisterSummariesParams{
-		ClassIDs: filter.ClassIDs, FromDate: filter.Dates.From, ToDate: filter.Dates.To,
+		ClassIDs: filter.ClassIDs, FromDate: filter.Dates.From, ToDate: filter.Dates.To, IncludesCounts: filter.IncludeRegisters,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list register summaries: %w", err)

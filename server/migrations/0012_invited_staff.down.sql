@@ -1,0 +1,1 @@
+-- The inserted class_teachers rows are valid in the previous version too.

@@ -1,0 +1,1 @@
+DROP INDEX absence_reports_pending;
