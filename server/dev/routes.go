@@ -23,6 +23,9 @@ func addDevRoutes(apiHandler http.Handler, services *backend.Services, standIns 
 		learnerCount := factory.Must(strconv.Atoi(r.URL.Query().Get("learnerCount")))
 		writeJSON(w, factory.CreateSchool(services.DB, services.Now(), learnerCount))
 	})
+	mux.HandleFunc("POST /dev/benchmark-schools", func(w http.ResponseWriter, r *http.Request) {
+		writeJSON(w, seed.CreateBenchmarkSchool(services, factory.Must(strconv.Atoi(r.URL.Query().Get("rowCount")))))
+	})
 	mux.HandleFunc("POST /dev/demos", func(w http.ResponseWriter, r *http.Request) {
 		writeJSON(w, seed.CreateDemo(r.Context(), services, seed.GenerateAccounts()).Logins)
 	})

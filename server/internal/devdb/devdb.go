@@ -19,7 +19,10 @@ import (
 	"hudur.app/server/internal/database"
 )
 
-const defaultURL = "postgres://localhost:5432/hudur_dev"
+const (
+	defaultURL    = "postgres://localhost:5432/hudur_dev"
+	emptyTemplate = "template0"
+)
 
 // Open connects to the database that DATABASE_URL names, after creating and migrating it as needed.
 func Open(ctx context.Context) (db *database.DB, closeDatabase func(), err error) {
@@ -27,7 +30,7 @@ func Open(ctx context.Context) (db *database.DB, closeDatabase func(), err error
 	if err != nil {
 		return nil, nil, err
 	}
-	db, err = prepareDatabase(ctx, databaseURL)
+	db, err = prepareDatabase(ctx, databaseURL, emptyTemplate)
 	if err != nil {
 		return nil, nil, err
 	}
@@ -36,6 +39,16 @@ func Open(ctx context.Context) (db *database.DB, closeDatabase func(), err error
 
 // OpenTemporary creates and migrates a database with a random name on DATABASE_URL's server.
 func OpenTemporary(ctx context.Context) (db *database.DB, dropDatabase func(), err error) {
+	return openTemporary(ctx, emptyTemplate)
+}
+
+// OpenCopy creates a temporary copy of source, which must have no query in progress.
+func OpenCopy(ctx context.Context, source *database.DB) (db *database.DB, dropDatabase func(), err error) {
+	source.Pool.Reset() // PostgreSQL copies no database that has a connection.
+	return openTemporary(ctx, source.Pool.Config().ConnConfig.Database)
+}
+
+func openTemporary(ctx context.Context, templateName string) (db *database.DB, dropDatabase func(), err error) {
 	databaseURL, err := parseDatabaseURL()
 	if err != nil {
 		return nil, nil, err
@@ -46,7 +59,7 @@ func OpenTemporary(ctx context.Context) (db *database.DB, dropDatabase func(), e
 	parameters.Set("pool_max_conns", "4")
 	databaseURL.RawQuery = parameters.Encode()
 
-	db, err = prepareDatabase(ctx, databaseURL)
+	db, err = prepareDatabase(ctx, databaseURL, templateName)
 	if err != nil {
 		return nil, nil, err
 	}
@@ -66,8 +79,8 @@ func parseDatabaseURL() (url.URL, error) {
 	return *databaseURL, nil
 }
 
-func prepareDatabase(ctx context.Context, databaseURL url.URL) (*database.DB, error) {
-	if err := createMissingDatabase(ctx, databaseURL); err != nil {
+func prepareDatabase(ctx context.Context, databaseURL url.URL, templateName string) (*database.DB, error) {
+	if err := createMissingDatabase(ctx, databaseURL, templateName); err != nil {
 		return nil, fmt.Errorf("PostgreSQL is not usable at %s (start it, or set DATABASE_URL to a role that can create databases): %w", databaseURL.Redacted(), err)
 	}
 	db, err := database.Open(ctx, databaseURL.String())
@@ -77,10 +90,10 @@ func prepareDatabase(ctx context.Context, databaseURL url.URL) (*database.DB, er
 	return db, db.Migrate(ctx)
 }
 
-func createMissingDatabase(ctx context.Context, databaseURL url.URL) error {
+func createMissingDatabase(ctx context.Context, databaseURL url.URL, templateName string) error {
 	db, err := database.Open(ctx, databaseURL.String())
 	if databaseError, ok := errors.AsType[*pgconn.PgError](err); ok && databaseError.Code == pgerrcode.InvalidCatalogName {
-		return runMaintenanceStatement(ctx, databaseURL, "CREATE DATABASE %s TEMPLATE template0 ENCODING 'UTF8'")
+		return runMaintenanceStatement(ctx, databaseURL, "CREATE DATABASE %s TEMPLATE "+pgx.Identifier{templateName}.Sanitize()+" ENCODING 'UTF8'")
 	}
 	if err != nil {
 		return err

@@ -92,7 +92,10 @@ func convertToJSONValue(body any) any {
 
 // buildValidRequest returns the access case's request on a new masjid.
 func buildValidRequest(server *testserver.Server, operationID string) accessRequest {
-	school := server.CreateSchool(2)
+	return buildSchoolRequest(server, server.CreateSchool(2), operationID)
+}
+
+func buildSchoolRequest(server *testserver.Server, school *factory.School, operationID string) accessRequest {
 	return listAccessCases()[operationID].buildRequest(accessFixture{School: school, server: server, caller: school.Learner})
 }
 
