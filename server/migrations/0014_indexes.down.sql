@@ -1,1 +1,1 @@
-DROP INDEX absence_reports_pending;
+DROP INDEX absence_reports_pending, memberships_staff, invites_email;

@@ -54,9 +54,10 @@ ORDER BY h.due_at DESC, h.id DESC
 LIMIT sqlc.arg(row_limit)::int;
 
 -- name: ListStaffDueHomeworkIDs :many
--- An archived class counts only for submissions that arrived on or after archived_on.
+-- An archived class counts only for submissions that arrived on or after archived_on. Without
+-- @class_ids on both tables, the prepared plan scans one of them whole.
 SELECT h.id FROM homework h
-JOIN classes c ON c.id = h.class_id
+JOIN classes c ON c.id = h.class_id AND c.id = ANY(sqlc.arg(class_ids)::uuid[])
 WHERE h.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND (
     (h.due_at >= @now AND c.archived_on IS NULL)
     OR EXISTS (

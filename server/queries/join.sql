@@ -90,7 +90,8 @@ WITH updated AS (
 )
 UPDATE memberships m SET display_name = @display_name, guardian_contact = @guardian_contact
 FROM updated u
-WHERE m.id = u.learner_id AND m.created_at = u.requested_at AND NOT EXISTS (SELECT FROM roster_periods p WHERE p.learner_id = m.id);
+WHERE m.id = u.learner_id AND m.created_at = u.requested_at
+    AND NOT EXISTS (SELECT FROM roster_periods p WHERE p.learner_id = @learner_id);
 
 -- name: ListJoinEnrolments :many
 SELECT e.id, c.name AS class_name, e.status

@@ -90,7 +90,8 @@ func storePendingEnrolment(ctx context.Context, tx database.Tx, learner query.In
 		return api.NewFieldError("enrolment.classId", "join_duplicate", "the learner has a pending or current enrolment in this class")
 	case slices.Contains(conflictingIDs, enrolment.ID):
 		return tx.UpdatePendingJoinEnrolment(ctx, query.UpdatePendingJoinEnrolmentParams{
-			ID: enrolment.ID, ClassID: enrolment.ClassID, DisplayName: learner.DisplayName, GuardianContact: learner.GuardianContact,
+			ID: enrolment.ID, LearnerID: enrolment.LearnerID, ClassID: enrolment.ClassID,
+			DisplayName: learner.DisplayName, GuardianContact: learner.GuardianContact,
 		})
 	}
 	if _, err := tx.InsertJoinEnrolment(ctx, enrolment); err != nil {
