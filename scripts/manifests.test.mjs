@@ -122,6 +122,18 @@ test('an iOS release refuses app links for another host', () => {
   assert.equal(runIosReleasePhase('https://example.org', '').status, 1);
 });
 
+test('iOS adopts the scene life cycle, without which the iOS 27 SDK aborts at launch', () => {
+  const [scene] =
+    infoPlist.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication;
+
+  assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+  assert.match(
+    readText('ios/Hudur/AppDelegate.swift'),
+    /ExpoReactNativeFactoryProvider/,
+  );
+});
+
 test('iOS has the push and app link entitlements', () => {
   const entitlements = readPlist('ios/Hudur/Hudur.entitlements');
 

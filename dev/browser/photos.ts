@@ -35,7 +35,10 @@ export const browserPhotos: Photos = {
     const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
     const { width, height } = fitPhotoSize(bitmap);
     const canvas = new OffscreenCanvas(width, height);
-    canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
+    const context = canvas.getContext('2d')!;
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, width, height);
+    context.drawImage(bitmap, 0, 0, width, height);
     return describeJpeg(
       await encodeWithinLimit(quality =>
         canvas.convertToBlob({ type: 'image/jpeg', quality }),

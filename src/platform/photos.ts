@@ -13,7 +13,7 @@ interface PhotoSelection {
 
 export interface Photos {
   pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoSelection>;
-  /** Returns a temporary, upright JPEG within the upload limits. Rejects if `uri` is not an image. */
+  /** Replaces a picker's copy with an upright one within the upload limits. Rejects if `uri` is not an image. */
   compressPhoto(uri: string): Promise<LocalFile>;
   /** Keeps `photo` across restarts. A draft stores `name`, because iOS moves the app's directory on update. */
   saveDraftPhoto(name: string, photo: LocalFile): Promise<void>;

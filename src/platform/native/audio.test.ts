@@ -1,19 +1,21 @@
+import { Platform } from 'react-native';
 import Sound from 'react-native-sound';
 
 import { audio } from './audio';
 
 let mockLoadError: object | null = null;
+let mockOpenedUri: string;
 
+jest.mock('./files', () => ({
+  files: { downloadFile: () => Promise.resolve({ uri: 'file:///audio.mp3' }) },
+}));
 jest.mock(
   'react-native-sound',
   () =>
     class {
       static setCategory = jest.fn();
-      constructor(
-        _url: string,
-        _base: never,
-        onLoad: (error: unknown) => void,
-      ) {
+      constructor(uri: string, _base: never, onLoad: (error: unknown) => void) {
+        mockOpenedUri = uri;
         void Promise.resolve(mockLoadError).then(onLoad);
       }
       getDuration = () => 12;
@@ -24,6 +26,19 @@ jest.mock(
 
 beforeEach(() => {
   mockLoadError = null;
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  ['ios', 'file:///audio.mp3'],
+  ['android', 'http://localhost/verse.mp3'],
+] as const)('on %s the player opens %s', async (system, expectedUri) => {
+  jest.replaceProperty(Platform, 'OS', system);
+
+  await audio.loadPlayer('http://localhost/verse.mp3');
+
+  expect(mockOpenedUri).toBe(expectedUri);
 });
 
 test('plays although the phone is muted', async () => {

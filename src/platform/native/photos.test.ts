@@ -1,5 +1,5 @@
 import * as fileSystem from '@dr.pogodin/react-native-fs';
-import { ImageManipulator } from 'expo-image-manipulator';
+import { ImageManipulator, type SaveOptions } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
@@ -11,9 +11,10 @@ jest.mock('react-native-image-picker', () => ({
 }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
   DocumentDirectoryPath: '/documents',
   exists: jest.fn(),
   mkdir: jest.fn(),
@@ -22,6 +23,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   unlink: jest.fn(),
 }));
 
+beforeEach(() => jest.clearAllMocks());
 afterEach(() => jest.restoreAllMocks());
 
 /** Sets up an image of the given size whose successive JPEG encodings have `encodedSizes` bytes. */
@@ -30,8 +32,8 @@ function mockImage(width: number, height: number, encodedSizes: number[]) {
     width,
     height,
     release: jest.fn(),
-    saveAsync: ({ compress }: { compress: number }) => ({
-      uri: `file:///cache/${compress}.jpg`,
+    saveAsync: ({ compress = 1, format }: SaveOptions) => ({
+      uri: `file:///cache/${compress}.${format}`,
     }),
   };
   const context = {
@@ -97,9 +99,43 @@ describe('compressPhoto', () => {
     mockImage(3000, 4000, [3_000_000, 1_900_000]);
 
     expect(await photos.compressPhoto('file:///original.jpg')).toMatchObject({
-      uri: 'file:///cache/0.6.jpg',
+      uri: 'file:///cache/0.6.jpeg',
       size: 1_900_000,
     });
+  });
+
+  test.each([
+    [[1000], 'file:///cache/1.png'],
+    [[3_000_000, 1000], 'file:///cache/0.8.jpeg'],
+  ])(
+    'a PNG whose encodings have %j bytes is saved as %s',
+    async (sizes, uri) => {
+      mockImage(800, 600, sizes);
+
+      expect(await photos.compressPhoto('file:///page.png')).toMatchObject({
+        uri,
+      });
+    },
+  );
+
+  test('deletes an oversized encoding and the picker’s copy', async () => {
+    mockImage(3000, 4000, [3_000_000, 1000]);
+
+    await photos.compressPhoto('file:///cache/picked.jpg');
+
+    expect(jest.mocked(fileSystem.unlink).mock.calls.flat()).toEqual([
+      'file:///cache/0.8.jpeg',
+      'file:///cache/picked.jpg',
+    ]);
+  });
+
+  test('keeps an original outside Android’s cache', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    mockImage(800, 600, [1000]);
+
+    await photos.compressPhoto('file:///storage/DCIM/page.jpg');
+
+    expect(fileSystem.unlink).not.toHaveBeenCalled();
   });
 
   test('rejects and releases the bitmap when no quality is low enough', async () => {

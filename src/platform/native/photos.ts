@@ -1,4 +1,5 @@
 import {
+  CachesDirectoryPath,
   DocumentDirectoryPath,
   exists,
   mkdir,
@@ -6,19 +7,51 @@ import {
   stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  type ImageRef,
+  SaveFormat,
+  type SaveOptions,
+} from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
+import { MAX_PHOTO_BYTES } from '../../constants/uploadLimits';
 import { encodeWithinLimit, fitPhotoSize } from '../../utils/photoCompression';
 import type { LocalFile } from '../files';
 import type { Photos } from '../photos';
 
 const DRAFT_DIRECTORY = `${DocumentDirectoryPath}/draft-photos`;
 
-async function describeJpeg(uri: string): Promise<LocalFile> {
+/** The picker names its copy after the media type. */
+const ALPHA_FORMAT_PATTERN = /\.(png|gif|webp)$/i;
+
+/** The server reads the real format from the bytes, and stores a JPEG. */
+async function describePhoto(uri: string): Promise<LocalFile> {
   const { size } = await stat(decodeURI(uri));
   return { uri, name: 'photo.jpg', type: 'image/jpeg', size };
+}
+
+/** A result over the size limit is only described: its file is deleted. */
+async function encodePhoto(
+  image: ImageRef,
+  options: SaveOptions,
+): Promise<LocalFile> {
+  const photo = await describePhoto((await image.saveAsync(options)).uri);
+  if (photo.size > MAX_PHOTO_BYTES) {
+    await unlink(decodeURI(photo.uri));
+  }
+  return photo;
+}
+
+/** A picker's copy holds the photo's location. Outside Android's cache, `uri` is the user's own file. */
+async function deletePickerCopy(uri: string): Promise<void> {
+  if (
+    Platform.OS === 'ios' ||
+    uri.startsWith(`file://${CachesDirectoryPath}/`)
+  ) {
+    await unlink(decodeURI(uri));
+  }
 }
 
 export const photos: Photos = {
@@ -52,17 +85,22 @@ export const photos: Photos = {
     const original = await context.renderAsync();
     const resized = await context.resize(fitPhotoSize(original)).renderAsync();
     try {
-      return await encodeWithinLimit(async compress => {
-        const saved = await resized.saveAsync({
-          format: SaveFormat.JPEG,
-          compress,
-        });
-        return describeJpeg(saved.uri);
-      });
+      // Android's JPEG encoder makes transparent pixels black. The server makes them white.
+      if (ALPHA_FORMAT_PATTERN.test(uri)) {
+        const png = await encodePhoto(resized, { format: SaveFormat.PNG });
+        if (png.size <= MAX_PHOTO_BYTES) {
+          return png;
+        }
+      }
+      return await encodeWithinLimit(compress =>
+        encodePhoto(resized, { format: SaveFormat.JPEG, compress }),
+      );
     } finally {
       [context, original, resized].forEach(nativeObject =>
         nativeObject.release(),
       );
+      // The system purges a copy that cannot be deleted now.
+      await deletePickerCopy(uri).catch(() => undefined);
     }
   },
 
@@ -72,7 +110,7 @@ export const photos: Photos = {
   },
 
   readDraftPhoto: name =>
-    describeJpeg(encodeURI(`file://${DRAFT_DIRECTORY}/${name}`)),
+    describePhoto(encodeURI(`file://${DRAFT_DIRECTORY}/${name}`)),
 
   async deleteDraftPhoto(name) {
     const path = `${DRAFT_DIRECTORY}/${name}`;
