@@ -7,7 +7,7 @@ import {
   fetchStatusCounts,
   getMarkButton,
   saveMarkAsAdmin,
-  signInAndPrefetch,
+  signInAndGoOffline,
 } from './support/register';
 import { actAs, getToday, type School } from './support/server';
 
@@ -26,7 +26,7 @@ async function fetchReports(school: School) {
   return (await listAbsenceReports(actAs(school.admin))).data.items;
 }
 
-test('an approved notice pre-marks Monday’s register as excused', async ({
+test('acceptance 8: an approved notice pre-marks Monday’s register as excused', async ({
   phone,
   school,
 }) => {
@@ -54,13 +54,12 @@ test('an approved notice pre-marks Monday’s register as excused', async ({
   await expect(getMarkButton(phone, 'Adam Nielsen', 'excused')).toBeChecked();
 });
 
-test('a cached approval pre-marks the register offline', async ({
+test('acceptance 8: a cached approval pre-marks the register offline', async ({
   phone,
   school,
 }) => {
   await createApprovedNotice(school, getNextMonday());
-  await signInAndPrefetch(phone, school.teacher);
-  await phone.setOnline(false);
+  await signInAndGoOffline(phone, school.teacher);
   await phone.restartApp();
 
   await openRegister(phone, getNextMonday());

@@ -1,7 +1,8 @@
 import { fillPickerField } from './support/absences';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
-import { signInAndPrefetch } from './support/register';
+import { createQuiz } from './support/quiz';
+import { signInAndGoOffline } from './support/register';
 
 async function cancelTodaysClasses(phone: Phone, reason: string) {
   await phone.openFromMenu('Calendar');
@@ -30,6 +31,7 @@ test('the admin adds, edits and deletes an event', async ({
 
   await phone.tapButton('Back');
   await phone.tapButton('Open day');
+  await phone.tapButton('More actions');
   await phone.tapButton('Delete');
   await phone.tapDialogButton('Delete');
   await expect(phone.getButton('Qur’an 2')).toBeVisible();
@@ -54,8 +56,7 @@ test('offline, the calendar shows the cached sessions', async ({
   phone,
   school,
 }) => {
-  await signInAndPrefetch(phone, school.teacher);
-  await phone.setOnline(false);
+  await signInAndGoOffline(phone, school.teacher);
 
   await phone.openFromMenu('Calendar');
 
@@ -80,4 +81,18 @@ test('homework opens from its due date', async ({ phone, demo }) => {
   await phone.tapButton('Surah al-Mulk, 1–10');
 
   await expect(phone.getField('Your answer')).toBeVisible();
+});
+
+test('a learner opens a quiz from its closing date', async ({
+  phone,
+  school,
+}) => {
+  await createQuiz(school, { title: 'Tajwid check' });
+  await phone.signIn(school.learner);
+  await phone.openFromMenu('Calendar');
+  await phone.tapTab('Agenda');
+
+  await phone.getText(/^Quiz closes \d\d:\d\d/).click();
+
+  await expect(phone.getButton('Start quiz')).toBeVisible();
 });

@@ -26,7 +26,7 @@ async function submitDraft(phone: Phone) {
   await expect(phone.getButton('Change my work')).toBeVisible();
 }
 
-test('a learner gets neither a classmate’s submission nor its photo', async ({
+test('acceptance 3: a learner gets neither a classmate’s submission nor its photo', async ({
   phone,
   school,
 }) => {
@@ -55,7 +55,7 @@ test('a learner gets neither a classmate’s submission nor its photo', async ({
   await expect(phone.getText('Photos · 0 of 5')).toBeVisible();
 });
 
-test('a late photo is saved, flagged, and stored at 2 MB or less', async ({
+test('acceptance 4: a late photo is saved, flagged, and stored at 2 MB or less', async ({
   phone,
   school,
 }) => {

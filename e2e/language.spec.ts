@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import {
   fetchStatusCounts,
-  signInAndPrefetch,
+  signInAndGoOffline,
   takeRegister,
 } from './support/register';
 
@@ -19,7 +19,7 @@ async function switchToUrdu(phone: Phone) {
   await phone.tapChoice('اردو');
 }
 
-test('Urdu mirrors the layout and translates the text', async ({
+test('acceptance 10: Urdu mirrors the layout and translates the text', async ({
   phone,
   school,
 }) => {
@@ -36,8 +36,7 @@ test('a queued register survives a switch to Urdu and back', async ({
   phone,
   school,
 }) => {
-  await signInAndPrefetch(phone, school.teacher);
-  await phone.setOnline(false);
+  await signInAndGoOffline(phone, school.teacher);
   await takeRegister(phone, ['Adam Nielsen']);
   await phone.tapButton('Done');
 

@@ -6,7 +6,7 @@ test.beforeEach(async ({ phone, school }) => {
   await phone.signIn(school.teacher);
 });
 
-test('six minutes away prompts for authentication, and two do not', async ({
+test('acceptance 7: six minutes away prompts for authentication, and two do not', async ({
   phone,
 }) => {
   const prompts = await enableLock(phone);

@@ -24,6 +24,7 @@ test('a teacher posts, edits and deletes a class notice', async ({
   await expect(phone.getText(/^Edited: /)).toBeVisible();
   await expect(phone.getText('And a <b>ruler</b>')).toBeVisible();
 
+  await phone.tapButton('More actions');
   await phone.tapButton('Delete');
   await phone.tapDialogButton('Delete');
   await expect(phone.getText('No notices yet')).toBeVisible();

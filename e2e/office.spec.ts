@@ -35,6 +35,19 @@ test('the checklist leads an empty masjid to its first register', async ({
   await expect(phone.getButton('Here today, 50%')).toBeVisible();
 });
 
+test('the office adds a learner from an empty register', async ({ phone }) => {
+  await phone.signIn(await createEmptyMasjid());
+  await createDailyClass(phone, 'Hifz');
+  await phone.tapButton('Hifz');
+
+  await phone.tapButton('Add learners');
+  await phone.tapButton('Add a new learner by name');
+  await phone.getField('Full name').fill('Nuh');
+  await phone.tapButton('Save');
+
+  await expect(getMarkButton(phone, 'Nuh', 'present')).toBeChecked();
+});
+
 test('several learners leave a class on a later date', async ({
   phone,
   school,

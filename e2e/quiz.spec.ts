@@ -12,7 +12,7 @@ import {
 } from './support/quiz';
 import { actAs } from './support/server';
 
-test('release is disabled until the free text is marked, and the learner then sees the total', async ({
+test('acceptance 5: release is disabled until the free text is marked, and the learner then sees the total', async ({
   phone,
   school,
 }) => {

@@ -21,7 +21,7 @@ test.beforeEach(async ({ phone, school }) => {
 });
 
 async function scheduleQuiz(phone: Phone, { teacher, classId }: School) {
-  await phone.tapButton('Schedule quiz');
+  await phone.tapButton('Open quiz now');
   await expect(phone.getButton('More actions')).toBeVisible();
   const { data } = await listClassQuizzes({
     ...actAs(teacher),
@@ -37,7 +37,7 @@ test('duplicated, edited and moved questions are saved in order', async ({
   await phone.tapButton('Duplicate');
   await phone.getField('Question').fill('Copy');
   await phone.tapButton('Remove option 1');
-  await phone.tapTab('Multiple');
+  await phone.tapTab('Multiple choice');
   await tapOption(phone, 'Option 1 is correct');
   await phone.tapButton('Move up');
   await phone.tapButton('Add question');

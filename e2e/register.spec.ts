@@ -4,6 +4,7 @@ import {
   fetchStatusCounts,
   getMarkButton,
   saveMarkAsAdmin,
+  signInAndGoOffline,
   signInAndPrefetch,
   takeRegister,
 } from './support/register';
@@ -13,12 +14,11 @@ const ABSENT_NAMES = ['Bilal Ahmed', 'Omar Rahman'];
 const TWO_ABSENT = { present: 10, absent: 2, late: 0, excused: 0 };
 const HOUR_MS = 3_600_000;
 
-test('a register saved offline is sent on reconnection', async ({
+test('acceptance 1: a register saved offline is sent on reconnection', async ({
   phone,
   school,
 }) => {
-  await signInAndPrefetch(phone, school.teacher);
-  await phone.setOnline(false);
+  await signInAndGoOffline(phone, school.teacher);
 
   await takeRegister(phone, ABSENT_NAMES);
 
@@ -34,7 +34,7 @@ test('a register saved offline is sent on reconnection', async ({
   expect(await fetchStatusCounts(school)).toEqual(TWO_ABSENT);
 });
 
-test('a register queued before the app is killed is sent after launch', async ({
+test('acceptance 2: a register queued before the app is killed is sent after launch', async ({
   phone,
   school,
 }) => {
@@ -54,8 +54,7 @@ test('a cold start with no network opens a register that was never opened', asyn
   phone,
   school,
 }) => {
-  await signInAndPrefetch(phone, school.teacher);
-  await phone.setOnline(false);
+  await signInAndGoOffline(phone, school.teacher);
 
   await phone.restartApp();
   await phone.tapButton('Take register');
@@ -85,8 +84,7 @@ test('a phone that is an hour slow beats an earlier mark that it has not seen', 
   school,
 }) => {
   await phone.context.clock.setSystemTime(Date.now() - HOUR_MS);
-  await signInAndPrefetch(phone, school.teacher);
-  await phone.setOnline(false);
+  await signInAndGoOffline(phone, school.teacher);
   await saveMarkAsAdmin(school, 'absent');
   await phone.context.clock.setSystemTime(Date.now() - HOUR_MS + 5_000);
   await phone.tapButton('Take register');
@@ -104,8 +102,7 @@ test('a mark that the office later changed is shown by name until dismissed', as
   phone,
   school,
 }) => {
-  await signInAndPrefetch(phone, school.teacher);
-  await phone.setOnline(false);
+  await signInAndGoOffline(phone, school.teacher);
   await takeRegister(phone, ['Adam Nielsen']);
   await saveMarkAsAdmin(school, 'late');
   await phone.setOnline(true);
@@ -159,8 +156,7 @@ test('a queued register is sent after signing out and in again', async ({
   phone,
   school,
 }) => {
-  await signInAndPrefetch(phone, school.teacher);
-  await phone.setOnline(false);
+  await signInAndGoOffline(phone, school.teacher);
   await takeRegister(phone, ABSENT_NAMES);
   await phone.tapButton('Done');
   await phone.signOut();

@@ -27,7 +27,7 @@ async function addFile(phone: Phone, file: typeof firstFile) {
   await chooseFile(phone, 'Choose a file', file);
   await expect(phone.getText(file.name)).toBeVisible();
   await phone.tapButton('Save');
-  await expect(phone.getText('Saved')).toBeVisible();
+  await expect(phone.getText('Shared with the class')).toBeVisible();
 }
 
 test.beforeEach(async ({ phone, school }) => {
@@ -35,7 +35,7 @@ test.beforeEach(async ({ phone, school }) => {
   await phone.openClassTab('Qur’an 2', 'Resources');
 });
 
-test('a new upload shows v2, and v1 is listed under history and opens', async ({
+test('acceptance 11: a new upload shows v2, and v1 is listed under history and opens', async ({
   phone,
 }) => {
   await addFile(phone, firstFile);

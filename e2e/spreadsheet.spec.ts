@@ -22,7 +22,7 @@ async function fetchLearnerCounts(school: School) {
 
 test.beforeEach(({ phone, school }) => phone.signIn(school.admin));
 
-test('30 days of attendance are offered in the share sheet as CSV', async ({
+test('acceptance 9: 30 days of attendance are offered in the share sheet as CSV', async ({
   phone,
   school,
 }) => {

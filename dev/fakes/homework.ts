@@ -9,7 +9,7 @@ import type {
 import type { FakeServer } from './FakeServer';
 import { learners, quranClass, START_TIME } from './seedData';
 
-const homework: Homework = {
+export const homework: Homework = {
   id: randomUUID(),
   classId: quranClass.id,
   className: quranClass.name,

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
 import type { FakePlatform } from './fakePlatform';
-import type { FakeUser } from './seedData';
+import { type FakeUser, quranClass } from './seedData';
 
 /** Runs timers and promises for `durationMs` of the fake clock. */
 export async function advanceTime(durationMs = 50): Promise<void> {
@@ -34,6 +34,24 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   // A dialog's button comes after the screen's button of the same name.
   const buttons = await screen.findAllByRole('button', { name });
   fireEvent.press(buttons.at(-1)!);
+  await advanceTime();
+}
+
+export async function pressTab(name: string): Promise<void> {
+  fireEvent.press(screen.getByRole('tab', { name }));
+  await advanceTime();
+}
+
+/** Opens the seeded class from Home. */
+export async function openClass(): Promise<void> {
+  await openFromMenu('Classes');
+  await pressButton(new RegExp(`^${quranClass.name}, Sat`));
+}
+
+export async function openFromMenu(label: string): Promise<void> {
+  fireEvent.press(
+    screen.getByLabelText(label, { includeHiddenElements: true }),
+  );
   await advanceTime();
 }
 

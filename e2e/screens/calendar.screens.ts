@@ -52,4 +52,6 @@ test('cancelling classes', async ({ phone, school, capture }) => {
   await phone.setOnline(false);
   await phone.tapButton(t('calendar.next.month'));
   await capture('calendar-offline');
+  await phone.tapButton(t('calendar.change'));
+  await capture('calendar-admin-menu-offline');
 });

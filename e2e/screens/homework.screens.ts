@@ -1,8 +1,10 @@
 import { t } from 'i18next';
 
+import { returnSubmission } from '../../src/services/generated';
 import { expect, test } from '../support/fixtures';
 import { HOMEWORK_TITLE, setHomework } from '../support/homework';
 import { addPhoto, drawCameraPhoto } from '../support/media';
+import { actAs } from '../support/server';
 
 const DEMO_TITLE = 'Surah al-Mulk, 1–10';
 
@@ -94,6 +96,9 @@ test('a learner’s homework', async ({ phone, demo, capture }) => {
     ).toBeVisible();
   }
   await capture('homework-hand-in');
+  await phone.tapButton(t('homework.photos.remove', { number: 2 }));
+  await capture('homework-photo-delete');
+  await phone.tapDialogButton(t('common.cancel'));
   await phone.setServerReachable(false);
   await phone.tapButton(t('homework.handIn.action'));
   await expect(phone.getText(t('homework.handIn.draftKept'))).toBeVisible();
@@ -133,6 +138,26 @@ test('the states of handing in', async ({ phone, school, capture }) => {
   await phone.stallRequests('/photos');
   await phone.tapButton(t('homework.handIn.action'));
   await capture('homework-hand-in-sending');
+});
+
+test('work that is returned during an edit', async ({
+  phone,
+  school,
+  capture,
+}) => {
+  const homeworkId = await setHomework(school, 1);
+  await phone.signIn(school.learner);
+  await phone.tapButton(HOMEWORK_TITLE);
+  await phone
+    .getField(t('homework.handIn.answer'))
+    .fill('I have learnt verses 1 to 7.');
+  await returnSubmission({
+    ...actAs(school.teacher),
+    path: { homeworkId, learnerId: school.learner.membershipId },
+    body: { revision: 0, mark: 80, feedback: 'Well recited.' },
+  });
+  await phone.getButton(t('homework.handIn.discard')).scrollIntoViewIfNeeded();
+  await capture('homework-unsent-changes');
 });
 
 test('homework that is empty, loading or gone', async ({

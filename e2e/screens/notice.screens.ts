@@ -52,7 +52,9 @@ test('writing a notice', async ({ phone, school, capture }) => {
   await capture('notices-posted');
 
   await phone.tapButton('Trip to the library');
+  await phone.tapButton(t('common.moreActions'));
   await phone.tapButton(t('common.delete'));
+  await expect(phone.getButton(t('common.cancel'))).toBeVisible();
   await capture('notice-delete');
   await phone.tapDialogButton(t('common.cancel'));
   await phone.tapButton(t('notice.edit'));

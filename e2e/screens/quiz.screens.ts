@@ -49,6 +49,8 @@ test('writing a quiz', async ({ phone, school, capture }) => {
   await capture('quiz-editor-offline');
   await phone.setOnline(true);
   await phone.tapButton(t('quiz.editor.saveDraft'));
+  await capture('quiz-editor-draft-without-dates');
+  await phone.tapDialogButton(t('quiz.editor.saveDraft'));
   await expect(phone.getText(t('quiz.draftHidden'))).toBeVisible();
   await capture('quiz-draft');
 });

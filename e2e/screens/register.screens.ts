@@ -5,6 +5,7 @@ import { expect, test } from '../support/fixtures';
 import {
   getMarkButton,
   saveMarkAsAdmin,
+  signInAndGoOffline,
   signInAndPrefetch,
   takeRegister,
 } from '../support/register';
@@ -68,8 +69,7 @@ test('registers of other dates', async ({ phone, demo, capture }) => {
 });
 
 test('a register that needs attention', async ({ phone, school, capture }) => {
-  await signInAndPrefetch(phone, school.teacher);
-  await phone.setOnline(false);
+  await signInAndGoOffline(phone, school.teacher);
   await takeRegister(phone, ['Adam Nielsen']);
   await saveMarkAsAdmin(school, 'late');
   await phone.setOnline(true);

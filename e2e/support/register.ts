@@ -26,6 +26,14 @@ export async function signInAndPrefetch(
   await expect.poll(() => snapshotUrls.size).toBe(classCount);
 }
 
+export async function signInAndGoOffline(
+  phone: Phone,
+  member: Member,
+): Promise<void> {
+  await signInAndPrefetch(phone, member);
+  await phone.setOnline(false);
+}
+
 export function getMarkButton(
   phone: Phone,
   name: string,

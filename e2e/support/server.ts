@@ -41,6 +41,12 @@ export async function createSchool(learnerCount: number): Promise<School> {
     .data;
 }
 
+/** Creates a school with `rowCount` learners in its class, and as many records of each kind. */
+export async function createBenchmarkSchool(rowCount: number): Promise<School> {
+  const path = `/benchmark-schools?rowCount=${rowCount}`;
+  return (await devServer.post<School>(path)).data;
+}
+
 /** Creates a private copy of the dev seed. */
 export async function createDemo(): Promise<Demo> {
   return (await devServer.post<Demo>('/demos')).data;

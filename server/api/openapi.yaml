@@ -497,7 +497,8 @@ paths:
         - class
         - register
         - homework
-      summary: Returns the caller's sessions, homework due dates and events, over at most 366 days.
+        - quiz
+      summary: Returns the caller's sessions, homework due dates, quiz closing times and events, over at most 366 days.
       parameters:
         - $ref: '#/components/parameters/CalendarFromDate'
         - $ref: '#/components/parameters/CalendarToDate'
@@ -3004,6 +3005,7 @@ components:
       required:
         - sessions
         - homework
+        - quizzes
         - events
       properties:
         sessions:
@@ -3014,6 +3016,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/CalendarHomework'
+        quizzes:
+          type: array
+          items:
+            $ref: '#/components/schemas/CalendarQuiz'
         events:
           type: array
           items:
@@ -3034,6 +3040,24 @@ components:
         className:
           type: string
         dueAt:
+          type: string
+          format: date-time
+    CalendarQuiz:
+      type: object
+      required:
+        - id
+        - title
+        - className
+        - closesAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        className:
+          type: string
+        closesAt:
           type: string
           format: date-time
     CalendarEvent:

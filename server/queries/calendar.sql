@@ -9,6 +9,19 @@ WHERE h.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND h.due_at >= @range_start
     )
 ORDER BY h.due_at, h.id;
 
+-- name: ListCalendarQuizzes :many
+SELECT c.name AS class_name, z.closes_at::timestamptz AS closes_at, z.id, z.title
+FROM quizzes z
+JOIN classes c ON c.id = z.class_id
+WHERE z.class_id = ANY(sqlc.arg(class_ids)::uuid[])
+    AND z.closes_at >= sqlc.arg(range_start)::timestamptz AND z.closes_at < sqlc.arg(range_end)::timestamptz
+    AND (
+        sqlc.narg(learner_id)::uuid IS NULL
+        OR z.id IN (SELECT t.quiz_id FROM attempts t WHERE t.learner_id = sqlc.narg(learner_id)::uuid)
+        OR z.id IN (SELECT l.quiz_id FROM quiz_missing_learners l WHERE l.learner_id = sqlc.narg(learner_id)::uuid)
+    )
+ORDER BY z.closes_at, z.id;
+
 -- name: ListCalendarEvents :many
 SELECT details, ends_at, id, starts_at, title FROM events
 WHERE masjid_id = @masjid_id AND ends_at >= @range_start AND starts_at < @range_end

@@ -28,8 +28,14 @@ export function useDailyRegisters(date: string) {
   return useQuery(getDailyRegistersOptions({ path: { date } }));
 }
 
-export function useDeleteRegister() {
-  return useMutation(deleteRegisterMutation()).mutateAsync;
+export function useAbsenceMutations() {
+  return {
+    deleteRegister: useMutation(deleteRegisterMutation()).mutateAsync,
+    createAbsenceReport: useMutation(createAbsenceReportMutation()).mutateAsync,
+    reviewAbsenceReport: useMutation(reviewAbsenceReportMutation()).mutateAsync,
+    withdrawAbsenceReport: useMutation(withdrawAbsenceReportMutation())
+      .mutateAsync,
+  };
 }
 
 export function useLearnerAttendance(learnerId: string) {
@@ -55,16 +61,4 @@ export function useAbsenceReports(filter: {
 
 export function useAbsenceReport(reportId: string) {
   return useQuery(getAbsenceReportOptions({ path: { reportId } }));
-}
-
-export function useCreateAbsenceReport() {
-  return useMutation(createAbsenceReportMutation()).mutateAsync;
-}
-
-export function useReviewAbsenceReport() {
-  return useMutation(reviewAbsenceReportMutation()).mutateAsync;
-}
-
-export function useWithdrawAbsenceReport() {
-  return useMutation(withdrawAbsenceReportMutation()).mutateAsync;
 }

@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { describeSignOut } from '../i18n/formatText';
-import {
-  deleteUserRows,
-  listDraftPhotoNames,
-} from '../services/database/userRows';
+import { deleteUserRows } from '../services/database/userRows';
 import {
   type AccountChange,
   changePassword,
@@ -43,7 +40,7 @@ export function usePasswordReset() {
   };
 }
 
-export function useAccountActions() {
+export function useAccountMutations() {
   const { auth, database, platform } = useServices();
   const userId = useAccount().id;
   return {
@@ -53,12 +50,10 @@ export function useAccountActions() {
     verifyPassword: (body: PasswordConfirmation) => verifyPassword({ body }),
     deleteAccount: async (body: PasswordConfirmation) => {
       await deleteAccount({ body });
-      const photoNames = listDraftPhotoNames(database, userId);
-      deleteUserRows(database, userId);
-      await auth.signOut();
-      await Promise.all(
-        photoNames.map(name => platform.photos.deleteDraftPhoto(name)),
-      );
+      await Promise.all([
+        deleteUserRows({ database, platform }, userId),
+        auth.signOut(),
+      ]);
     },
   };
 }

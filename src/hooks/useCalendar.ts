@@ -45,16 +45,14 @@ export function useCalendarEvent(eventId: string) {
   return useQuery(getCalendarEventOptions({ path: { eventId } }));
 }
 
-export function useCreateCalendarEvent() {
-  return useMutation(createCalendarEventMutation()).mutateAsync;
-}
-
-export function useUpdateCalendarEvent() {
-  return useMutation(updateCalendarEventMutation()).mutateAsync;
-}
-
-export function useDeleteCalendarEvent() {
-  return useMutation(deleteCalendarEventMutation()).mutateAsync;
+export function useCalendarMutations() {
+  return {
+    createCalendarEvent: useMutation(createCalendarEventMutation()).mutateAsync,
+    updateCalendarEvent: useMutation(updateCalendarEventMutation()).mutateAsync,
+    deleteCalendarEvent: useMutation(deleteCalendarEventMutation()).mutateAsync,
+    createCancellation: useMutation(createCancellationMutation()).mutateAsync,
+    deleteCancellation: useMutation(deleteCancellationMutation()).mutateAsync,
+  };
 }
 
 export function useCancellations() {
@@ -63,12 +61,4 @@ export function useCancellations() {
     ...cursorPaging,
   });
   return joinPages(query);
-}
-
-export function useCreateCancellation() {
-  return useMutation(createCancellationMutation()).mutateAsync;
-}
-
-export function useDeleteCancellation() {
-  return useMutation(deleteCancellationMutation()).mutateAsync;
 }

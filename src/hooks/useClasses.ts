@@ -34,6 +34,11 @@ export function useClass(classId: string | undefined): SchoolClass | undefined {
   return classes?.items.find(({ id }) => id === classId);
 }
 
+export function useCanAddLearners(classId: string): boolean {
+  const isArchived = useClass(classId)?.isArchived;
+  return useMembership().role === 'admin' && !isArchived;
+}
+
 /** Nothing stays cached, so that an editor never starts from old settings. */
 export function useClassSettings(classId: string) {
   return useQuery({

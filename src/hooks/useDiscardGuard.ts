@@ -3,7 +3,7 @@ import {
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../store/ConfirmContext';
@@ -12,6 +12,20 @@ interface GuardedForm {
   isDirty: boolean;
   isSubmitting?: boolean;
   isSent?: boolean;
+}
+
+/** Returns a function that asks whether to discard the user's input, and if so calls `onDiscard`. */
+export function useConfirmDiscard(message?: string) {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirm();
+  return (onDiscard: () => void): void =>
+    void requestConfirmation({
+      icon: 'pencil-off-outline',
+      title: t('common.discardChanges.title'),
+      message: message ?? t('common.discardChanges.message'),
+      confirmLabel: t('common.discard'),
+      isDestructive: true,
+    }).then(isConfirmed => isConfirmed && onDiscard());
 }
 
 /**
@@ -23,9 +37,8 @@ export function useDiscardGuard({
   isSubmitting = false,
   isSent = false,
 }: GuardedForm): void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const deferredAction = useRef<NavigationAction>(undefined);
 
   usePreventRemove(isDirty || isSubmitting, ({ data }) => {
@@ -33,13 +46,7 @@ export function useDiscardGuard({
       deferredAction.current = data.action;
       return;
     }
-    void requestConfirmation({
-      icon: 'pencil-off-outline',
-      title: t('common.discardChanges.title'),
-      message: t('common.discardChanges.message'),
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-    }).then(isConfirmed => isConfirmed && navigation.dispatch(data.action));
+    confirmDiscard(() => navigation.dispatch(data.action));
   });
 
   useEffect(() => {
@@ -51,4 +58,18 @@ export function useDiscardGuard({
       }
     }
   }, [isSubmitting, isSent, navigation]);
+}
+
+export type NestedFormGuard = ReturnType<typeof useNestedFormGuard>;
+
+/** Guards a screen that replaces one nested form with another. The form reports to `setIsDirty`. */
+export function useNestedFormGuard() {
+  const [isDirty, setIsDirty] = useState(false);
+  const confirmDiscard = useConfirmDiscard();
+  useDiscardGuard({ isDirty });
+  return {
+    setIsDirty,
+    leaveForm: (onLeave: () => void) =>
+      isDirty ? confirmDiscard(onLeave) : onLeave(),
+  };
 }

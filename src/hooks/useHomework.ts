@@ -88,30 +88,20 @@ export function useMarkingTask(homeworkId: string, learnerId: string) {
   });
 }
 
-export function useCreateHomework() {
-  return useMutation(createHomeworkMutation()).mutateAsync;
-}
-
-export function useUpdateHomework() {
-  return useMutation(updateHomeworkMutation()).mutateAsync;
-}
-
-export function useDeleteHomework() {
-  return useMutation(deleteHomeworkMutation()).mutateAsync;
-}
-
-export function useSubmitHomework() {
+export function useHomeworkMutations() {
   const queryClient = useQueryClient();
-  return useMutation({
-    ...submitHomeworkMutation(),
-    onSuccess: (submission, { path }) =>
-      queryClient.setQueryData(
-        getHomeworkOptions({ path }).queryKey,
-        homework => homework && { ...homework, submission },
-      ),
-  }).mutateAsync;
-}
-
-export function useReturnSubmission() {
-  return useMutation(returnSubmissionMutation()).mutateAsync;
+  return {
+    createHomework: useMutation(createHomeworkMutation()).mutateAsync,
+    updateHomework: useMutation(updateHomeworkMutation()).mutateAsync,
+    deleteHomework: useMutation(deleteHomeworkMutation()).mutateAsync,
+    submitHomework: useMutation({
+      ...submitHomeworkMutation(),
+      onSuccess: (submission, { path }) =>
+        queryClient.setQueryData(
+          getHomeworkOptions({ path }).queryKey,
+          homework => homework && { ...homework, submission },
+        ),
+    }).mutateAsync,
+    returnSubmission: useMutation(returnSubmissionMutation()).mutateAsync,
+  };
 }

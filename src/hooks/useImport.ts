@@ -89,7 +89,8 @@ export function useImportEditor(
     // A refusal means that the masjid's records have changed since the preview.
     onError: error => !isTransientError(error) && preview.refetch(),
   });
-  return { draft, updateDraft, scheduleForm, preview, confirmation };
+  const isDirty = scheduleForm.formState.isDirty || revision > 0;
+  return { draft, isDirty, updateDraft, scheduleForm, preview, confirmation };
 }
 
 export type ImportEditor = ReturnType<typeof useImportEditor>;

@@ -28,7 +28,7 @@ export function useJoinLinks() {
   return joinPages(query);
 }
 
-export function useInviteActions() {
+export function useInviteMutations() {
   return {
     createInvite: useMutation(createInviteMutation()).mutateAsync,
     createLoginInvite: useMutation(createLoginInviteMutation()).mutateAsync,
@@ -37,7 +37,7 @@ export function useInviteActions() {
   };
 }
 
-export function useJoinLinkActions() {
+export function useJoinLinkMutations() {
   return {
     createJoinLink: useMutation(createJoinLinkMutation()).mutateAsync,
     revokeJoinLink: useMutation(revokeJoinLinkMutation()).mutateAsync,

@@ -42,15 +42,13 @@ export function useJoin(
   const refreshOfflineData = useRefreshOfflineData();
 
   async function joinSignedIn(body: JoinRequest) {
-    const { account, membershipId } = (await joinWithSession({ body })).data;
+    const { data } = await joinWithSession({ body });
     // Any other membership remounts navigation.
-    if (membershipId === auth.getSignedInState()?.membership?.id) {
+    if (data.membershipId === auth.getSignedInState()?.membership?.id) {
       navigation.dispatch(StackActions.popTo('Main', { screen: 'Home' }));
       void queryClient.invalidateQueries();
     }
-    auth.storeAccount(account);
-    // Holding the invite is what grants a staff membership, so this switch needs no other check.
-    await auth.selectMembership(membershipId);
+    await auth.selectJoinedMembership(data);
     void refreshOfflineData();
   }
 

@@ -8,7 +8,7 @@ import type { Submission } from '../services/generated';
 import { vSubmissionResult } from '../services/generated/valibot.gen';
 import { parseWholeNumber } from '../utils/numbers';
 import { useFormSubmission } from './useFormSubmission';
-import { useReturnSubmission } from './useHomework';
+import { useHomeworkMutations } from './useHomework';
 
 export const vMarkingForm = v.object({
   mark: v.pipe(
@@ -32,7 +32,7 @@ export function useMarkingForm({
   reloadSubmission,
   onReturned,
 }: MarkingFormOptions) {
-  const returnSubmission = useReturnSubmission();
+  const { returnSubmission } = useHomeworkMutations();
   // A background refetch must not advance this: the teacher has to be told that the work changed.
   const [revision, setRevision] = useState(submission?.revision ?? 0);
   const form = useForm({

@@ -10,7 +10,11 @@ export function useOfficeSummary() {
   return useQuery(getOfficeSummaryOptions());
 }
 
-export function useUpdateMasjid() {
-  return useMutation({ ...updateMasjidMutation(), ...useAccountRefetch() })
-    .mutateAsync;
+export function useOfficeMutations() {
+  return {
+    updateMasjid: useMutation({
+      ...updateMasjidMutation(),
+      ...useAccountRefetch(),
+    }).mutateAsync,
+  };
 }

@@ -4,7 +4,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../dev/fakes/fakePlatform';
 import { addHomeworkHandlers } from '../../dev/fakes/homework';
-import { advanceTime, launchSignedIn } from '../../dev/fakes/launchApp';
+import {
+  advanceTime,
+  launchSignedIn,
+  restartApp,
+} from '../../dev/fakes/launchApp';
 import { createQuiz } from '../../dev/fakes/quizData';
 import {
   type FakeUser,
@@ -15,16 +19,19 @@ import {
 import { GET_REGISTER_ROUTE } from '../../dev/fakes/SeededServer';
 import type { NotificationData } from '../services/generated';
 
-async function tapReminder(signedInUser: FakeUser, recipient = signedInUser) {
-  const platform = await createFakePlatform();
-  await launchSignedIn(platform, signedInUser);
-  const reminder: NotificationData = {
+function createReminder(recipient: FakeUser): NotificationData {
+  return {
     category: 'reminders',
     membershipId: recipient.memberships[0].id,
     recordId: quranClass.id,
     date: TODAY,
   };
-  act(() => platform.pushGateway.tappedMessage.set(reminder));
+}
+
+async function tapReminder(signedInUser: FakeUser, recipient = signedInUser) {
+  const platform = await createFakePlatform();
+  await launchSignedIn(platform, signedInUser);
+  act(() => platform.pushGateway.tappedMessage.set(createReminder(recipient)));
   await advanceTime();
   return platform;
 }
@@ -53,6 +60,21 @@ test('another user’s notification is discarded', async () => {
 
   expect(server.listRequests(GET_REGISTER_ROUTE)).toEqual([]);
   expect(pushGateway.tappedMessage.get()).toBeUndefined();
+});
+
+test('a notification waits while the app is locked', async () => {
+  const platform = await createFakePlatform();
+  await launchSignedIn(platform, users.teacher);
+  await platform.preferences.setItem('appLock', 'true');
+  platform.deviceLock.authenticate.mockResolvedValue(false);
+  await restartApp(platform);
+
+  act(() =>
+    platform.pushGateway.tappedMessage.set(createReminder(users.teacher)),
+  );
+  await advanceTime();
+
+  expect(platform.pushGateway.tappedMessage.get()).toBeDefined();
 });
 
 test.each([

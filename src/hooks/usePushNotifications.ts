@@ -8,6 +8,7 @@ import { useAccount, useMembership } from '../store/AccountContext';
 import { usePlatform } from '../store/ServicesContext';
 import { useSwitcher } from '../store/SwitcherContext';
 import type { RouteParams, ScreenName } from '../types/navigation';
+import { useLockStatus } from './useAppLock';
 
 /** Opens the screen of each tapped notification. */
 export function usePushNotifications(): void {
@@ -16,6 +17,7 @@ export function usePushNotifications(): void {
   const membership = useMembership();
   const navigation = useNavigation();
   const { switchMembership } = useSwitcher();
+  const isLocked = useLockStatus() === 'locked';
 
   /** A switch bypasses discard guards. This returns false if one has kept its editor open. */
   function closePushedScreens(): boolean {
@@ -44,10 +46,12 @@ export function usePushNotifications(): void {
     }
   });
 
-  useEffect(
-    () => pushGateway.onMessage(data => void openNotification(data)),
-    [pushGateway],
-  );
+  // A switch may prompt for authentication, which the phone refuses while the lock's prompt is open.
+  useEffect(() => {
+    if (!isLocked) {
+      return pushGateway.onMessage(data => void openNotification(data));
+    }
+  }, [pushGateway, isLocked]);
 }
 
 /** It pushes, so that an open screen of the same name keeps its parameters and unsaved input. */

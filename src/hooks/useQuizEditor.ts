@@ -1,6 +1,12 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, useState } from 'react';
-import { type FieldPath, useForm, type UseFormReturn } from 'react-hook-form';
+import {
+  type FieldPath,
+  useForm,
+  type UseFormReturn,
+  useWatch,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import type { Quiz, QuizInput } from '../services/generated';
@@ -11,8 +17,12 @@ import {
   getInitialValues,
   type QuizFormValues,
 } from '../services/quiz/quizForm';
+import { hasOpened } from '../services/quiz/quizStates';
 import { useMembership } from '../store/AccountContext';
+import { useConfirm } from '../store/ConfirmContext';
+import { useNow } from '../store/DatesContext';
 import { useServices } from '../store/ServicesContext';
+import { getInstant } from '../utils/dates';
 import { useFormSubmission } from './useFormSubmission';
 
 export type QuizForm = UseFormReturn<QuizFormValues, unknown, QuizInput>;
@@ -24,6 +34,9 @@ export function useQuizEditor(
   initialStep: EditorStep,
   sendQuiz: (input: QuizInput) => Promise<unknown>,
 ) {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirm();
+  const now = useNow();
   const { clock } = useServices();
   const { timezone } = useMembership();
   // A refetch of `quiz` must not change the rules under input that is already typed.
@@ -41,6 +54,7 @@ export function useQuizEditor(
     defaultValues,
   });
   useRevalidateInvalidFields(form);
+  const opening = useWatch({ control: form.control, name: 'schedule.opening' });
   const submission = useFormSubmission(form, sendQuiz);
   const [step, setStep] = useState(initialStep);
   const [expandedIndex, setExpandedIndex] = useState(0);
@@ -86,11 +100,34 @@ export function useQuizEditor(
     return false;
   }
 
+  /** A draft stores no schedule, so dates that were chosen are dropped only after a confirmation. */
+  async function saveDraft() {
+    const hasChosenDates =
+      !!quiz?.summary.schedule ||
+      JSON.stringify(form.getValues('schedule')) !==
+        JSON.stringify(defaultValues.schedule);
+    const isAllowed =
+      validateSteps('schedule', true) &&
+      (!hasChosenDates ||
+        (await requestConfirmation({
+          icon: 'calendar-remove-outline',
+          title: t('quiz.editor.dropDatesTitle'),
+          message: t('quiz.editor.dropDatesMessage'),
+          confirmLabel: t('quiz.editor.saveDraft'),
+        })));
+    if (isAllowed) {
+      submission.submit();
+    }
+  }
+
   const stepIndex = EDITOR_STEPS.indexOf(step);
   return {
     form,
     submission,
     hasAttempts,
+    canSaveDraft: !quiz || !hasOpened(quiz.summary),
+    opensImmediately:
+      Date.parse(getInstant(opening.date, opening.time, timezone)) <= now,
     step,
     stepIndex,
     expandedIndex,
@@ -99,7 +136,7 @@ export function useQuizEditor(
     showNextStep: () =>
       validateSteps(step, false) &&
       setStep(EDITOR_STEPS[stepIndex + 1] ?? step),
-    saveDraft: () => validateSteps('schedule', true) && submission.submit(),
+    saveDraft: () => void saveDraft(),
     saveScheduled: () =>
       validateSteps('schedule', false) && submission.submit(),
   };

@@ -76,29 +76,26 @@ export function useRefreshQuizzes(): () => Promise<void> {
   return () => invalidateTags(queryClient, ['quiz']);
 }
 
-export function useSaveQuiz() {
-  return useMutation({ ...saveQuizMutation(), onSuccess: useRefreshQuizzes() });
+export function useQuizMutations() {
+  return {
+    saveQuiz: useMutation({
+      ...saveQuizMutation(),
+      onSuccess: useRefreshQuizzes(),
+    }).mutateAsync,
+    closeQuiz: useMutation(closeQuizMutation()).mutateAsync,
+    deleteQuiz: useMutation(deleteQuizMutation()).mutateAsync,
+    markQuizAnswer: useMutation({
+      ...markQuizAnswerMutation(),
+      onSuccess: useRefreshQuizzes(),
+    }).mutateAsync,
+    releaseQuiz: useMutation({
+      ...releaseQuizMutation(),
+      ...useRefreshOnAnyResult(),
+    }).mutateAsync,
+  };
 }
 
-export function useCloseQuiz() {
-  return useMutation(closeQuizMutation());
-}
-
-export function useDeleteQuiz() {
-  return useMutation(deleteQuizMutation());
-}
-
-export function useMarkQuizAnswer() {
-  return useMutation({
-    ...markQuizAnswerMutation(),
-    onSuccess: useRefreshQuizzes(),
-  });
-}
-
-export function useReleaseQuiz() {
-  return useMutation({ ...releaseQuizMutation(), ...useRefreshOnAnyResult() });
-}
-
+/** It returns the whole mutation, because the quiz's draft follows its state. */
 export function useSubmitQuizAttempt() {
   return useMutation({
     ...submitQuizAttemptMutation(),

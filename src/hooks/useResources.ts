@@ -25,8 +25,10 @@ export function useResource(resourceId: string) {
   return useQuery(getResourceOptions({ path: { resourceId } }));
 }
 
-export function useDeleteResource() {
-  return useMutation(deleteResourceMutation()).mutateAsync;
+export function useResourceMutations() {
+  return {
+    deleteResource: useMutation(deleteResourceMutation()).mutateAsync,
+  };
 }
 
 /** Opens a photo in the app's viewer, and any other file or link in the app that the phone has for it. */

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import { type LocalFile } from '../platform/files';
 import {
   type Resource,
   type ResourceKind,
@@ -20,6 +21,7 @@ export type ResourceEdit =
   | { mode: 'create'; classId: string; kind: ResourceKind }
   | { mode: 'details' | 'version'; resource: Resource };
 
+/** Unmounting cancels an upload that is in progress. */
 export function useSaveResource(edit: ResourceEdit) {
   const id = useNewRecordId();
   const uploadOnce = useUpload(uploadFile);
@@ -29,17 +31,28 @@ export function useSaveResource(edit: ResourceEdit) {
     createResourceVersionMutation(),
   ).mutateAsync;
   const [uploadFraction, setUploadFraction] = useState(0);
+  const [isUploading, setIsUploading] = useState(false);
+  const uploadController = useRef<AbortController>(undefined);
+  useEffect(() => () => uploadController.current?.abort(), []);
+
+  async function uploadResourceFile(file: LocalFile): Promise<string> {
+    uploadController.current = new AbortController();
+    const { signal } = uploadController.current;
+    setIsUploading(true);
+    try {
+      return await uploadOnce(
+        JSON.stringify(file),
+        file,
+        setUploadFraction,
+        signal,
+      );
+    } finally {
+      setIsUploading(false);
+    }
+  }
 
   async function saveResource({ title, topic, file, url }: ResourceValues) {
-    const source = file
-      ? {
-          fileKey: await uploadOnce(
-            JSON.stringify(file),
-            file,
-            setUploadFraction,
-          ),
-        }
-      : { url };
+    const source = file ? { fileKey: await uploadResourceFile(file) } : { url };
     switch (edit.mode) {
       case 'create':
         return createResource({
@@ -59,5 +72,5 @@ export function useSaveResource(edit: ResourceEdit) {
     }
   }
 
-  return { saveResource, uploadFraction };
+  return { saveResource, uploadFraction, isUploading };
 }

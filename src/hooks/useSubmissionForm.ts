@@ -9,7 +9,7 @@ import { vLongText } from '../services/generated/valibot.gen';
 import { usePlatform } from '../store/ServicesContext';
 import { useToast } from '../store/ToastContext';
 import { useFormSubmission } from './useFormSubmission';
-import { useSubmitHomework } from './useHomework';
+import { useHomeworkMutations } from './useHomework';
 import { createServerPhoto, type PhotoReference } from './useMedia';
 import { useSubmissionDraft, vSubmissionDraft } from './useSubmissionDraft';
 import { useUpload } from './useUpload';
@@ -31,7 +31,7 @@ export function useSubmissionForm(homework: Homework, onSubmitted: () => void) {
   const showToast = useToast();
   const draft = useSubmissionDraft(homework.id);
   const uploadOnce = useUpload(uploadPhoto);
-  const submitHomework = useSubmitHomework();
+  const { submitHomework } = useHomeworkMutations();
   const [uploadFraction, setUploadFraction] = useState(0);
   const [defaultValues] = useState(
     () =>
@@ -108,6 +108,5 @@ export function useSubmissionForm(homework: Homework, onSubmitted: () => void) {
     uploadFraction,
     addPhoto,
     removePhoto,
-    deleteDraft: draft.deleteDraft,
   };
 }

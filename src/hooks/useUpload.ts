@@ -18,13 +18,15 @@ export function useUpload(operation: typeof uploadFile | typeof uploadPhoto) {
     id: string,
     file: LocalFile,
     onProgress: (fraction: number) => void,
+    signal?: AbortSignal,
   ): Promise<string> => {
     let upload = uploadsById.get(id);
     if (!upload || upload.expiresAt < Date.now()) {
       onProgress(0);
-      const { data } = await operation(
-        await buildUploadOptions(files, file, onProgress),
-      );
+      const { data } = await operation({
+        ...(await buildUploadOptions(files, file, onProgress)),
+        signal,
+      });
       upload = { key: data.key, expiresAt: Date.now() + KEY_REUSE_DURATION_MS };
       uploadsById.set(id, upload);
     }

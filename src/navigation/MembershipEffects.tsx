@@ -1,3 +1,4 @@
+import { useDraftCleanup } from '../hooks/useDraftCleanup';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { usePushNotifications } from '../hooks/usePushNotifications';
 import { useDeliveryConfirmation } from '../hooks/useRegisterQueue';
@@ -7,5 +8,6 @@ export function MembershipEffects() {
   useDeliveryConfirmation();
   useLiveUpdates();
   usePushNotifications();
+  useDraftCleanup();
   return null;
 }

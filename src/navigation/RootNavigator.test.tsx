@@ -35,7 +35,7 @@ beforeEach(async () => {
 async function storeUnsentWork(user: FakeUser) {
   (await startRegisterSync(platform, user)).queueMark(learners[0], 'absent');
   platform.database.runStatement(
-    `INSERT INTO form_drafts VALUES (?, '', 'notice', '{}')`,
+    `INSERT INTO form_drafts (user_id, membership_id, key, body) VALUES (?, '', 'notice', '{}')`,
     [user.id],
   );
 }

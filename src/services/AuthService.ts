@@ -8,6 +8,7 @@ import { ACCOUNT_SCOPE, type ResponseCache } from './cache/ResponseCache';
 import {
   type Account,
   type Authentication,
+  type JoinResult,
   type Membership,
   signOut,
 } from './generated';
@@ -126,6 +127,15 @@ export class AuthService {
     }
   }
 
+  /** Holding the invite is what grants a staff membership, so this switch needs no other check. */
+  async selectJoinedMembership({
+    account,
+    membershipId,
+  }: JoinResult): Promise<void> {
+    await this.saveSelection(account, membershipId);
+    this.storeAccount(account);
+  }
+
   /** Signs out at once, also offline. Queued registers stay on the phone. */
   signOut(): Promise<void> {
     // If the request fails, the server's token expires unused.
@@ -150,11 +160,19 @@ export class AuthService {
 
   private publishState({ token, account }: Authentication): void {
     const selection = this.sessionFlag.get();
-    // A child whose membership is merged or removed gets a learner's before a parent's staff one.
+    // A child whose membership is merged or removed gets another learner's, never a parent's staff one.
     const membership =
       account.memberships.find(({ id }) => id === selection?.membershipId) ??
       account.memberships.find(({ role }) => role === selection?.role) ??
       account.memberships[0];
+    if (
+      selection?.role === 'learner' &&
+      membership &&
+      membership.role !== 'learner'
+    ) {
+      void this.endSession('expired');
+      return;
+    }
     setApiCredentials({ token, membershipId: membership?.id });
     this.state.set({ status: 'signedIn', token, account, membership });
   }

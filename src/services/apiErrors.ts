@@ -1,6 +1,7 @@
 import { isAxiosError } from 'axios';
 import * as v from 'valibot';
 
+import { type QueryState } from '../types/query';
 import type { ErrorBody } from './generated';
 import { vErrorBody } from './generated/valibot.gen';
 
@@ -29,4 +30,11 @@ export function isTransientError(error: unknown): boolean {
 export function isAccessError(error: unknown): boolean {
   const status = getRefusal(error)?.status;
   return status === 403 || status === 404;
+}
+
+/** Returns a query's data, unless its latest fetch found the record missing or forbidden. */
+export function getAccessibleData<Data>(
+  query: QueryState<Data>,
+): Data | undefined {
+  return isAccessError(query.error) ? undefined : query.data;
 }

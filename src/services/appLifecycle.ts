@@ -1,5 +1,8 @@
 import type { Platform } from '../platform';
 
+const MIN_RETRY_DELAY_MS = 5_000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
 type Lifecycle = Pick<Platform, 'appState' | 'isOnline'>;
 
 export function isInForeground({ appState }: Lifecycle): boolean {
@@ -30,5 +33,34 @@ export function subscribeToResume(
   return () => {
     unsubscribeAppState();
     unsubscribeConnectivity();
+  };
+}
+
+/**
+ * Runs `task` now and on each resume. While it resolves to false it is retried in the foreground,
+ * with backoff. Returns the function that stops it.
+ */
+export function runOnEachResume(
+  platform: Lifecycle,
+  task: () => Promise<boolean>,
+): () => void {
+  let isStopped = false;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function runTask(retryDelayMs = MIN_RETRY_DELAY_MS) {
+    const isComplete = await task();
+    clearTimeout(retryTimer);
+    if (!isComplete && !isStopped && isInForeground(platform)) {
+      const nextDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+      retryTimer = setTimeout(() => void runTask(nextDelayMs), retryDelayMs);
+    }
+  }
+
+  void runTask();
+  const unsubscribe = subscribeToResume(platform, () => void runTask());
+  return () => {
+    isStopped = true;
+    clearTimeout(retryTimer);
+    unsubscribe();
   };
 }

@@ -5,7 +5,7 @@ import type { Calendar } from './generated';
 /** Returns the entry kinds of 9, 10 and 11 January 2027 in Copenhagen. */
 function listKindsByDate(calendar: Partial<Calendar>): string[][] {
   const days = groupEntriesByDate(
-    { sessions: [], homework: [], events: [], ...calendar },
+    { sessions: [], homework: [], quizzes: [], events: [], ...calendar },
     { from: '2027-01-09', to: '2027-01-11' },
     'Europe/Copenhagen',
   );
@@ -36,6 +36,15 @@ test('homework is on its due date in the masjid’s time zone', () => {
   const homework = [createHomework('2027-01-09T23:30:00Z')];
 
   expect(listKindsByDate({ homework })).toEqual([[], ['homework'], []]);
+});
+
+test('a quiz is on its closing date in the masjid’s time zone', () => {
+  const closesAt = '2027-01-10T23:30:00Z';
+  const quizzes = [
+    { id: 'quiz', title: 'Tajwid', className: 'Hifz', closesAt },
+  ];
+
+  expect(listKindsByDate({ quizzes })).toEqual([[], [], ['quiz']]);
 });
 
 test('the entries of a date are ordered by time', () => {

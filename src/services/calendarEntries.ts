@@ -8,6 +8,7 @@ import type {
   Calendar,
   CalendarEvent,
   CalendarHomework,
+  CalendarQuiz,
   Session,
 } from './generated';
 
@@ -15,6 +16,7 @@ import type {
 export type CalendarEntry = { key: string; date: string; instant: string } & (
   | { kind: 'session' | 'cancelled'; session: Session }
   | { kind: 'homework'; homework: CalendarHomework }
+  | { kind: 'quiz'; quiz: CalendarQuiz }
   | { kind: 'event'; event: CalendarEvent }
 );
 
@@ -27,7 +29,7 @@ export function buildCachedCalendar(
   range: DateRange,
 ): Calendar | undefined {
   return sessions.some(({ date }) => isDateInRange(date, range))
-    ? { sessions, homework: [], events: [] }
+    ? { sessions, homework: [], quizzes: [], events: [] }
     : undefined;
 }
 
@@ -42,6 +44,7 @@ export function groupEntriesByDate(
     ...calendar.homework.map(homework =>
       buildHomeworkEntry(homework, timezone),
     ),
+    ...calendar.quizzes.map(quiz => buildQuizEntry(quiz, timezone)),
     ...calendar.events.flatMap(event => buildEventEntries(event, timezone)),
   ];
   entries.sort((a, b) => Date.parse(a.instant) - Date.parse(b.instant));
@@ -71,6 +74,16 @@ function buildHomeworkEntry(
     date: getLocalDate(homework.dueAt, timezone),
     instant: homework.dueAt,
     homework,
+  };
+}
+
+function buildQuizEntry(quiz: CalendarQuiz, timezone: string): CalendarEntry {
+  return {
+    kind: 'quiz',
+    key: quiz.id,
+    date: getLocalDate(quiz.closesAt, timezone),
+    instant: quiz.closesAt,
+    quiz,
   };
 }
 

@@ -2,8 +2,8 @@ paths:
   /calendar:
     get:
       operationId: getCalendar
-      tags: [calendar, class, register, homework]
-      summary: Returns the caller's sessions, homework due dates and events, over at most 366 days.
+      tags: [calendar, class, register, homework, quiz]
+      summary: Returns the caller's sessions, homework due dates, quiz closing times and events, over at most 366 days.
       parameters:
         - $ref: '#/components/parameters/CalendarFromDate'
         - $ref: '#/components/parameters/CalendarToDate'
@@ -133,7 +133,7 @@ components:
   schemas:
     Calendar:
       type: object
-      required: [sessions, homework, events]
+      required: [sessions, homework, quizzes, events]
       properties:
         sessions:
           type: array
@@ -141,6 +141,9 @@ components:
         homework:
           type: array
           items: { $ref: '#/components/schemas/CalendarHomework' }
+        quizzes:
+          type: array
+          items: { $ref: '#/components/schemas/CalendarQuiz' }
         events:
           type: array
           items: { $ref: '#/components/schemas/CalendarEvent' }
@@ -152,6 +155,14 @@ components:
         title: { type: string }
         className: { type: string }
         dueAt: { type: string, format: date-time }
+    CalendarQuiz:
+      type: object
+      required: [id, title, className, closesAt]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        className: { type: string }
+        closesAt: { type: string, format: date-time }
     CalendarEvent:
       type: object
       required: [id, title, details, startsAt, endsAt]

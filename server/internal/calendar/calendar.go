@@ -1,4 +1,4 @@
-// Package calendar joins sessions, homework due dates and events, and manages events and cancellations.
+// Package calendar joins sessions, homework, quizzes and events, and manages events and cancellations.
 package calendar
 
 import (
@@ -35,11 +35,15 @@ func (h Handler) GetCalendar(ctx context.Context, request api.GetCalendarRequest
 	if err != nil {
 		return nil, err
 	}
+	quizzes, err := h.listQuizzes(ctx, caller, start, end)
+	if err != nil {
+		return nil, err
+	}
 	events, err := h.listEvents(ctx, caller, start, end)
 	if err != nil {
 		return nil, err
 	}
-	return api.GetCalendar200JSONResponse{Sessions: sessions, Homework: homework, Events: events}, nil
+	return api.GetCalendar200JSONResponse{Sessions: sessions, Homework: homework, Quizzes: quizzes, Events: events}, nil
 }
 
 func (h Handler) listHomework(ctx context.Context, caller *access.Caller, start, end time.Time) ([]api.CalendarHomework, error) {
@@ -54,6 +58,20 @@ func (h Handler) listHomework(ctx context.Context, caller *access.Caller, start,
 		homework[index] = api.CalendarHomework(row)
 	}
 	return homework, nil
+}
+
+func (h Handler) listQuizzes(ctx context.Context, caller *access.Caller, start, end time.Time) ([]api.CalendarQuiz, error) {
+	rows, err := h.DB.ListCalendarQuizzes(ctx, query.ListCalendarQuizzesParams{
+		ClassIDs: caller.ClassIDs, RangeStart: start, RangeEnd: end, LearnerID: caller.GetLearnerID(),
+	})
+	if err != nil {
+		return nil, fmt.Errorf("list calendar quizzes: %w", err)
+	}
+	quizzes := make([]api.CalendarQuiz, len(rows))
+	for index, row := range rows {
+		quizzes[index] = api.CalendarQuiz(row)
+	}
+	return quizzes, nil
 }
 
 func (h Handler) listEvents(ctx context.Context, caller *access.Caller, start, end time.Time) ([]api.CalendarEvent, error) {

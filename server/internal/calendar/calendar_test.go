@@ -34,6 +34,10 @@ func (f calendarFixture) createHomework(classID uuid.UUID, dueAt string) uuid.UU
 	return f.CreateHomework(factory.Homework{ClassID: classID, TeacherID: f.Admin.ID, DueAt: factory.ParseInstant(dueAt)})
 }
 
+func (f calendarFixture) createQuiz(classID uuid.UUID, closesAt string) uuid.UUID {
+	return f.CreateQuiz(factory.Quiz{ClassID: classID, OpensAt: &f.Now, ClosesAt: new(factory.ParseInstant(closesAt))}).ID
+}
+
 func newEventInput(startsAt, endsAt string) api.CalendarEventInput {
 	return api.CalendarEventInput{Title: "Parents’ tea", StartsAt: factory.ParseInstant(startsAt), EndsAt: factory.ParseInstant(endsAt)}
 }
@@ -53,15 +57,41 @@ func TestGetCalendar_SelectsHomeworkByTheMasjidsDate(t *testing.T) {
 	require.Equal(t, expectedID, homework[0].ID)
 }
 
+func TestGetCalendar_SelectsQuizzesByTheirClosingDate(t *testing.T) {
+	t.Parallel()
+	fixture := newCalendarFixture(t)
+	fixture.CreateQuiz(factory.Quiz{ClassID: fixture.ClassID, Title: "Draft"})
+	fixture.createQuiz(fixture.ClassID, "2027-01-09T22:59:00Z")
+	expectedID := fixture.createQuiz(fixture.ClassID, "2027-01-09T23:00:00Z")
+	fixture.createQuiz(fixture.ClassID, "2027-01-10T23:00:00Z")
+
+	quizzes := fixture.getCalendar(fixture.Learner).Quizzes
+
+	require.Len(t, quizzes, 1)
+	require.Equal(t, expectedID, quizzes[0].ID)
+}
+
+func TestGetCalendar_KeepsAQuizAfterTheLearnersAttempt(t *testing.T) {
+	t.Parallel()
+	fixture := newCalendarFixture(t)
+
+	fixture.CreateQuizAttempt(fixture.createQuiz(fixture.ClassID, "2027-01-10T17:00:00Z"), fixture.Learner.ID, fixture.Now, []api.QuizAnswer{})
+
+	require.Len(t, fixture.getCalendar(fixture.Learner).Quizzes, 1)
+}
+
 func TestGetCalendar_OmitsOtherClasses(t *testing.T) {
 	t.Parallel()
 	fixture := newCalendarFixture(t)
-	fixture.createHomework(fixture.CreateClass("Hifz", factory.DailySchedule), "2027-01-10T17:00:00Z")
+	otherClassID := fixture.CreateClass("Hifz", factory.DailySchedule)
+	fixture.createHomework(otherClassID, "2027-01-10T17:00:00Z")
+	fixture.createQuiz(otherClassID, "2027-01-10T17:00:00Z")
 
 	calendar := fixture.getCalendar(fixture.Learner)
 
 	require.Len(t, calendar.Sessions, 1)
 	require.Empty(t, calendar.Homework)
+	require.Empty(t, calendar.Quizzes)
 }
 
 func TestGetCalendar_IncludesAnEventThatSpansTheRange(t *testing.T) {
@@ -97,10 +127,12 @@ func TestGetCalendar_LearnerSeesNothingOfAClassAfterTheirEnrolmentEnds(t *testin
 	t.Parallel()
 	fixture := newCalendarFixture(t)
 	fixture.createHomework(fixture.ClassID, "2027-01-10T09:00:00Z")
+	fixture.createQuiz(fixture.ClassID, "2027-01-10T09:00:00Z")
 	fixture.EndEnrolments(fixture.Learner.ID, fixture.Today)
 
 	calendar := fixture.getCalendar(fixture.Learner)
 
 	require.Empty(t, calendar.Sessions)
 	require.Empty(t, calendar.Homework)
+	require.Empty(t, calendar.Quizzes)
 }

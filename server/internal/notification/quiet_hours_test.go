@@ -14,7 +14,7 @@ import (
 )
 
 // This test waits for River's own scheduler.
-func TestQuietHours_HomeworkPostedAt2230ArrivesAt0700NamingOnlyTheClass(t *testing.T) {
+func TestAcceptance6_HomeworkPostedAt2230ArrivesAt0700NamingOnlyTheClass(t *testing.T) {
 	t.Parallel()
 	f := newPushFixture(t, "2027-01-09T22:30:00+01:00")
 	f.registerDevice(f.Learner, "learner", api.NotificationCategoryHomework)

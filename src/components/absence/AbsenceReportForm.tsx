@@ -3,7 +3,7 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
-import { useCreateAbsenceReport } from '../../hooks/useAbsences';
+import { useAbsenceMutations } from '../../hooks/useAbsences';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useNewRecordId } from '../../hooks/useNewRecordId';
 import { splitReportPeriod } from '../../services/attendance';
@@ -41,7 +41,7 @@ export function AbsenceReportForm({
   const { today } = useDates();
   const showToast = useToast();
   const isAdmin = useMembership().role === 'admin';
-  const createReport = useCreateAbsenceReport();
+  const { createAbsenceReport } = useAbsenceMutations();
   // The learner may have left the class of the mark.
   const classNamesById = new Map(classes.map(({ id, name }) => [id, name]));
   if (mark) {
@@ -70,7 +70,7 @@ export function AbsenceReportForm({
 
   const submission = useFormSubmission(form, async values => {
     for (const period of periods) {
-      await createReport({
+      await createAbsenceReport({
         body: {
           ...period,
           id: idsByKind[period.kind],

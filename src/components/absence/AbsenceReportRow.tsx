@@ -35,6 +35,7 @@ export function AbsenceReportRow({
       }
       leading={showsLearner && <Avatar name={name} />}
       pill={hidesStatus ? undefined : getReportPill(t, report.status)}
+      childrenLabel={report.reason}
       onPress={() =>
         navigation.navigate('AbsenceReport', { reportId: report.id })
       }

@@ -31,8 +31,15 @@ export function OverviewRow({
     late > 0 && t('absence.counts.late', { total: late }),
     excused > 0 && t('absence.counts.excused', { total: excused }),
   );
+  const marks = entry.recentStatuses
+    .map(status => t(`register.statuses.${status}`))
+    .join(t('common.listSeparator'));
   return (
-    <LearnerRow learner={entry.learner} subtitle={subtitle}>
+    <LearnerRow
+      learner={entry.learner}
+      subtitle={subtitle}
+      childrenLabel={marks && t('absence.overview.recentMarks', { marks })}
+    >
       {entry.recentStatuses.length > 0 && (
         <MarkStrip statuses={entry.recentStatuses} />
       )}
@@ -41,18 +48,9 @@ export function OverviewRow({
 }
 
 function MarkStrip({ statuses }: { statuses: MarkStatus[] }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const marks = statuses
-    .map(status => t(`register.statuses.${status}`))
-    .join(t('common.listSeparator'));
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('absence.overview.recentMarks', { marks })}
-      style={styles.strip}
-    >
+    <View style={styles.strip}>
       {statuses.map((status, index) => {
         const { background, color } = getMarkColors(status);
         return (

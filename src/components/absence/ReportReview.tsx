@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useReviewAbsenceReport } from '../../hooks/useAbsences';
+import { useAbsenceMutations } from '../../hooks/useAbsences';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -29,7 +29,7 @@ export function ReportReview(props: ReportDetailsProps) {
   const navigation = useNavigation();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const reviewReport = useReviewAbsenceReport();
+  const { reviewAbsenceReport } = useAbsenceMutations();
   const { report } = props;
   const form = useForm({
     resolver: valibotResolver(vAbsenceDecision),
@@ -39,7 +39,7 @@ export function ReportReview(props: ReportDetailsProps) {
   const { submit, isSubmitting, isSent, error } = useFormSubmission(
     form,
     async body => {
-      await reviewReport({ path: { reportId: report.id }, body });
+      await reviewAbsenceReport({ path: { reportId: report.id }, body });
       showToast(t(`absence.review.done.${body.status}`));
       navigation.goBack();
     },

@@ -3,7 +3,6 @@ import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StatusBar,
   StyleSheet,
   View,
@@ -16,6 +15,7 @@ import { AppText } from '../common/AppText';
 import { HeroBackground } from '../common/HeroBackground';
 import { Logo } from '../common/Logo';
 import { Pill } from '../common/Pill';
+import { FormScrollView } from '../layout/FormScrollView';
 import { LanguageSheet, useLanguageName } from '../settings/LanguageSheet';
 
 const CARD_OVERLAP = 44;
@@ -31,9 +31,8 @@ export function BrandedPage({ children }: PropsWithChildren) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      <ScrollView
+      <FormScrollView
         bounces={false}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.scrollContent,
           { paddingBottom: insets.bottom },
@@ -57,7 +56,7 @@ export function BrandedPage({ children }: PropsWithChildren) {
         >
           <Pill icon="translate" label={languageName} />
         </PressableScale>
-      </ScrollView>
+      </FormScrollView>
       {isPickingLanguage && (
         <LanguageSheet onClose={() => setIsPickingLanguage(false)} />
       )}

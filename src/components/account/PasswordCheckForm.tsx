@@ -2,7 +2,7 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountActions } from '../../hooks/useAuthentication';
+import { useAccountMutations } from '../../hooks/useAuthentication';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { vPasswordConfirmation } from '../../services/generated/valibot.gen';
 import { AppText } from '../common/AppText';
@@ -12,7 +12,7 @@ import { PasswordField } from './CredentialFields';
 
 export function PasswordCheckForm({ onCorrect }: { onCorrect: () => void }) {
   const { t } = useTranslation();
-  const { verifyPassword } = useAccountActions();
+  const { verifyPassword } = useAccountMutations();
   const form = useForm({
     resolver: valibotResolver(vPasswordConfirmation),
     defaultValues: { password: '' },

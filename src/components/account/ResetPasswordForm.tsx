@@ -6,9 +6,8 @@ import { usePasswordReset } from '../../hooks/useAuthentication';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { vPasswordReset } from '../../services/generated/valibot.gen';
 import { useToast } from '../../store/ToastContext';
-import { FormScreen } from '../form/FormScreen';
 import { NewPasswordField } from './CredentialFields';
-import { IntroCard } from './IntroCard';
+import { PasswordFormScreen } from './PasswordFormScreen';
 
 export function ResetPasswordForm({
   code,
@@ -29,21 +28,12 @@ export function ResetPasswordForm({
     showToast(t('account.passwordChanged'));
   });
   return (
-    <FormScreen
-      title={t('account.changePassword')}
-      submission={submission}
-      submitButton={{ label: t('common.save') }}
-    >
-      <IntroCard
-        icon="lock-reset"
-        title={email}
-        message={t('account.otherPhonesSignedOut')}
-      />
+    <PasswordFormScreen email={email} submission={submission}>
       <NewPasswordField
         control={form.control}
         name="newPassword"
         onSubmitEditing={submission.submit}
       />
-    </FormScreen>
+    </PasswordFormScreen>
   );
 }

@@ -17,6 +17,7 @@ export const entryAppearances: Record<
 > = {
   session: { icon: 'school-outline', tone: 'primary' },
   homework: { icon: 'book-open-page-variant-outline', tone: 'warning' },
+  quiz: { icon: 'help-box-multiple-outline', tone: 'info' },
   event: { icon: 'mosque-outline', tone: 'success' },
   cancelled: { icon: 'calendar-remove-outline', tone: 'danger' },
 };
@@ -52,6 +53,20 @@ export function CalendarEntryRow({ entry }: { entry: CalendarEntry }) {
         onPress={() =>
           navigation.navigate('HomeworkDetail', { homeworkId: id })
         }
+      />
+    );
+  }
+  if (entry.kind === 'quiz') {
+    const { id, title, className, closesAt } = entry.quiz;
+    return (
+      <ListRow
+        title={title}
+        subtitle={joinDetails(
+          t('calendar.quizCloses', { time: dates.formatTime(closesAt) }),
+          className,
+        )}
+        leading={leading}
+        onPress={() => navigation.navigate('QuizDetail', { quizId: id })}
       />
     );
   }

@@ -142,6 +142,7 @@ const styles = StyleSheet.create({
   dot: { width: 6, height: 6 },
   session: { borderRadius: radius.round },
   homework: { borderRadius: 1 },
+  quiz: { width: 3, height: 8, borderRadius: 1 },
   event: { transform: [{ rotate: '45deg' }] },
   cancelled: { borderRadius: radius.round, borderWidth: 1.5 },
   legend: {

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { joinDetails } from '../../i18n/formatText';
+import { groupCancellations } from '../../services/cancellationGroups';
 import type { TrackedSession } from '../../services/register/sessionStates';
 import { useDates } from '../../store/DatesContext';
 import { addDays, isDateInRange } from '../../utils/dates';
 import { Banner } from '../common/Banner';
 
-/** One banner for each reason among the coming week's cancelled sessions. Home lists today's itself. */
+/** Banners for the coming week's cancelled sessions. Home lists today's itself. */
 export function UpcomingCancellations({
   sessions,
 }: {
@@ -17,20 +18,16 @@ export function UpcomingCancellations({
   const navigation = useNavigation();
   const dates = useDates();
   const week = { from: addDays(dates.today, 1), to: addDays(dates.today, 7) };
-  const cancelled = sessions.filter(
-    ({ state, date }) => state === 'cancelled' && isDateInRange(date, week),
+  const groups = groupCancellations(
+    sessions.filter(({ date }) => isDateInRange(date, week)),
   );
-  const reasons = new Set(cancelled.map(session => session.cancellationReason));
 
-  return [...reasons].map(reason => {
-    const group = cancelled.filter(
-      session => session.cancellationReason === reason,
-    );
-    const { date, classId, className } = group[0]!;
+  return groups.map(group => {
+    const { date, classId, className, cancellationReason } = group[0]!;
     const isOneClass = group.every(session => session.classId === classId);
     return (
       <Banner
-        key={reason}
+        key={`${classId}/${date}`}
         isInset
         tone="warning"
         icon="calendar-remove-outline"
@@ -40,7 +37,7 @@ export function UpcomingCancellations({
             : 'calendar.cancellations.oneUpcoming',
           { date: dates.formatDateRange(date, group.at(-1)!.date) },
         )}
-        message={joinDetails(isOneClass && className, reason)}
+        message={joinDetails(isOneClass && className, cancellationReason)}
         onPress={() => navigation.navigate('Calendar', { date })}
       />
     );

@@ -17,32 +17,34 @@ import { TeachersField } from './TeachersField';
 
 interface ClassFormProps {
   mode: 'create' | 'edit';
-  initialValues: ClassInput;
+  storedValues: ClassInput;
   saveClass: (input: ClassInput) => Promise<unknown>;
 }
 
 /** `children` follow the schedule's fields. */
 export function ClassForm({
   mode,
-  initialValues,
+  storedValues,
   saveClass,
   children,
 }: PropsWithChildren<ClassFormProps>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { schedule } = initialValues;
+  const { schedule } = storedValues;
   const form = useForm({
     resolver: valibotResolver(classFormSchema),
-    defaultValues: {
-      ...initialValues,
+    // Deleting a planned schedule can change the stored one. Save must not restore it.
+    resetOptions: { keepDirtyValues: true },
+    values: {
+      ...storedValues,
       schedule: { ...schedule, durationMin: String(schedule.durationMin) },
     },
   });
   const { control } = form;
   const submission = useFormSubmission(form, async input => {
     await saveClass(input);
-    showToast(t('common.saved'));
+    showToast(t(mode === 'create' ? 'classes.created' : 'common.saved'));
     navigation.goBack();
   });
 

@@ -10,7 +10,7 @@ import { useMembership } from '../../store/AccountContext';
 import { useDates } from '../../store/DatesContext';
 import { IconBox } from '../common/IconBox';
 import { ListRow } from '../common/ListRow';
-import { Pill } from '../common/Pill';
+import { Pill, type PillProps } from '../common/Pill';
 
 /** "Sat, Sun · 10:00 · Room 3". */
 export function describeSchedule(
@@ -30,6 +30,18 @@ export function ClassRow({ schoolClass }: { schoolClass: SchoolClass }) {
   const dates = useDates();
   const { role } = useMembership();
   const { id, name, isArchived, learnerCount, teacherNames } = schoolClass;
+  const pills: PillProps[] = [];
+  if (role !== 'learner') {
+    const label = t('common.learnerCount', { count: learnerCount });
+    pills.push({ icon: 'account-group-outline', label });
+  }
+  for (const label of role === 'teacher' ? [] : teacherNames) {
+    pills.push({ tone: 'neutral', icon: 'account-outline', label });
+  }
+  if (role === 'admin' && !isArchived && teacherNames.length === 0) {
+    const label = t('classes.noTeacher');
+    pills.push({ tone: 'warning', icon: 'account-alert-outline', label });
+  }
   return (
     <ListRow
       title={name}
@@ -41,31 +53,13 @@ export function ClassRow({ schoolClass }: { schoolClass: SchoolClass }) {
           <IconBox icon="school-outline" />
         )
       }
+      childrenLabel={pills.map(({ label }) => label).join(', ')}
       onPress={() => navigation.navigate('ClassDetail', { classId: id })}
     >
       <View style={styles.pills}>
-        {role !== 'learner' && (
-          <Pill
-            icon="account-group-outline"
-            label={t('common.learnerCount', { count: learnerCount })}
-          />
-        )}
-        {role !== 'teacher' &&
-          teacherNames.map((teacherName, index) => (
-            <Pill
-              key={index}
-              tone="neutral"
-              icon="account-outline"
-              label={teacherName}
-            />
-          ))}
-        {role === 'admin' && !isArchived && teacherNames.length === 0 && (
-          <Pill
-            tone="warning"
-            icon="account-alert-outline"
-            label={t('classes.noTeacher')}
-          />
-        )}
+        {pills.map((pill, index) => (
+          <Pill key={index} {...pill} />
+        ))}
       </View>
     </ListRow>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useClass } from '../../hooks/useClasses';
+import { useCanAddLearners } from '../../hooks/useClasses';
 import { useClassMembers } from '../../hooks/useMembers';
 import type { EnrolledLearner, StaffMember } from '../../services/generated';
 import { useMembership } from '../../store/AccountContext';
@@ -11,15 +11,14 @@ import type { ClassTabProps } from '../../types/navigation';
 import { isolatePhoneNumbers } from '../../utils/guardianContact';
 import { toggleValue } from '../../utils/selection';
 import { Avatar } from '../common/Avatar';
-import { Button } from '../common/Button';
 import { RowGroup } from '../common/Card';
 import { ChoiceRow } from '../common/ChoiceRow';
 import { ListRow } from '../common/ListRow';
 import { GroupedList } from '../layout/GroupedList';
 import { QueryContent } from '../layout/QueryContent';
 import { ScreenBody } from '../layout/Screen';
-import { AddLearnersSheet } from '../office/AddLearnersSheet';
 import { describePeriod, getStaffRowProps } from '../office/memberFormat';
+import { AddLearnersButton } from './AddLearnersButton';
 import { LearnersHeader, SelectionActions } from './LearnerSelection';
 
 /** A class's teachers and learners. An admin can select learners, to move them or end their places. */
@@ -29,7 +28,7 @@ export function MembersTab({ classId }: ClassTabProps) {
   const query = useClassMembers(classId);
   // Undefined while the list is not in selection mode.
   const [selectedIds, setSelectedIds] = useState<string[]>();
-  const canAddLearners = !useClass(classId)?.isArchived && isAdmin;
+  const canAddLearners = useCanAddLearners(classId);
   const selectedLearners =
     selectedIds &&
     query.data?.learners.filter(({ id }) => selectedIds.includes(id));
@@ -78,7 +77,7 @@ export function MembersTab({ classId }: ClassTabProps) {
                   }
                 />
               ) : (
-                <LearnerRow learner={learner} />
+                <EnrolledLearnerRow learner={learner} />
               )
             }
             emptyState={{
@@ -120,7 +119,7 @@ function TeacherRows({ teachers }: { teachers: StaffMember[] }) {
   );
 }
 
-function LearnerRow({ learner }: { learner: EnrolledLearner }) {
+function EnrolledLearnerRow({ learner }: { learner: EnrolledLearner }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDates();
@@ -142,22 +141,5 @@ function LearnerRow({ learner }: { learner: EnrolledLearner }) {
           : navigation.navigate('LearnerAttendance', { learnerId: learner.id })
       }
     />
-  );
-}
-
-function AddLearnersButton({ classId }: ClassTabProps) {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button
-        icon="account-plus-outline"
-        label={t('member.add.several')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <AddLearnersSheet classId={classId} onClose={() => setIsOpen(false)} />
-      )}
-    </>
   );
 }

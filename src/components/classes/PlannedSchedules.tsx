@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '../../hooks/useAction';
 import { useClassMutations } from '../../hooks/useClasses';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { joinDetails } from '../../i18n/formatText';
 import type { ClassSchedule } from '../../services/generated';
 import { useDates } from '../../store/DatesContext';
@@ -22,6 +23,7 @@ export function PlannedSchedules({
   const { t } = useTranslation();
   const dates = useDates();
   const { deleteSchedule } = useClassMutations();
+  const isOnline = useIsOnline();
   const { runAction } = useAction();
 
   function confirmDeletion(validFrom: string) {
@@ -36,7 +38,7 @@ export function PlannedSchedules({
         isDestructive: true,
       },
       sendRequest: () => deleteSchedule({ path: { classId, validFrom } }),
-      successMessage: t('common.saved'),
+      successMessage: t('common.deletion.done'),
     });
   }
 
@@ -62,6 +64,7 @@ export function PlannedSchedules({
                     icon="trash-can-outline"
                     color="danger"
                     label={t('common.delete')}
+                    isDisabled={!isOnline}
                     onPress={() => confirmDeletion(validFrom)}
                   />
                 }

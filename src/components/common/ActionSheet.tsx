@@ -4,6 +4,7 @@ import type { Tone } from '../../constants/theme';
 import { RowGroup } from './Card';
 import type { IconName } from './Icon';
 import { IconBox } from './IconBox';
+import { IconNote } from './IconNote';
 import { ListRow } from './ListRow';
 import { Sheet, type SheetProps } from './Sheet';
 
@@ -18,14 +19,24 @@ export interface SheetAction {
   onPress: () => void;
 }
 
+interface ActionSheetProps extends SheetProps {
+  actions: SheetAction[];
+  /** Disables every action, and says why. */
+  disabledReason?: string;
+}
+
 /** A sheet that closes, and then runs the chosen action. */
 export function ActionSheet({
   title,
   actions,
+  disabledReason,
   onClose,
-}: SheetProps & { actions: SheetAction[] }) {
+}: ActionSheetProps) {
   return (
     <Sheet title={title} onClose={onClose}>
+      {!!disabledReason && (
+        <IconNote icon="information-outline" text={disabledReason} />
+      )}
       <RowGroup>
         {actions.map(({ icon, label, description, tone, onPress }) => (
           <ListRow
@@ -33,6 +44,7 @@ export function ActionSheet({
             title={label}
             subtitle={description}
             leading={<IconBox icon={icon} tone={tone} />}
+            isDisabled={!!disabledReason}
             onPress={() => {
               onClose();
               setTimeout(onPress, DISMISSAL_DELAY_MS);

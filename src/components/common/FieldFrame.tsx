@@ -1,18 +1,11 @@
-import {
-  type PropsWithChildren,
-  type Ref,
-  use,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-} from 'react';
-import { Keyboard, View } from 'react-native';
+import { type PropsWithChildren, type Ref, useImperativeHandle } from 'react';
+import { View } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../store/ThemeContext';
-import { ScrollToViewContext } from '../layout/ScrollBody';
 import { AppText } from './AppText';
+import { useFieldScrolling } from './useFieldScrolling';
 
 export interface FieldFrameProps {
   label: string;
@@ -32,29 +25,12 @@ export function FieldFrame({
   children,
 }: PropsWithChildren<FieldFrameProps & { isFocused?: boolean }>) {
   const styles = useStyles();
-  const frameRef = useRef<View>(null);
-  const scrollToView = use(ScrollToViewContext);
-  useImperativeHandle(focusRef, () => ({
-    focus: () => scrollToView?.(frameRef.current),
-  }));
-  // The keyboard only shrinks the scroll view, which can leave the field below its edge.
-  useEffect(() => {
-    const subscription = isFocused
-      ? Keyboard.addListener('keyboardDidShow', () =>
-          scrollToView?.(frameRef.current),
-        )
-      : undefined;
-    return () => subscription?.remove();
-  }, [isFocused, scrollToView]);
-  useEffect(() => {
-    if (isFocused && error) {
-      scrollToView?.(frameRef.current);
-    }
-  }, [isFocused, error, scrollToView]);
+  const { fieldRef, scrollToField } = useFieldScrolling(isFocused, error);
+  useImperativeHandle(focusRef, () => ({ focus: scrollToField }));
   useAnnouncement(error);
   const note = error ?? hint;
   return (
-    <View ref={frameRef} collapsable={false} style={styles.frame}>
+    <View ref={fieldRef} collapsable={false} style={styles.frame}>
       <AppText variant="label">{label}</AppText>
       {children}
       {!!note && (

@@ -20,6 +20,9 @@ export interface ListRowProps {
   action?: ReactNode;
   /** Content under the subtitle. */
   children?: ReactNode;
+  /** The spoken form of `children`, which a pressable row's label would otherwise hide. */
+  childrenLabel?: string;
+  isDisabled?: boolean;
   onPress?: () => void;
   role?: 'button' | 'radio' | 'checkbox' | 'switch';
   isChecked?: boolean;
@@ -33,6 +36,8 @@ export function ListRow({
   trailing,
   action,
   children,
+  childrenLabel,
+  isDisabled,
   onPress,
   role = 'button',
   isChecked,
@@ -63,10 +68,17 @@ export function ListRow({
       {onPress ? (
         <Pressable
           role={role}
-          aria-label={[title, subtitle, pill?.label].filter(Boolean).join(', ')}
+          aria-label={[title, subtitle, pill?.label, childrenLabel]
+            .filter(Boolean)
+            .join(', ')}
           aria-checked={isChecked}
+          disabled={isDisabled}
           onPress={onPress}
-          style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+          style={({ pressed }) => [
+            styles.row,
+            pressed && styles.pressed,
+            isDisabled && styles.disabled,
+          ]}
         >
           {content}
         </Pressable>
@@ -90,6 +102,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: spacing.md,
   },
   pressed: { backgroundColor: colors.surfaceMuted },
+  disabled: { opacity: 0.5 },
   text: { flex: 1, gap: 2 },
   inlinePill: { maxWidth: '45%' },
   stackedPill: { alignSelf: 'flex-start', marginTop: spacing.xs },

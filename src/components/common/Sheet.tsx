@@ -1,11 +1,12 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../store/ThemeContext';
 import { EntranceView } from '../animations/EntranceView';
+import { FormScrollView } from '../layout/FormScrollView';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
@@ -38,12 +39,11 @@ export function Sheet({
             onPress={onClose}
           />
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={[styles.content, { paddingBottom }]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       </EntranceView>
     </ModalLayer>
   );

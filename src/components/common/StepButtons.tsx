@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useLayout';
-import { Button, type ButtonProps } from '../common/Button';
-import { IconButton } from '../common/IconButton';
+import { Button, type ButtonProps } from './Button';
+import { IconButton } from './IconButton';
 
 interface StepButtonsProps {
   back: Pick<ButtonProps, 'label' | 'onPress'> | false;

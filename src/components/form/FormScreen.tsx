@@ -12,17 +12,23 @@ import { SubmitButton } from './SubmitButton';
 interface FormScreenProps extends ScreenHeaderProps {
   submission: FormSubmission;
   submitButton: Omit<ButtonProps, 'onPress' | 'isBusy'>;
+  /** Leaving then asks to discard, and does not wait for the send. */
+  isSendCancellable?: boolean;
 }
 
 /** An editor with its sending, failed, offline and unsaved-input states. Navigate away inside the send. */
 export function FormScreen({
   submission,
   submitButton,
+  isSendCancellable,
   children,
   ...headerProps
 }: PropsWithChildren<FormScreenProps>) {
   const { submit, isSubmitting, error } = submission;
-  useDiscardGuard(submission);
+  useDiscardGuard({
+    ...submission,
+    isSubmitting: isSubmitting && !isSendCancellable,
+  });
   return (
     <Screen
       hasCloseButton

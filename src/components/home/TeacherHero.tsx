@@ -25,17 +25,20 @@ export function TeacherHero({ sessions }: { sessions: TrackedSession[] }) {
   );
   const dueSession = findDueSession(todaysSessions, useNow());
   const nextSession = sessions.find(({ state }) => state === 'upcoming');
-  const isDayComplete = todaysSessions.length > 0;
+  const hasRejected = todaysSessions.some(({ state }) => state === 'rejected');
+  const hasClassesToday = todaysSessions.length > 0;
 
   return (
     <HeroCard>
       {dueSession && <DueSession session={dueSession} />}
-      {!dueSession && nextSession && (
+      {!dueSession && !hasRejected && nextSession && (
         <ClassSummary
           pill={{
-            icon: isDayComplete ? 'check-bold' : 'calendar-blank-outline',
+            icon: hasClassesToday ? 'check-bold' : 'calendar-blank-outline',
             label: t(
-              isDayComplete ? 'home.allRegistersTaken' : 'home.noClassesToday',
+              hasClassesToday
+                ? 'home.allRegistersTaken'
+                : 'home.noClassesToday',
             ),
           }}
           className={nextSession.className}

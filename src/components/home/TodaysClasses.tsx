@@ -26,6 +26,14 @@ export function TodaysClasses({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { today } = useDates();
+  const isTeacher = useMembership().role === 'teacher';
+  const isFreeDay = query.data?.every(({ date }) => date !== today);
+  const hasNextSession = query.data?.some(({ state }) => state === 'upcoming');
+  // TeacherHero already says so, and names the next class.
+  if (isTeacher && isFreeDay && hasNextSession) {
+    return null;
+  }
   return (
     <Section
       title={t('home.todaysClasses')}

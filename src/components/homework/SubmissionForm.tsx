@@ -1,18 +1,20 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { type PhotoReference } from '../../hooks/useMedia';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useSubmissionForm } from '../../hooks/useSubmissionForm';
 import type { Homework } from '../../services/generated';
 import { useConfirm } from '../../store/ConfirmContext';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
 import { ErrorBanner } from '../common/ErrorBanner';
 import { FormTextField } from '../form/FormTextField';
 import { SubmitButton } from '../form/SubmitButton';
 import { ScreenBody } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
 import { UploadProgress } from '../media/UploadProgress';
+import { DiscardDraftButton } from './DiscardDraftButton';
 import { InstructionsCard } from './InstructionsCard';
 import { PhotoField } from './PhotoField';
 import { useDueState } from './useDueState';
@@ -31,18 +33,23 @@ export function SubmissionForm({ homework, onClose }: SubmissionFormProps) {
   const { control, submit, isSubmitting } = form;
   const photos = useWatch({ control, name: 'photos' });
   const picker = usePhotoPicker(form.addPhoto);
+  // Leaving waits until each picked photo is in the stored draft.
+  useDiscardGuard({
+    isDirty: false,
+    isSubmitting: picker.isBusy,
+    isSent: true,
+  });
 
-  async function discardChanges() {
+  async function confirmPhotoRemoval(photo: PhotoReference) {
     const isConfirmed = await requestConfirmation({
-      icon: 'pencil-off-outline',
-      title: t('common.discardChanges.title'),
-      message: t('homework.handIn.discardMessage'),
-      confirmLabel: t('common.discard'),
+      icon: 'image-remove-outline',
+      title: t('homework.photos.removeTitle'),
+      message: t('homework.photos.removeMessage'),
+      confirmLabel: t('common.delete'),
       isDestructive: true,
     });
     if (isConfirmed) {
-      form.deleteDraft();
-      onClose();
+      form.removePhoto(photo);
     }
   }
 
@@ -89,15 +96,15 @@ export function SubmissionForm({ homework, onClose }: SubmissionFormProps) {
           <PhotoField
             photos={photos}
             picker={homework.allowPhoto && !isSubmitting ? picker : undefined}
-            onRemove={isSubmitting ? undefined : form.removePhoto}
+            onRemove={
+              isSubmitting
+                ? undefined
+                : photo => void confirmPhotoRemoval(photo)
+            }
           />
         )}
         {homework.submission && !isSubmitting && (
-          <Button
-            variant="secondary"
-            label={t('homework.handIn.discard')}
-            onPress={() => void discardChanges()}
-          />
+          <DiscardDraftButton homeworkId={homework.id} onDiscarded={onClose} />
         )}
       </ScrollBody>
     </ScreenBody>

@@ -72,7 +72,7 @@ function getLearnerStatus(
   }
 }
 
-/** "92", or "Returned" for feedback with no mark. */
+/** "92/100", or "Returned" for feedback with no mark. */
 export function describeMark(t: TFunction, mark: number | undefined): string {
   return mark === undefined ? t('homework.status.returned') : `${mark}/100`;
 }

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import type { ImportField, ImportSheet } from '../../services/generated';
 import { AppText } from '../common/AppText';
+import { renderFormScrollView } from '../layout/FormScrollView';
 import { SheetLayout } from './SheetLayout';
 import { StepBody, type StepProps } from './StepBody';
 
@@ -48,7 +49,7 @@ export function ColumnsStep({ editor, ...navigation }: StepProps) {
         initialNumToRender={3}
         windowSize={5}
         removeClippedSubviews={false}
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={renderFormScrollView}
         contentContainerStyle={styles.content}
       />
     </StepBody>

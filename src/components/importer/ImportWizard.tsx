@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useConfirmDiscard } from '../../hooks/useDiscardGuard';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useImportEditor } from '../../hooks/useImport';
 import type { ImportSheet, ImportSummary } from '../../services/generated';
 import { StepIndicator } from '../common/StepIndicator';
@@ -32,6 +34,18 @@ export function ImportWizard({
   const { Step } = steps[stepIndex]!;
   const confirmImport = () =>
     editor.confirmation.mutate(undefined, { onSuccess: onImported });
+  const confirmDiscard = useConfirmDiscard();
+  useHardwareBack(true, showPreviousStep);
+
+  function showPreviousStep() {
+    if (stepIndex > 0) {
+      setStepIndex(stepIndex - 1);
+    } else if (editor.isDirty) {
+      confirmDiscard(onCancel);
+    } else {
+      onCancel();
+    }
+  }
 
   return (
     <Screen
@@ -46,7 +60,7 @@ export function ImportWizard({
     >
       <Step
         editor={editor}
-        onBack={stepIndex === 0 ? onCancel : () => setStepIndex(stepIndex - 1)}
+        onBack={showPreviousStep}
         onNext={
           stepIndex === steps.length - 1
             ? confirmImport

@@ -1,12 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
 import type { ImportEditor } from '../../hooks/useImport';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { Button, type ButtonProps } from '../common/Button';
+import { type ButtonProps } from '../common/Button';
 import { IconNote } from '../common/IconNote';
+import { StepButtons } from '../common/StepButtons';
 import { OfflineNote } from '../form/SubmitButton';
 import { ScreenBody } from '../layout/Screen';
 
@@ -39,23 +38,16 @@ export function StepBody({
           {isOnline && !!blockedReason && (
             <IconNote icon="information-outline" text={blockedReason} />
           )}
-          <View style={styles.buttons}>
-            <Button
-              variant="secondary"
-              label={t('common.back')}
-              onPress={onBack}
-              style={styles.button}
-            />
-            <Button
-              label={t('common.next')}
-              onPress={onNext}
-              style={styles.button}
-              {...nextButton}
-              isDisabled={
-                nextButton?.isDisabled || !!blockedReason || !isOnline
-              }
-            />
-          </View>
+          <StepButtons
+            back={{ label: t('common.back'), onPress: onBack }}
+            forward={{
+              label: t('common.next'),
+              onPress: onNext,
+              ...nextButton,
+              isDisabled:
+                nextButton?.isDisabled || !!blockedReason || !isOnline,
+            }}
+          />
         </>
       }
     >
@@ -63,9 +55,3 @@ export function StepBody({
     </ScreenBody>
   );
 }
-
-// `Columns` would stack the buttons under large text, and leave little room for the list.
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  button: { flexGrow: 1, minWidth: '47.5%' },
-});

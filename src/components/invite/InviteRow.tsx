@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
-import { useInviteActions } from '../../hooks/useInvites';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useInviteMutations } from '../../hooks/useInvites';
 import type { Invite } from '../../services/generated';
 import { useDates } from '../../store/DatesContext';
 import { getLocalDate } from '../../utils/dates';
@@ -15,9 +14,8 @@ import { Pill, type PillProps } from '../common/Pill';
 
 export function InviteRow({ invite }: { invite: Invite }) {
   const { t } = useTranslation();
-  const { resendInvite, revokeInvite } = useInviteActions();
+  const { resendInvite, revokeInvite } = useInviteMutations();
   const { runAction, isBusy } = useAction();
-  const isOnline = useIsOnline();
   const statusPill = useStatusPill(invite);
   const { displayName, email, role } = invite;
   const path = { inviteId: invite.id };
@@ -49,7 +47,7 @@ export function InviteRow({ invite }: { invite: Invite }) {
         <ActionMenu
           color="textMuted"
           label={`${t('common.moreActions')}, ${displayName}`}
-          isDisabled={isBusy || !isOnline}
+          isDisabled={isBusy}
           title={displayName}
           actions={[
             {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useClass } from '../../hooks/useClasses';
-import { useJoinLinkActions } from '../../hooks/useInvites';
+import { useJoinLinkMutations } from '../../hooks/useInvites';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { JoinLink } from '../../services/generated';
 import { useMembership } from '../../store/AccountContext';
@@ -23,7 +23,7 @@ export function JoinLinkCard({ link }: { link: JoinLink }) {
   const dates = useDates();
   const { files } = usePlatform();
   const { masjidName } = useMembership();
-  const { revokeJoinLink } = useJoinLinkActions();
+  const { revokeJoinLink } = useJoinLinkMutations();
   const { runAction, isBusy } = useAction();
   const isOnline = useIsOnline();
   const isClassArchived = useClass(link.classId)?.isArchived;

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useInviteActions } from '../../hooks/useInvites';
+import { useInviteMutations } from '../../hooks/useInvites';
 import { useNewRecordId } from '../../hooks/useNewRecordId';
 import { vLoginInviteDraft } from '../../services/generated/valibot.gen';
 import { EmailField } from '../account/CredentialFields';
@@ -23,7 +23,7 @@ export function LoginInviteForm({
   onSent,
 }: LoginInviteFormProps) {
   const { t } = useTranslation();
-  const { createLoginInvite } = useInviteActions();
+  const { createLoginInvite } = useInviteMutations();
   const form = useForm({
     resolver: valibotResolver(vLoginInviteDraft),
     defaultValues: { id: useNewRecordId(), membershipId, email: '' },

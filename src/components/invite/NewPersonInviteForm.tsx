@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useInviteActions } from '../../hooks/useInvites';
+import { useInviteMutations } from '../../hooks/useInvites';
 import { useNewRecordId } from '../../hooks/useNewRecordId';
 import { vInviteDraft } from '../../services/generated/valibot.gen';
 import { EmailField } from '../account/CredentialFields';
@@ -26,7 +26,7 @@ const roleChoices = [
 
 export function NewPersonInviteForm({ onSent }: { onSent: () => void }) {
   const { t } = useTranslation();
-  const { createInvite } = useInviteActions();
+  const { createInvite } = useInviteMutations();
   const classOptions = useClassOptions(t('invite.editor.noClass'));
   const form = useForm({
     resolver: valibotResolver(vInviteForm),

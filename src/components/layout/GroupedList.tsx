@@ -6,6 +6,7 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { createThemedStyles } from '../../store/ThemeContext';
 import { EmptyState, type EmptyStateProps } from '../common/EmptyState';
 import { SectionHeader } from '../common/SectionHeader';
+import { renderFormScrollView } from './FormScrollView';
 import { useScrollContentStyle } from './Screen';
 
 export interface ListSection<Item> {
@@ -78,7 +79,7 @@ export function GroupedList<Item>({
       ListEmptyComponent={emptyState && <EmptyState {...emptyState} />}
       initialNumToRender={12}
       windowSize={7}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={renderFormScrollView}
       refreshControl={refreshControl}
       onEndReached={onEndReached}
       contentContainerStyle={contentStyle}

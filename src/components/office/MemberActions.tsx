@@ -25,6 +25,7 @@ export function MemberActions({ member }: { member: MemberDetails }) {
   const isOnline = useIsOnline();
   const mutations = useMemberMutations();
   const { runAction, isBusy } = useAction();
+  const name = member.displayName;
   const path = { memberId: member.id };
   const requests = {
     promote: () => mutations.changeRole({ path, body: { role: 'admin' } }),
@@ -32,22 +33,20 @@ export function MemberActions({ member }: { member: MemberDetails }) {
     detach: () => mutations.detachLogin({ path }),
     restore: () => mutations.restoreMember({ path }),
     remove: () => mutations.removeMember({ path }),
-    erase: () =>
-      mutations.eraseMember({ path }).then(() => navigation.goBack()),
+    erase: () => mutations.eraseMember({ path }),
   };
 
   function confirmAction(action: keyof typeof appearances) {
     runAction({
       confirmation: {
         ...appearances[action],
-        title: t(`member.actions.${action}.title`, {
-          name: member.displayName,
-        }),
+        title: t(`member.actions.${action}.title`, { name }),
         message: t(`member.actions.${action}.message`),
         confirmLabel: t(`member.actions.${action}.label`),
       },
       sendRequest: requests[action],
-      successMessage: t('common.done'),
+      onSuccess: () => action === 'erase' && navigation.goBack(),
+      successMessage: t(`member.actions.${action}.done`, { name }),
     });
   }
 

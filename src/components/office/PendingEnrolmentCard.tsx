@@ -68,7 +68,7 @@ export function PendingEnrolmentCard({
             }
           />
         )}
-        <DecisionButtons enrolment={enrolment} />
+        <DecisionButtons enrolment={enrolment} canApprove={!isClassArchived} />
         {enrolment.isNewLearner && !!loginEmail && (
           <TextButton
             label={t('member.existing.action')}
@@ -112,7 +112,13 @@ function ContactLine({
   );
 }
 
-function DecisionButtons({ enrolment }: { enrolment: PendingEnrolment }) {
+function DecisionButtons({
+  enrolment,
+  canApprove,
+}: {
+  enrolment: PendingEnrolment;
+  canApprove: boolean;
+}) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { approveEnrolment, declineEnrolment } = useEnrolmentMutations();
@@ -160,7 +166,7 @@ function DecisionButtons({ enrolment }: { enrolment: PendingEnrolment }) {
           isCompact
           label={t('member.requests.approve')}
           isBusy={approval.isBusy}
-          isDisabled={!isOnline}
+          isDisabled={!isOnline || !canApprove}
           onPress={approveRequest}
         />
       </Columns>

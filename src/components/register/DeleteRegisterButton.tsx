@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteRegister } from '../../hooks/useAbsences';
+import { useAbsenceMutations } from '../../hooks/useAbsences';
 import { useAction } from '../../hooks/useAction';
 import { useLocalRegisters } from '../../hooks/useSessions';
 import type { RegisterKey } from '../../services/register/registerKey';
@@ -18,7 +18,7 @@ export function DeleteRegisterButton({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDates();
-  const deleteRegister = useDeleteRegister();
+  const { deleteRegister } = useAbsenceMutations();
   const { runAction, isBusy } = useAction();
   const hasUnsentMarks = !!getLocalState(registerKey, useLocalRegisters());
   const { classId, date } = registerKey;

@@ -47,7 +47,7 @@ export function formatFileSize(t: TFunction, sizeBytes: number): string {
   return sizeBytes < BYTES_PER_MEGABYTE
     ? t('resource.kilobytes', { size: Math.ceil(sizeBytes / 1024) })
     : t('resource.megabytes', {
-        size: Math.ceil(sizeBytes / BYTES_PER_MEGABYTE),
+        size: Math.round(sizeBytes / BYTES_PER_MEGABYTE),
       });
 }
 

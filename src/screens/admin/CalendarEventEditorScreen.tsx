@@ -8,10 +8,7 @@ import { FormDateTimeField } from '../../components/form/FormDateTimeField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
 import { Columns } from '../../components/layout/Columns';
-import {
-  useCreateCalendarEvent,
-  useUpdateCalendarEvent,
-} from '../../hooks/useCalendar';
+import { useCalendarMutations } from '../../hooks/useCalendar';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useNewRecordId } from '../../hooks/useNewRecordId';
 import { describeErrorCode } from '../../i18n/errorMessages';
@@ -73,8 +70,7 @@ export function CalendarEventEditorScreen({
   const { timezone, today } = useDates();
   const showToast = useToast();
   const newId = useNewRecordId();
-  const createEvent = useCreateCalendarEvent();
-  const updateEvent = useUpdateCalendarEvent();
+  const { createCalendarEvent, updateCalendarEvent } = useCalendarMutations();
   const { event, date = today } = route.params;
   const form = useForm({
     resolver: valibotResolver(formSchema),
@@ -97,13 +93,13 @@ export function CalendarEventEditorScreen({
       endsAt: getInstant(values.toDate, values.endTime, timezone),
     };
     if (event) {
-      await updateEvent({ path: { eventId: event.id }, body });
+      await updateCalendarEvent({ path: { eventId: event.id }, body });
       navigation.goBack();
     } else {
-      await createEvent({ body: { ...body, id: newId } });
+      await createCalendarEvent({ body: { ...body, id: newId } });
       navigation.replace('CalendarEvent', { eventId: newId });
     }
-    showToast(t('common.saved'));
+    showToast(t(event ? 'common.saved' : 'calendar.event.created'));
   });
 
   return (

@@ -10,7 +10,7 @@ import { useClassOptions } from '../../components/classes/useClassOptions';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormSelectField } from '../../components/form/FormSelectField';
 import { FormTextField } from '../../components/form/FormTextField';
-import { useCreateCancellation } from '../../hooks/useCalendar';
+import { useCalendarMutations } from '../../hooks/useCalendar';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useNewRecordId } from '../../hooks/useNewRecordId';
 import type { Cancellation } from '../../services/generated';
@@ -30,7 +30,7 @@ export function CancellationEditorScreen({
   const { t } = useTranslation();
   const { today } = useDates();
   const classOptions = useClassOptions(t('calendar.cancellations.wholeSchool'));
-  const createCancellation = useCreateCancellation();
+  const { createCancellation } = useCalendarMutations();
   const [saved, setSaved] = useState<Cancellation>();
   const date = route.params?.date ?? today;
   const form = useForm({

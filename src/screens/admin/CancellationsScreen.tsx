@@ -10,8 +10,8 @@ import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { useAction } from '../../hooks/useAction';
 import {
+  useCalendarMutations,
   useCancellations,
-  useDeleteCancellation,
 } from '../../hooks/useCalendar';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { joinDetails } from '../../i18n/formatText';
@@ -77,7 +77,7 @@ function CancellationRow({
   const { t } = useTranslation();
   const dates = useDates();
   const isOnline = useIsOnline();
-  const deleteCancellation = useDeleteCancellation();
+  const { deleteCancellation } = useCalendarMutations();
   const { runAction, isBusy } = useAction();
   const title = className ?? t('calendar.cancellations.wholeSchool');
   const dateRange = dates.formatDateRange(fromDate, toDate);

@@ -2,9 +2,17 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../../dev/fakes/fakePlatform';
 import { createRefusal } from '../../../dev/fakes/FakeServer';
-import { launchSignedIn, pressButton } from '../../../dev/fakes/launchApp';
+import {
+  launchSignedIn,
+  openClass,
+  pressButton,
+} from '../../../dev/fakes/launchApp';
 import { users } from '../../../dev/fakes/seedData';
-import type { ClassCreation, OfficeSummary } from '../../services/generated';
+import type {
+  ClassCreation,
+  ClassSettings,
+  OfficeSummary,
+} from '../../services/generated';
 
 const CREATE_CLASS_ROUTE = 'POST /classes';
 
@@ -51,4 +59,40 @@ test('a duration typed in Arabic-Indic digits is sent as a number', async () => 
 
   const [request] = server.listRequests<ClassCreation>(CREATE_CLASS_ROUTE);
   expect(request?.body.settings.schedule.durationMin).toBe(45);
+});
+
+test('Save does not restore a planned schedule that was just deleted', async () => {
+  const platform = await createFakePlatform();
+  const schedules = ['2027-01-16', '2027-02-06'].map(validFrom => ({
+    validFrom,
+    weekdays: [6],
+    startTime: '10:00',
+    durationMin: 60,
+  }));
+  platform.server.setHandler<ClassSettings>('GET /classes/*/settings', () => ({
+    name: 'Hifz',
+    room: '',
+    teacherIds: [],
+    schedules: [...schedules],
+  }));
+  platform.server.setHandler(
+    'DELETE /classes/*/schedules/*',
+    () => void schedules.shift(),
+  );
+  await launchSignedIn(platform, users.admin);
+  await openClass();
+  await pressButton('More actions');
+  await pressButton(/^Edit class/);
+  fireEvent.changeText(screen.getByLabelText('Class name'), 'Seerah');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' })[0]!);
+  await pressButton('Delete');
+
+  await pressButton('Save');
+
+  expect(platform.server.listRequests('PUT /classes/*')[0]?.body).toMatchObject(
+    {
+      name: 'Seerah',
+      schedule: { validFrom: '2027-02-06' },
+    },
+  );
 });

@@ -29,7 +29,7 @@ function NewClassEditor() {
   return (
     <ClassForm
       mode="create"
-      initialValues={{ name: '', room: '', teacherIds: [], schedule }}
+      storedValues={{ name: '', room: '', teacherIds: [], schedule }}
       saveClass={settings => createClass({ body: { id, settings } })}
     />
   );
@@ -51,7 +51,7 @@ function ExistingClassEditor({ classId }: { classId: string }) {
   return (
     <ClassForm
       mode="edit"
-      initialValues={{ ...settings, schedule: { ...schedule, validFrom } }}
+      storedValues={{ ...settings, schedule: { ...schedule, validFrom } }}
       saveClass={body => updateClass({ path: { classId }, body })}
     >
       <PlannedSchedules classId={classId} schedules={schedules} />

@@ -49,7 +49,7 @@ export function EnrolmentEditorScreen({
   });
   const submission = useFormSubmission(form, async body => {
     await changeEnrolments({ body });
-    showToast(t('common.saved'));
+    showToast(t(`member.enrolment.${action}.done`));
     navigation.goBack();
   });
   const names = learners.map(({ displayName }) => displayName);
@@ -78,7 +78,11 @@ export function EnrolmentEditorScreen({
         <FormSelectField
           control={form.control}
           name="toClassId"
-          label={t('member.enrolment.newClass')}
+          label={t(
+            action === 'move'
+              ? 'member.enrolment.newClass'
+              : 'member.form.class',
+          )}
           hint={
             classOptions.length === 0
               ? t('member.enrolment.noClasses')

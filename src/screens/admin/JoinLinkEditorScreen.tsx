@@ -7,7 +7,7 @@ import { ChoiceRow } from '../../components/common/ChoiceRow';
 import { FormScreen } from '../../components/form/FormScreen';
 import { Section } from '../../components/layout/Section';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useJoinLinkActions } from '../../hooks/useInvites';
+import { useJoinLinkMutations } from '../../hooks/useInvites';
 import { useNewRecordId } from '../../hooks/useNewRecordId';
 import { useToast } from '../../store/ToastContext';
 import type { ScreenProps } from '../../types/navigation';
@@ -18,7 +18,7 @@ export function JoinLinkEditorScreen({
   const { t } = useTranslation();
   const showToast = useToast();
   const id = useNewRecordId();
-  const { createJoinLink } = useJoinLinkActions();
+  const { createJoinLink } = useJoinLinkMutations();
   const options = useClassOptions(t('invite.links.anyClass'));
   const form = useForm({ defaultValues: { classId: '' } });
   const selectedId = useWatch({ control: form.control, name: 'classId' });

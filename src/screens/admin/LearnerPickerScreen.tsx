@@ -47,7 +47,7 @@ export function LearnerPickerScreen({
   });
   const submission = useFormSubmission(form, async body => {
     await changeEnrolments({ body });
-    showToast(t('common.saved'));
+    showToast(t('member.enrolment.add.done'));
     navigation.goBack();
   });
   const { submit, isSubmitting, error } = submission;

@@ -6,7 +6,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
 import { TimezoneField } from '../../components/office/TimezoneField';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useUpdateMasjid } from '../../hooks/useOffice';
+import { useOfficeMutations } from '../../hooks/useOffice';
 import { vMasjidSettings } from '../../services/generated/valibot.gen';
 import { useMembership } from '../../store/AccountContext';
 import { useToast } from '../../store/ToastContext';
@@ -18,7 +18,7 @@ export function MasjidEditorScreen({
   const { t } = useTranslation();
   const showToast = useToast();
   const { masjidName, timezone } = useMembership();
-  const updateMasjid = useUpdateMasjid();
+  const { updateMasjid } = useOfficeMutations();
   const form = useForm({
     resolver: valibotResolver(vMasjidSettings),
     defaultValues: { name: masjidName, timezone },

@@ -14,6 +14,7 @@ import { MemberFacts } from '../../components/office/MemberFacts';
 import { MemberHero } from '../../components/office/MemberHero';
 import { useClasses } from '../../hooks/useClasses';
 import { useMember } from '../../hooks/useMembers';
+import { getAccessibleData } from '../../services/apiErrors';
 import type { MemberDetails } from '../../services/generated';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -28,7 +29,7 @@ export function MemberDetailScreen({
     <Screen
       title={t('member.details.title')}
       headerActions={
-        query.data && (
+        getAccessibleData(query) && (
           <IconButton
             icon="pencil-outline"
             label={t('common.edit')}

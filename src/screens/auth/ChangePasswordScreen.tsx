@@ -7,10 +7,9 @@ import {
   NewPasswordField,
   PasswordField,
 } from '../../components/account/CredentialFields';
-import { IntroCard } from '../../components/account/IntroCard';
-import { FormScreen } from '../../components/form/FormScreen';
+import { PasswordFormScreen } from '../../components/account/PasswordFormScreen';
 import { getNextKeyProps } from '../../components/form/FormTextField';
-import { useAccountActions } from '../../hooks/useAuthentication';
+import { useAccountMutations } from '../../hooks/useAuthentication';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { vPasswordChange } from '../../services/generated/valibot.gen';
 import { useAccount } from '../../store/AccountContext';
@@ -23,7 +22,7 @@ export function ChangePasswordScreen({
   const { t } = useTranslation();
   const showToast = useToast();
   const { email } = useAccount();
-  const { changePassword } = useAccountActions();
+  const { changePassword } = useAccountMutations();
   const form = useForm({
     resolver: valibotResolver(vPasswordChange),
     defaultValues: { password: '', newPassword: '' },
@@ -34,16 +33,7 @@ export function ChangePasswordScreen({
     navigation.goBack();
   });
   return (
-    <FormScreen
-      title={t('account.changePassword')}
-      submission={submission}
-      submitButton={{ label: t('common.save') }}
-    >
-      <IntroCard
-        icon="lock-reset"
-        title={email}
-        message={t('account.otherPhonesSignedOut')}
-      />
+    <PasswordFormScreen email={email} submission={submission}>
       <PasswordField
         control={form.control}
         name="password"
@@ -56,6 +46,6 @@ export function ChangePasswordScreen({
         onSubmitEditing={submission.submit}
       />
       <ForgotPasswordButton getEmail={() => email} />
-    </FormScreen>
+    </PasswordFormScreen>
   );
 }

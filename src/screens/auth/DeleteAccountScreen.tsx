@@ -12,7 +12,7 @@ import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { FormScreen } from '../../components/form/FormScreen';
 import { Section } from '../../components/layout/Section';
-import { useAccountActions } from '../../hooks/useAuthentication';
+import { useAccountMutations } from '../../hooks/useAuthentication';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useObservable } from '../../hooks/useObservable';
 import { vPasswordConfirmation } from '../../services/generated/valibot.gen';
@@ -24,7 +24,7 @@ export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const showToast = useToast();
   const { email, memberships } = useAccount();
-  const { deleteAccount } = useAccountActions();
+  const { deleteAccount } = useAccountMutations();
   const queuedRegisters = useObservable(useRegisterSync().queue.registers);
   const form = useForm({
     resolver: valibotResolver(vPasswordConfirmation),

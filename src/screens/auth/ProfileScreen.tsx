@@ -7,7 +7,7 @@ import { IconBox } from '../../components/common/IconBox';
 import { ListRow } from '../../components/common/ListRow';
 import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
-import { useAccountActions } from '../../hooks/useAuthentication';
+import { useAccountMutations } from '../../hooks/useAuthentication';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { vAccountChange } from '../../services/generated/valibot.gen';
 import { useAccount } from '../../store/AccountContext';
@@ -18,7 +18,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const { t } = useTranslation();
   const showToast = useToast();
   const { displayName, email, memberships } = useAccount();
-  const { updateAccount } = useAccountActions();
+  const { updateAccount } = useAccountMutations();
   const hasLearners = memberships.some(({ role }) => role === 'learner');
   const form = useForm({
     resolver: valibotResolver(vAccountChange),

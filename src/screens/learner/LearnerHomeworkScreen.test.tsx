@@ -7,13 +7,20 @@ import {
   type FakePlatform,
 } from '../../../dev/fakes/fakePlatform';
 import { createRefusal, stallRequest } from '../../../dev/fakes/FakeServer';
-import { addHomeworkHandlers, submission } from '../../../dev/fakes/homework';
 import {
+  addHomeworkHandlers,
+  homework,
+  submission,
+} from '../../../dev/fakes/homework';
+import {
+  advanceTime,
   launchSignedIn,
   pressButton,
   restartApp,
 } from '../../../dev/fakes/launchApp';
 import { users } from '../../../dev/fakes/seedData';
+import { ORPHAN_RETENTION_MS } from '../../services/database/orphanedDrafts';
+import { type Homework } from '../../services/generated';
 
 const SUBMIT_ROUTE = 'PUT /homework/*/submission';
 
@@ -116,4 +123,84 @@ test('a refused camera leads to the phone’s settings', async () => {
   await pressButton('Open Settings');
 
   expect(platform.links.openSettings).toHaveBeenCalled();
+});
+
+test('a photo is deleted only after a confirmation', async () => {
+  await pressButton('Remove photo 1');
+  expect(platform.photos.draftPhotos.size).toBe(1);
+
+  await pressButton('Delete');
+
+  expect(platform.photos.draftPhotos.size).toBe(0);
+});
+
+test('a photo that is still compressing at Back reaches the draft', async () => {
+  const photo = await platform.photos.compressPhoto('file:///second.jpg');
+  platform.photos.compressPhoto.mockReturnValue(
+    new Promise(resolve => setTimeout(() => resolve(photo), 5_000)),
+  );
+  await takePhoto();
+  await advanceTime(1_000);
+
+  await pressButton('Back');
+  await advanceTime(5_000);
+
+  await pressButton(/^Surah al-Mulk/);
+  expect(screen.getByLabelText('Photo 2 of 2')).toBeOnTheScreen();
+});
+
+test('unsent changes stay readable after the teacher returns the work', async () => {
+  platform.server.setHandler<Homework>('GET /homework/*', () => ({
+    ...homework,
+    submission: { ...submission, text: 'Earlier', status: 'returned' },
+  }));
+
+  await restartApp(platform);
+  await pressButton(/^Surah al-Mulk/);
+
+  expect(screen.getByText('Your unsent changes')).toBeOnTheScreen();
+  expect(screen.getByText('My answer')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Photo 1 of 1')).toBeOnTheScreen();
+});
+
+describe('when the homework is missing', () => {
+  async function restartAfter(durationMs: number) {
+    jest.setSystemTime(Date.now() + durationMs);
+    await restartApp(platform);
+  }
+
+  beforeEach(async () => {
+    platform.server.setHandler('GET /homework/*', () =>
+      createRefusal(404, 'not_found'),
+    );
+    await restartApp(platform);
+  });
+
+  test('its draft is deleted only after the retention period', async () => {
+    await restartAfter(ORPHAN_RETENTION_MS - 60_000);
+    expect(platform.photos.draftPhotos.size).toBe(1);
+
+    await restartAfter(60_000);
+
+    expect(platform.photos.draftPhotos.size).toBe(0);
+    expect(platform.database.selectRows('SELECT * FROM form_drafts')).toEqual(
+      [],
+    );
+  });
+
+  test('its draft is kept if the homework becomes visible again', async () => {
+    addHomeworkHandlers(platform.server);
+
+    await restartAfter(ORPHAN_RETENTION_MS);
+
+    expect(platform.photos.draftPhotos.size).toBe(1);
+  });
+
+  test('its draft is kept while the server does not answer', async () => {
+    platform.server.isReachable = false;
+
+    await restartAfter(ORPHAN_RETENTION_MS);
+
+    expect(platform.photos.draftPhotos.size).toBe(1);
+  });
 });

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
@@ -8,6 +8,7 @@ import { InstructionsCard } from '../../components/homework/InstructionsCard';
 import { ResultCard } from '../../components/homework/ResultCard';
 import { SubmissionCard } from '../../components/homework/SubmissionCard';
 import { SubmissionForm } from '../../components/homework/SubmissionForm';
+import { UnsentDraftCard } from '../../components/homework/UnsentDraftCard';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
@@ -28,12 +29,6 @@ export function LearnerHomeworkScreen({
   const isReturned = submission?.status === 'returned';
   const canChange = !!useClass(query.data?.classId) && !isReturned;
   const shownSubmission = isEditing && canChange ? undefined : submission;
-
-  useEffect(() => {
-    if (isReturned) {
-      draft.deleteDraft();
-    }
-  }, [isReturned, draft]);
 
   const changeButton = (
     <Button
@@ -58,6 +53,7 @@ export function LearnerHomeworkScreen({
             <ScreenBody actionBar={canChange && changeButton}>
               <ScrollBody onRefresh={query.refetch}>
                 {isReturned && <ResultCard submission={shownSubmission} />}
+                {isReturned && <UnsentDraftCard homeworkId={homeworkId} />}
                 <InstructionsCard homework={homework} />
                 <SubmissionCard submission={shownSubmission} />
                 {canChange && (

@@ -7,10 +7,7 @@ import { SkeletonBlock } from '../../components/common/Skeleton';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
-import {
-  useAbsenceReport,
-  useWithdrawAbsenceReport,
-} from '../../hooks/useAbsences';
+import { useAbsenceMutations, useAbsenceReport } from '../../hooks/useAbsences';
 import { useAction } from '../../hooks/useAction';
 import { useMembership } from '../../store/AccountContext';
 import type { ScreenProps } from '../../types/navigation';
@@ -51,7 +48,7 @@ export function AbsenceReportScreen({ route }: ScreenProps<'AbsenceReport'>) {
 function WithdrawButton({ reportId }: { reportId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const withdrawReport = useWithdrawAbsenceReport();
+  const { withdrawAbsenceReport } = useAbsenceMutations();
   const { runAction, isBusy } = useAction();
   const confirmWithdrawal = () =>
     runAction({
@@ -62,7 +59,7 @@ function WithdrawButton({ reportId }: { reportId: string }) {
         confirmLabel: t('absence.withdraw.action'),
         isDestructive: true,
       },
-      sendRequest: () => withdrawReport({ path: { reportId } }),
+      sendRequest: () => withdrawAbsenceReport({ path: { reportId } }),
       successMessage: t('absence.withdraw.done'),
       onSuccess: () => navigation.goBack(),
     });

@@ -8,15 +8,15 @@ import { Card, RowGroup } from '../../components/common/Card';
 import { IconBox } from '../../components/common/IconBox';
 import { ListRow } from '../../components/common/ListRow';
 import { SkeletonBlock } from '../../components/common/Skeleton';
-import { SubmitButton } from '../../components/form/SubmitButton';
+import { RecordActions } from '../../components/form/RecordActions';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen, ScreenBody } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { useAction } from '../../hooks/useAction';
 import {
   useCalendarEvent,
-  useDeleteCalendarEvent,
+  useCalendarMutations,
 } from '../../hooks/useCalendar';
+import { getAccessibleData } from '../../services/apiErrors';
 import type { CalendarEvent } from '../../services/generated';
 import { useMembership } from '../../store/AccountContext';
 import { useDates } from '../../store/DatesContext';
@@ -31,8 +31,13 @@ export function CalendarEventScreen({
   const dates = useDates();
   const { role, masjidName } = useMembership();
   const query = useCalendarEvent(route.params.eventId);
+  const editableEvent = role === 'admin' && getAccessibleData(query);
   return (
-    <Screen title={t('calendar.kinds.event')} subtitle={masjidName}>
+    <Screen
+      title={t('calendar.kinds.event')}
+      subtitle={masjidName}
+      headerActions={editableEvent && <EventActions event={editableEvent} />}
+    >
       <QueryContent query={query} skeleton={<SkeletonBlock height={220} />}>
         {event => (
           <ScreenBody
@@ -67,7 +72,6 @@ export function CalendarEventScreen({
                   leading={<IconBox icon="clock-outline" />}
                 />
               </RowGroup>
-              {role === 'admin' && <DeleteEventButton event={event} />}
             </ScrollBody>
           </ScreenBody>
         )}
@@ -76,31 +80,17 @@ export function CalendarEventScreen({
   );
 }
 
-function DeleteEventButton({ event }: { event: CalendarEvent }) {
+function EventActions({ event }: { event: CalendarEvent }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const deleteEvent = useDeleteCalendarEvent();
-  const { runAction, isBusy } = useAction();
-  const confirmDeletion = () =>
-    runAction({
-      confirmation: {
-        icon: 'trash-can-outline',
-        title: t('calendar.event.deleteTitle'),
-        message: t('calendar.event.deleteMessage', { title: event.title }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      },
-      sendRequest: () => deleteEvent({ path: { eventId: event.id } }),
-      successMessage: t('calendar.event.deleted'),
-      onSuccess: () => navigation.goBack(),
-    });
+  const { deleteCalendarEvent } = useCalendarMutations();
   return (
-    <SubmitButton
-      variant="dangerSecondary"
-      icon="trash-can-outline"
-      label={t('common.delete')}
-      isBusy={isBusy}
-      onPress={confirmDeletion}
+    <RecordActions
+      title={event.title}
+      editLabel={t('calendar.event.edit')}
+      deletionMessage={t('calendar.event.deletionMessage')}
+      onEdit={() => navigation.navigate('CalendarEventEditor', { event })}
+      deleteRecord={() => deleteCalendarEvent({ path: { eventId: event.id } })}
     />
   );
 }

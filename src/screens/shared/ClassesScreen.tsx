@@ -6,6 +6,7 @@ import { GroupedList } from '../../components/layout/GroupedList';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { useClasses } from '../../hooks/useClasses';
+import { useJoinEnrolments } from '../../hooks/useJoin';
 import { useMembership } from '../../store/AccountContext';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -13,6 +14,9 @@ export function ClassesScreen({ navigation }: ScreenProps<'Classes'>) {
   const { t } = useTranslation();
   const { role } = useMembership();
   const query = useClasses();
+  const hasPendingRequest = useJoinEnrolments().enrolments.some(
+    ({ status }) => status === 'pending',
+  );
   const actionsByRole = {
     admin: {
       icon: 'plus',
@@ -50,7 +54,11 @@ export function ClassesScreen({ navigation }: ScreenProps<'Classes'>) {
             emptyState={{
               icon: 'school-outline',
               title: t('classes.empty.title'),
-              message: t(`classes.empty.${role}`),
+              message: t(
+                hasPendingRequest
+                  ? 'join.requests.pending'
+                  : `classes.empty.${role}`,
+              ),
               action,
             }}
             onRefresh={query.refetch}

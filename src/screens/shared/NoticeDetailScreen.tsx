@@ -5,8 +5,8 @@ import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
 import { Card } from '../../components/common/Card';
 import { CardHeader } from '../../components/common/CardHeader';
-import { IconButton } from '../../components/common/IconButton';
 import { IconNote } from '../../components/common/IconNote';
+import { RecordActions } from '../../components/form/RecordActions';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
@@ -14,11 +14,9 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { AudiencePill } from '../../components/notice/AudiencePill';
 import { NoticeSkeleton } from '../../components/notice/NoticeList';
 import { spacing } from '../../constants/theme';
-import { useAction } from '../../hooks/useAction';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNotice, useNoticeMutations } from '../../hooks/useNotices';
 import { formatStaffName } from '../../i18n/formatText';
-import { isAccessError } from '../../services/apiErrors';
+import { getAccessibleData } from '../../services/apiErrors';
 import type { Notice } from '../../services/generated';
 import { useDates } from '../../store/DatesContext';
 import type { ScreenProps } from '../../types/navigation';
@@ -30,16 +28,20 @@ export function NoticeDetailScreen({
   const { t } = useTranslation();
   const { noticeId } = route.params;
   const query = useNotice(noticeId);
-  const editableNotice =
-    query.data?.canEdit && !isAccessError(query.error) && query.data;
+  const { deleteNotice } = useNoticeMutations();
+  const editableNotice = getAccessibleData(query)?.canEdit && query.data;
+  const openEditor = () => navigation.navigate('NoticeEditor', { noticeId });
   return (
     <Screen
       title={t('notice.detailTitle')}
       headerActions={
         editableNotice && (
-          <DeleteNoticeButton
-            notice={editableNotice}
-            onDeleted={() => navigation.goBack()}
+          <RecordActions
+            title={editableNotice.title}
+            editLabel={t('notice.edit')}
+            deletionMessage={t('notice.deletionMessage')}
+            onEdit={openEditor}
+            deleteRecord={() => deleteNotice({ path: { noticeId } })}
           />
         )
       }
@@ -49,7 +51,7 @@ export function NoticeDetailScreen({
             variant="secondary"
             icon="pencil-outline"
             label={t('notice.edit')}
-            onPress={() => navigation.navigate('NoticeEditor', { noticeId })}
+            onPress={openEditor}
           />
         )
       }
@@ -96,41 +98,6 @@ function NoticeContent({ notice }: { notice: Notice }) {
         />
       )}
     </>
-  );
-}
-
-function DeleteNoticeButton({
-  notice,
-  onDeleted,
-}: {
-  notice: Notice;
-  onDeleted: () => void;
-}) {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const { deleteNotice } = useNoticeMutations();
-  const { runAction, isBusy } = useAction();
-  return (
-    <IconButton
-      icon="trash-can-outline"
-      color="danger"
-      label={t('common.delete')}
-      isDisabled={isBusy || !isOnline}
-      onPress={() =>
-        runAction({
-          confirmation: {
-            icon: 'trash-can-outline',
-            title: t('notice.deletion.title'),
-            message: t('notice.deletion.message', { title: notice.title }),
-            confirmLabel: t('common.delete'),
-            isDestructive: true,
-          },
-          sendRequest: () => deleteNotice({ path: { noticeId: notice.id } }),
-          successMessage: t('notice.deletion.done'),
-          onSuccess: onDeleted,
-        })
-      }
-    />
   );
 }
 

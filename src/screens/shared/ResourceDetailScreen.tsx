@@ -11,8 +11,9 @@ import {
   VersionButtons,
 } from '../../components/resource/ResourceVersions';
 import { useClass } from '../../hooks/useClasses';
-import { useDeleteResource, useResource } from '../../hooks/useResources';
+import { useResource, useResourceMutations } from '../../hooks/useResources';
 import { joinDetails } from '../../i18n/formatText';
+import { getAccessibleData } from '../../services/apiErrors';
 import { useMembership } from '../../store/AccountContext';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -23,9 +24,9 @@ export function ResourceDetailScreen({
   const { t } = useTranslation();
   const { resourceId } = route.params;
   const query = useResource(resourceId);
-  const deleteResource = useDeleteResource();
+  const { deleteResource } = useResourceMutations();
   const isStaff = useMembership().role !== 'learner';
-  const resource = query.data?.resource;
+  const resource = getAccessibleData(query)?.resource;
   const schoolClass = useClass(resource?.classId);
 
   return (

@@ -17,7 +17,7 @@ import {
 import { Columns } from '../../components/layout/Columns';
 import { useClass } from '../../hooks/useClasses';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useCreateHomework, useUpdateHomework } from '../../hooks/useHomework';
+import { useHomeworkMutations } from '../../hooks/useHomework';
 import { useNewRecordId } from '../../hooks/useNewRecordId';
 import {
   vHomeworkUpdate,
@@ -51,8 +51,7 @@ export function HomeworkEditorScreen({
   const { today, timezone } = useDates();
   const showToast = useToast();
   const id = useNewRecordId();
-  const createHomework = useCreateHomework();
-  const updateHomework = useUpdateHomework();
+  const { createHomework, updateHomework } = useHomeworkMutations();
   const { homework, classId: fixedClassId = homework?.classId } = route.params;
   const fixedClass = useClass(fixedClassId);
   const classOptions = useClassOptions();

@@ -9,7 +9,7 @@ import { GroupedList } from '../../components/layout/GroupedList';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import {
-  useDeleteHomework,
+  useHomeworkMutations,
   useHomeworkWithEntries,
 } from '../../hooks/useHomework';
 import type { HomeworkEntry } from '../../services/generated';
@@ -28,7 +28,7 @@ export function HomeworkSubmissionsScreen({
   const { t } = useTranslation();
   const { homeworkId } = route.params;
   const query = useHomeworkWithEntries(homeworkId);
-  const deleteHomework = useDeleteHomework();
+  const { deleteHomework } = useHomeworkMutations();
   const homework = query.data?.homework;
   const firstUnmarkedEntry = query.data?.entries.find(
     ({ status }) => status === 'submitted',

@@ -5,6 +5,7 @@ import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { QueryContent } from '../../components/layout/QueryContent';
 import { MarkingQueue } from '../../components/quiz/marking/MarkingQueue';
 import { QuizScreen, QuizSkeleton } from '../../components/quiz/QuizScreen';
+import { useNestedFormGuard } from '../../hooks/useDiscardGuard';
 import { useQuiz, useQuizResults } from '../../hooks/useQuizzes';
 import { joinDetails } from '../../i18n/formatText';
 import type { ScreenProps } from '../../types/navigation';
@@ -17,6 +18,7 @@ export function QuizMarkingScreen({
   const { quizId } = route.params;
   const query = useQuiz(quizId);
   const resultsQuery = useQuizResults(quizId);
+  const guard = useNestedFormGuard();
   const queues = (query.data?.questions ?? []).flatMap((question, index) =>
     question.type === 'free'
       ? {
@@ -52,7 +54,7 @@ export function QuizMarkingScreen({
               ),
             }))}
             value={queue.question.id}
-            onChange={setSelectedId}
+            onChange={id => guard.leaveForm(() => setSelectedId(id))}
           />
         )
       }
@@ -70,6 +72,7 @@ export function QuizMarkingScreen({
                 quizId={quizId}
                 question={queue.question}
                 index={queue.index}
+                guard={guard}
                 finishButton={
                   nextQueue
                     ? {

@@ -20,7 +20,7 @@ import { useRegister } from '../../hooks/useRegister';
 import { useRegisterEditor } from '../../hooks/useRegisterEditor';
 import { useSession } from '../../hooks/useSessions';
 import { joinDetails } from '../../i18n/formatText';
-import { isAccessError } from '../../services/apiErrors';
+import { getAccessibleData } from '../../services/apiErrors';
 import {
   getRegisterId,
   type RegisterKey,
@@ -76,7 +76,7 @@ function RegisterPage({
   const session = useSession(registerKey);
   const query = useRegister(registerKey);
   const editor = useRegisterEditor(registerKey);
-  const view = isAccessError(query.error) ? undefined : query.data;
+  const view = getAccessibleData(query);
   const isFuture = date > dates.today;
 
   // Under large text the counts and the banner scroll with the rows, to leave room for them.

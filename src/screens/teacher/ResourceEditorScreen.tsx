@@ -20,13 +20,19 @@ import {
 import { useToast } from '../../store/ToastContext';
 import type { ScreenProps } from '../../types/navigation';
 
+const successMessageKeys = {
+  create: 'resource.editor.created',
+  details: 'common.saved',
+  version: 'resource.editor.versionAdded',
+} as const;
+
 export function ResourceEditorScreen({
   route: { params: edit },
   navigation,
 }: ScreenProps<'ResourceEditor'>) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { saveResource, uploadFraction } = useSaveResource(edit);
+  const { saveResource, uploadFraction, isUploading } = useSaveResource(edit);
   const { classId, kind, title, topic } =
     edit.mode === 'create' ? { ...edit, title: '', topic: '' } : edit.resource;
   const schoolClass = useClass(classId);
@@ -38,11 +44,8 @@ export function ResourceEditorScreen({
   });
   const submission = useFormSubmission(form, async values => {
     await saveResource(values);
-    showToast(t('common.saved'));
-    // The user may have left during a long upload.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    showToast(t(successMessageKeys[edit.mode]));
+    navigation.goBack();
   });
 
   return (
@@ -54,6 +57,7 @@ export function ResourceEditorScreen({
       }
       subtitle={title || schoolClass?.name}
       submission={submission}
+      isSendCancellable={isUploading}
       submitButton={{ icon: 'check', label: t('common.save') }}
     >
       {requiredKind === 'file' && (

@@ -11,7 +11,7 @@ import { QuizMenu } from '../../components/quiz/staff/QuizMenu';
 import { QuizOverview } from '../../components/quiz/staff/QuizOverview';
 import { QuizStatusCard } from '../../components/quiz/staff/QuizStatusCard';
 import { useQuiz, useQuizResults } from '../../hooks/useQuizzes';
-import { isAccessError } from '../../services/apiErrors';
+import { getAccessibleData } from '../../services/apiErrors';
 import type { Quiz } from '../../services/generated';
 import { hasOpened } from '../../services/quiz/quizStates';
 import type { ScreenProps } from '../../types/navigation';
@@ -27,7 +27,7 @@ export function StaffQuizScreen({ route }: ScreenProps<'QuizDetail'>) {
   const { t } = useTranslation();
   const query = useQuiz(route.params.quizId);
   const [tabName, setTabName] = useState<TabName>('overview');
-  const summary = isAccessError(query.error) ? undefined : query.data?.summary;
+  const summary = getAccessibleData(query)?.summary;
   return (
     <QuizScreen
       query={query}

@@ -11,15 +11,26 @@ test('a register queued under schema version 1 opens after every later migration
     INSERT INTO pending_marks VALUES (1, 'learner', 'Adam', 'absent', '2027-01-09T09:00:00Z');
   `);
 
-  migrateDatabase(platform.database, [
-    ...MIGRATIONS,
-    'ALTER TABLE pending_marks ADD COLUMN note TEXT',
-  ]);
+  migrateDatabase(platform.database);
 
   const { queue } = await startRegisterSync(platform);
   expect(queue.registers.get()).toMatchObject([
     { className: 'Seerah', marks: [{ displayName: 'Adam', status: 'absent' }] },
   ]);
+});
+
+test('a form draft stored under schema version 1 survives every later migration', async () => {
+  const { database } = await createFakePlatform();
+  migrateDatabase(database, MIGRATIONS.slice(0, 1));
+  database.runScript(
+    `INSERT INTO form_drafts VALUES ('user', 'membership', 'submission/id', '{"text":"Essay"}')`,
+  );
+
+  migrateDatabase(database);
+
+  expect(
+    database.selectRows('SELECT body, missing_since_ms FROM form_drafts'),
+  ).toEqual([{ body: '{"text":"Essay"}', missing_since_ms: null }]);
 });
 
 test('a migration that fails halfway is rolled back and can run again', async () => {

@@ -59,6 +59,7 @@ export const MIGRATIONS: readonly string[] = [
     PRIMARY KEY (user_id, membership_id, key)
   );
   `,
+  'ALTER TABLE form_drafts ADD COLUMN missing_since_ms INTEGER',
 ];
 
 /** Applies each pending migration in its own transaction. */

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
@@ -10,6 +11,7 @@ import { PressableScale } from '../../animations/PressableScale';
 import { AppText } from '../../common/AppText';
 import { getFontStyle } from '../../common/fontStyle';
 import { IconButton } from '../../common/IconButton';
+import { useFieldScrolling } from '../../common/useFieldScrolling';
 import { getNextKeyProps } from '../../form/FormTextField';
 import {
   getOptionRole,
@@ -46,6 +48,8 @@ export function OptionField({
     control: form.control,
     name: `questions.${index}.options.${optionIndex}.text`,
   });
+  const [isFocused, setIsFocused] = useState(false);
+  const { fieldRef } = useFieldScrolling(isFocused, error?.message);
   const tone = isCorrect ? 'success' : undefined;
   const boxStyle = useOptionBoxStyle(tone);
   const textAlign = useDirection() === 'rtl' ? 'right' : 'left';
@@ -55,7 +59,7 @@ export function OptionField({
 
   return (
     <>
-      <View style={[boxStyle, error && styles.invalid]}>
+      <View ref={fieldRef} style={[boxStyle, error && styles.invalid]}>
         <PressableScale
           role={getOptionRole(type)}
           label={t('quiz.editor.optionIsCorrect', { number })}
@@ -73,6 +77,8 @@ export function OptionField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           value={value}
           onChangeText={onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           {...getNextKeyProps(() =>
             form.setFocus(`questions.${index}.options.${optionIndex + 1}.text`),
           )}

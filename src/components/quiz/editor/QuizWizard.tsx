@@ -2,18 +2,19 @@ import { useTranslation } from 'react-i18next';
 
 import { useClass } from '../../../hooks/useClasses';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useQuizEditor } from '../../../hooks/useQuizEditor';
-import { useSaveQuiz } from '../../../hooks/useQuizzes';
+import { useQuizMutations } from '../../../hooks/useQuizzes';
 import type { Quiz } from '../../../services/generated';
 import { EDITOR_STEPS, type EditorStep } from '../../../services/quiz/quizForm';
 import { useToast } from '../../../store/ToastContext';
 import { ErrorBanner } from '../../common/ErrorBanner';
 import { IconButton } from '../../common/IconButton';
+import { StepButtons } from '../../common/StepButtons';
 import { StepIndicator } from '../../common/StepIndicator';
 import { OfflineNote } from '../../form/SubmitButton';
 import { Screen } from '../../layout/Screen';
-import { StepButtons } from '../StepButtons';
 import { DetailsStep } from './DetailsStep';
 import { QuestionsStep } from './QuestionsStep';
 import { ScheduleStep } from './ScheduleStep';
@@ -44,22 +45,31 @@ export function QuizWizard({
   const showToast = useToast();
   const isOnline = useIsOnline();
   const className = useClass(classId)?.name;
-  const saveQuiz = useSaveQuiz();
+  const { saveQuiz } = useQuizMutations();
+  const isScheduled = !!quiz?.summary.schedule;
   const editor = useQuizEditor(quiz, initialStep, async body => {
-    await saveQuiz.mutateAsync({ path: { classId, quizId }, body });
-    showToast(t(body.schedule ? 'common.saved' : 'quiz.editor.draftSaved'));
+    await saveQuiz({ path: { classId, quizId }, body });
+    showToast(
+      t(body.schedule ? 'quiz.editor.saved' : 'quiz.editor.draftSaved'),
+    );
     onSaved();
   });
   const { submit, isSubmitting, error } = editor.submission;
   useDiscardGuard(editor.submission);
-  const isScheduled = !!quiz?.summary.schedule;
+  useHardwareBack(
+    editor.stepIndex > EDITOR_STEPS.indexOf(initialStep),
+    editor.showPreviousStep,
+  );
   // An editor that opens on a later step is for that step alone.
   const isLastStep =
     editor.step === 'schedule' ||
     (editor.step === initialStep && editor.stepIndex > 0);
+  const scheduleKey = editor.opensImmediately
+    ? 'quiz.editor.openNow'
+    : 'quiz.editor.schedule';
   const forwardButton = isLastStep
     ? {
-        label: t(isScheduled ? 'common.save' : 'quiz.editor.schedule'),
+        label: t(isScheduled ? 'common.save' : scheduleKey),
         isDisabled: !isOnline,
         onPress: editor.saveScheduled,
       }

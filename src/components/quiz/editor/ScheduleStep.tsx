@@ -14,7 +14,7 @@ import { ScrollBody } from '../../layout/ScrollBody';
 import { describeSize } from '../describeQuiz';
 
 export function ScheduleStep({
-  editor: { form, hasAttempts, submission, saveDraft },
+  editor: { form, hasAttempts, submission, canSaveDraft, saveDraft },
 }: {
   editor: QuizEditor;
 }) {
@@ -45,7 +45,7 @@ export function ScheduleStep({
         {!hasAttempts && <InstantFields form={form} boundary="opening" />}
         <InstantFields form={form} boundary="closing" />
       </Card>
-      {!hasAttempts && (
+      {canSaveDraft && (
         <Button
           variant="secondary"
           icon="content-save-outline"

@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { type NestedFormGuard } from '../../../hooks/useDiscardGuard';
 import {
-  useMarkQuizAnswer,
+  useQuizMutations,
   useQuizTextAnswers,
   useRefreshQuizzes,
 } from '../../../hooks/useQuizzes';
@@ -26,6 +27,7 @@ interface MarkingQueueProps extends QuestionProps {
   quizId: string;
   /** The main action once the question has no unmarked answer. */
   finishButton: ButtonProps;
+  guard: NestedFormGuard;
 }
 
 /** One question's first unmarked answer, over all its answers. Pressing one of those marks it instead. */
@@ -34,10 +36,11 @@ export function MarkingQueue({
   question,
   index,
   finishButton,
+  guard,
 }: MarkingQueueProps) {
   const { t } = useTranslation();
   const query = useQuizTextAnswers(quizId, question.id);
-  const markAnswer = useMarkQuizAnswer();
+  const { markQuizAnswer } = useQuizMutations();
   const refreshQuizzes = useRefreshQuizzes();
   const [selectedId, setSelectedId] = useState<string>();
   const answers = query.data?.items ?? [];
@@ -52,7 +55,7 @@ export function MarkingQueue({
   });
 
   async function saveScore(attemptId: string, score: number) {
-    await markAnswer.mutateAsync({
+    await markQuizAnswer({
       path: { quizId, questionId: question.id, attemptId },
       body: { score },
     });
@@ -84,7 +87,10 @@ export function MarkingQueue({
         <AnswerRow
           answer={answer}
           points={question.points}
-          onPress={() => setSelectedId(answer.attemptId)}
+          onPress={() =>
+            answer !== current &&
+            guard.leaveForm(() => setSelectedId(answer.attemptId))
+          }
         />
       )}
       onRefresh={refreshQuizzes}
@@ -104,6 +110,7 @@ export function MarkingQueue({
             answer={current}
             points={question.points}
             saveScore={score => saveScore(current.attemptId, score)}
+            onDirtyChange={guard.setIsDirty}
           >
             {renderList}
           </ScoreForm>
@@ -145,6 +152,7 @@ function AnswerRow({
           ? { tone: 'warning', label: t('quiz.marking.unmarked') }
           : { label: t('quiz.scoreOutOf', { score, total: points }) }
       }
+      childrenLabel={text}
       onPress={onPress}
     >
       <AppText variant="caption" color="textMuted" numberOfLines={2}>

@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,6 +27,7 @@ interface ScoreFormProps {
   answer: QuizTextAnswer;
   points: number;
   saveScore: (score: number) => Promise<void>;
+  onDirtyChange: (isDirty: boolean) => void;
   /** Renders the scrolling content around the form's card. */
   children: (card: ReactNode) => ReactNode;
 }
@@ -35,6 +36,7 @@ export function ScoreForm({
   answer,
   points,
   saveScore,
+  onDirtyChange,
   children,
 }: ScoreFormProps) {
   const { t } = useTranslation();
@@ -50,9 +52,14 @@ export function ScoreForm({
     ),
     defaultValues: { score: String(answer.score ?? '') },
   });
-  const { submit, isSubmitting, error } = useFormSubmission(form, ({ score }) =>
-    saveScore(score),
+  const { submit, isSubmitting, isDirty, error } = useFormSubmission(
+    form,
+    ({ score }) => saveScore(score),
   );
+  useEffect(() => {
+    onDirtyChange(isDirty);
+    return () => onDirtyChange(false);
+  }, [isDirty, onDirtyChange]);
   const typedScore = parseWholeNumber(
     useWatch({ control: form.control, name: 'score' }),
   );
@@ -93,6 +100,7 @@ export function ScoreForm({
                 variant={score === typedScore ? 'primary' : 'secondary'}
                 onPress={() =>
                   form.setValue('score', String(score), {
+                    shouldDirty: true,
                     shouldValidate: true,
                   })
                 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '../../../hooks/useAction';
-import { useReleaseQuiz } from '../../../hooks/useQuizzes';
+import { useQuizMutations } from '../../../hooks/useQuizzes';
 import type { QuizSummary } from '../../../services/generated';
 import { hasOpened } from '../../../services/quiz/quizStates';
 import { Button } from '../../common/Button';
@@ -15,9 +15,13 @@ export function QuizActionBar({ quiz }: { quiz: QuizSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { runAction, isBusy } = useAction();
-  const releaseQuiz = useReleaseQuiz();
+  const { releaseQuiz } = useQuizMutations();
   const { id: quizId, classId } = quiz;
-  const { missingCount = 0, unmarkedCount = 0 } = quiz.progress ?? {};
+  const {
+    attemptCount = 0,
+    missingCount = 0,
+    unmarkedCount = 0,
+  } = quiz.progress ?? {};
 
   function confirmAndRelease() {
     const isOpen = quiz.status === 'open';
@@ -37,7 +41,7 @@ export function QuizActionBar({ quiz }: { quiz: QuizSummary }) {
         ),
       },
       sendRequest: () =>
-        releaseQuiz.mutateAsync({
+        releaseQuiz({
           path: { quizId },
           body: { closeIfOpen: isOpen },
         }),
@@ -45,7 +49,7 @@ export function QuizActionBar({ quiz }: { quiz: QuizSummary }) {
     });
   }
 
-  if (!hasOpened(quiz)) {
+  if (!hasOpened(quiz) || (quiz.status === 'open' && attemptCount === 0)) {
     return (
       <Button
         icon="pencil-outline"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '../../../hooks/useAction';
-import { useCloseQuiz, useDeleteQuiz } from '../../../hooks/useQuizzes';
+import { useQuizMutations } from '../../../hooks/useQuizzes';
 import type { Quiz } from '../../../services/generated';
 import type { EditorStep } from '../../../services/quiz/quizForm';
 import { ActionMenu } from '../../common/ActionMenu';
@@ -12,8 +12,7 @@ export function QuizMenu({ quiz: { summary, questions } }: { quiz: Quiz }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { runAction, isBusy } = useAction();
-  const closeQuiz = useCloseQuiz();
-  const deleteQuiz = useDeleteQuiz();
+  const { closeQuiz, deleteQuiz } = useQuizMutations();
   const { id: quizId, classId, status, title } = summary;
   const awaitsRelease = status === 'open' || status === 'closed';
   const canRescore = awaitsRelease && !!summary.progress?.attemptCount;
@@ -29,7 +28,7 @@ export function QuizMenu({ quiz: { summary, questions } }: { quiz: Quiz }) {
         message: t('quiz.menu.closeMessage'),
         confirmLabel: t('quiz.menu.close'),
       },
-      sendRequest: () => closeQuiz.mutateAsync({ path: { quizId } }),
+      sendRequest: () => closeQuiz({ path: { quizId } }),
       successMessage: t('quiz.menu.closed'),
     });
   }
@@ -43,7 +42,7 @@ export function QuizMenu({ quiz: { summary, questions } }: { quiz: Quiz }) {
         confirmLabel: t('common.delete'),
         isDestructive: true,
       },
-      sendRequest: () => deleteQuiz.mutateAsync({ path: { quizId } }),
+      sendRequest: () => deleteQuiz({ path: { quizId } }),
       successMessage: t('quiz.menu.deleted'),
       onSuccess: () => navigation.goBack(),
     });
