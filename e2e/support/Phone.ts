@@ -135,7 +135,9 @@ export class Phone {
 
   /** Matches a button's whole label, or the title at the start of a row's label. */
   getButton(label: string): Locator {
-    const escapedLabel = label.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&');
+    const escapedLabel = label
+      .replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')
+      .replace(/\s/g, '\\s');
     return this.page.getByRole('button', {
       name: new RegExp(`^${escapedLabel}(,|$)`),
     });

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { radius } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useLayout';
 import { createThemedStyles } from '../../store/ThemeContext';
 import { ListRow, type ListRowProps } from './ListRow';
 
@@ -9,12 +10,19 @@ export function SwitchRow(
   props: ListRowProps & { isChecked: boolean; onPress: () => void },
 ) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const track = (
     <View style={[styles.track, props.isChecked && styles.checkedTrack]}>
       <View style={styles.thumb} />
     </View>
   );
-  return <ListRow {...props} role="switch" trailing={track} />;
+  return isLargeText ? (
+    <ListRow {...props} role="switch">
+      {track}
+    </ListRow>
+  ) : (
+    <ListRow {...props} role="switch" trailing={track} />
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({
