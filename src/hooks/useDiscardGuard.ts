@@ -12,6 +12,8 @@ interface GuardedForm {
   isDirty: boolean;
   isSubmitting?: boolean;
   isSent?: boolean;
+  /** Set while the send can be cancelled. Leaving then cancels it, and does not wait. */
+  cancelSend?: () => void;
 }
 
 /** Returns a function that asks whether to discard the user's input, and if so calls `onDiscard`. */
@@ -36,16 +38,18 @@ export function useDiscardGuard({
   isDirty,
   isSubmitting = false,
   isSent = false,
+  cancelSend,
 }: GuardedForm): void {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const deferredAction = useRef<NavigationAction>(undefined);
 
   usePreventRemove(isDirty || isSubmitting, ({ data }) => {
-    if (isSubmitting) {
+    if (isSubmitting && !cancelSend) {
       deferredAction.current = data.action;
       return;
     }
+    cancelSend?.();
     confirmDiscard(() => navigation.dispatch(data.action));
   });
 

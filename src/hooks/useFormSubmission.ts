@@ -1,3 +1,4 @@
+import { isCancel } from 'axios';
 import { useRef, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
@@ -30,7 +31,7 @@ export function useFormSubmission<Input extends FieldValues, Output>(
     if (fieldError && field && form.getValues(field) !== undefined) {
       const message = describeErrorCode(fieldError.code, fieldError.limit);
       form.setError(field, { message }, { shouldFocus: true });
-    } else {
+    } else if (!isCancel(failure)) {
       setError(failure);
     }
   }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { type LocalFile } from '../platform/files';
 import {
@@ -21,7 +21,7 @@ export type ResourceEdit =
   | { mode: 'create'; classId: string; kind: ResourceKind }
   | { mode: 'details' | 'version'; resource: Resource };
 
-/** Unmounting cancels an upload that is in progress. */
+/** `cancelUpload` is set only while the file is being sent. */
 export function useSaveResource(edit: ResourceEdit) {
   const id = useNewRecordId();
   const uploadOnce = useUpload(uploadFile);
@@ -31,23 +31,20 @@ export function useSaveResource(edit: ResourceEdit) {
     createResourceVersionMutation(),
   ).mutateAsync;
   const [uploadFraction, setUploadFraction] = useState(0);
-  const [isUploading, setIsUploading] = useState(false);
-  const uploadController = useRef<AbortController>(undefined);
-  useEffect(() => () => uploadController.current?.abort(), []);
+  const [uploadController, setUploadController] = useState<AbortController>();
 
   async function uploadResourceFile(file: LocalFile): Promise<string> {
-    uploadController.current = new AbortController();
-    const { signal } = uploadController.current;
-    setIsUploading(true);
+    const controller = new AbortController();
+    setUploadController(controller);
     try {
       return await uploadOnce(
         JSON.stringify(file),
         file,
         setUploadFraction,
-        signal,
+        controller.signal,
       );
     } finally {
-      setIsUploading(false);
+      setUploadController(undefined);
     }
   }
 
@@ -72,5 +69,6 @@ export function useSaveResource(edit: ResourceEdit) {
     }
   }
 
-  return { saveResource, uploadFraction, isUploading };
+  const cancelUpload = uploadController && (() => uploadController.abort());
+  return { saveResource, uploadFraction, cancelUpload };
 }

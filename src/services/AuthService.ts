@@ -26,7 +26,9 @@ export interface SignedInState extends Authentication {
   membership: Membership | undefined;
 }
 
-export type AuthState = SignedInState | { status: 'signedOut' | 'expired' };
+type SignedOutStatus = 'signedOut' | 'expired';
+
+export type AuthState = SignedInState | { status: SignedOutStatus };
 
 /** Null when signed out. iOS keeps the keychain when the app is deleted, but not this. */
 const vSessionFlag = v.nullable(
@@ -137,10 +139,10 @@ export class AuthService {
   }
 
   /** Signs out at once, also offline. Queued registers stay on the phone. */
-  signOut(): Promise<void> {
+  signOut(status: SignedOutStatus = 'signedOut'): Promise<void> {
     // If the request fails, the server's token expires unused.
     signOut().catch(() => undefined);
-    return this.endSession('signedOut');
+    return this.endSession(status);
   }
 
   getSignedInState(): SignedInState | undefined {
@@ -165,19 +167,19 @@ export class AuthService {
       account.memberships.find(({ id }) => id === selection?.membershipId) ??
       account.memberships.find(({ role }) => role === selection?.role) ??
       account.memberships[0];
+    setApiCredentials({ token, membershipId: membership?.id });
     if (
       selection?.role === 'learner' &&
       membership &&
       membership.role !== 'learner'
     ) {
-      void this.endSession('expired');
+      void this.signOut('expired');
       return;
     }
-    setApiCredentials({ token, membershipId: membership?.id });
     this.state.set({ status: 'signedIn', token, account, membership });
   }
 
-  private async endSession(status: 'signedOut' | 'expired'): Promise<void> {
+  private async endSession(status: SignedOutStatus): Promise<void> {
     setApiCredentials({});
     this.state.set({ status });
     this.cache.clear();

@@ -97,10 +97,11 @@ test('a removed learner is replaced by another learner, not by staff', async () 
   expectOnScreen(sibling);
 });
 
-test('removing a staff login’s only learner asks for the password again', async () => {
+test('removing a staff login’s only learner ends the session', async () => {
   platform.server.users.push({ ...users.teacher, memberships: [teacher] });
 
   await restartApp(platform);
 
   expect(screen.getByText('Please sign in again')).toBeOnTheScreen();
+  expect(platform.server.listRequests('POST /auth/logout')).toHaveLength(1);
 });

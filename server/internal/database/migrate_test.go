@@ -2,7 +2,6 @@ package database_test
 
 import (
 	"testing"
-	"time"
 
 	"github.com/golang-migrate/migrate/v4"
 	"github.com/stretchr/testify/require"
@@ -34,7 +33,7 @@ func TestMigrations_ApplyAgainAfterRollingBack(t *testing.T) {
 func TestMigrations_TeacherInvitedAtVersion11KeepsTheInvitedClass(t *testing.T) {
 	db, migrator := openMigratedDatabase(t)
 	require.NoError(t, migrator.Migrate(11))
-	masjid := factory.CreateMasjid(db, "Masjid An-Nur", "Europe/Copenhagen", time.Now())
+	masjid := factory.CreateMasjid(db, "Masjid An-Nur", "Europe/Copenhagen", factory.ParseInstant("2027-01-09T09:30:00Z"))
 	masjid.CreateInvite(api.RoleTeacher, "Fatima Noor")
 	masjid.CreateInvite(api.RoleLearner, "Idris Noor")
 	masjid.Exec(`UPDATE invites SET class_id = $1`, masjid.CreateClass("Hifz", factory.DailySchedule))

@@ -133,6 +133,15 @@ func TestExportLearners_OmitsSomeoneWhoOnlyAskedForAnEnrolment(t *testing.T) {
 	require.Equal(t, [][]string{{"Søren Ærø", "Hifz", "", ""}}, f.fetchRecords("learners")[1:])
 }
 
+func TestExportLearners_KeepsAnExistingLearnerWhoAsksForAFirstEnrolment(t *testing.T) {
+	t.Parallel()
+	f := newExportFixture(t, testserver.New(t))
+
+	f.CreatePendingEnrolment(f.classID, f.CreateMembership(api.RoleLearner, "Nuh"), f.GetDate(1))
+
+	require.Contains(t, f.fetchRecords("learners"), []string{"Nuh", "", "", ""})
+}
+
 func TestExportEnrolments_CallsAnEndedEnrolmentLeft(t *testing.T) {
 	t.Parallel()
 	f := newExportFixture(t, testserver.New(t))

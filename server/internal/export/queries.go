@@ -19,8 +19,8 @@ const (
 		WHERE c.masjid_id = $1 AND k.date BETWEEN $3 AND $4
 		ORDER BY k.date, c.name, c.id, m.display_name, m.id`
 
-	// learnersSQL omits those who have only asked for an enrolment. With a join on users, the prepared
-	// plan scans every login.
+	// learnersSQL omits those whom a request created and who have no approved enrolment. With a join on
+	// users, the prepared plan scans every login.
 	learnersSQL = `
 		SELECT coalesce(nullif(m.display_name, ''), $2) AS name,
 			array_to_string(ARRAY(
@@ -34,7 +34,10 @@ const (
 			coalesce((SELECT u.email FROM users u WHERE u.id = m.user_id), '') AS login
 		FROM memberships m
 		WHERE m.masjid_id = $1 AND m.role = 'learner' AND m.status <> 'removed'
-			AND (SELECT bool_or(e.status = 'approved') FROM enrolments e WHERE e.learner_id = m.id) IS NOT false
+			AND (
+				SELECT bool_and(e.status <> 'approved') AND min(e.requested_at) <= m.created_at
+				FROM enrolments e WHERE e.learner_id = m.id
+			) IS NOT true
 		ORDER BY m.display_name, m.id`
 
 	enrolmentsSQL = `

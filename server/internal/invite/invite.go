@@ -98,7 +98,9 @@ func (h Handler) changeInvite(ctx context.Context, inviteID uuid.UUID, change fu
 }
 
 func (h Handler) publishInviteChange(ctx context.Context, masjidID uuid.UUID) {
-	h.PublishChange(ctx, live.Change{MasjidID: masjidID, Tag: "invite", Audience: live.AudienceAdmins})
+	for _, tag := range []string{"invite", "class"} { // An invite can change a class's teachers.
+		h.PublishChange(ctx, live.Change{MasjidID: masjidID, Tag: tag, Audience: live.AudienceAdmins})
+	}
 }
 
 // parseAdminPage returns the parameters of a page of one of the masjid's lists, or a 403.

@@ -12,23 +12,19 @@ import { SubmitButton } from './SubmitButton';
 interface FormScreenProps extends ScreenHeaderProps {
   submission: FormSubmission;
   submitButton: Omit<ButtonProps, 'onPress' | 'isBusy'>;
-  /** Leaving then asks to discard, and does not wait for the send. */
-  isSendCancellable?: boolean;
+  cancelSend?: () => void;
 }
 
 /** An editor with its sending, failed, offline and unsaved-input states. Navigate away inside the send. */
 export function FormScreen({
   submission,
   submitButton,
-  isSendCancellable,
+  cancelSend,
   children,
   ...headerProps
 }: PropsWithChildren<FormScreenProps>) {
   const { submit, isSubmitting, error } = submission;
-  useDiscardGuard({
-    ...submission,
-    isSubmitting: isSubmitting && !isSendCancellable,
-  });
+  useDiscardGuard({ ...submission, cancelSend });
   return (
     <Screen
       hasCloseButton

@@ -15,7 +15,7 @@ import type { StoredFile } from '../../services/generated';
 
 const UPLOAD_DURATION_MS = 60_000;
 
-test('discarding the form during an upload cancels it', async () => {
+test('closing the form during an upload cancels it', async () => {
   const platform = await createFakePlatform();
   const { server, files } = platform;
   const file = {
@@ -47,8 +47,8 @@ test('discarding the form during an upload cancels it', async () => {
   }
 
   await pressButton('Close');
-  await pressButton('Discard');
   await advanceTime(UPLOAD_DURATION_MS);
+  await pressButton('Discard');
 
   expect(screen.getByText('No resources yet')).toBeOnTheScreen();
   expect(server.listRequests('POST /classes/*/resources')).toEqual([]);

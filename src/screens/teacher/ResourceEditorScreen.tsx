@@ -32,7 +32,7 @@ export function ResourceEditorScreen({
 }: ScreenProps<'ResourceEditor'>) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { saveResource, uploadFraction, isUploading } = useSaveResource(edit);
+  const { saveResource, uploadFraction, cancelUpload } = useSaveResource(edit);
   const { classId, kind, title, topic } =
     edit.mode === 'create' ? { ...edit, title: '', topic: '' } : edit.resource;
   const schoolClass = useClass(classId);
@@ -57,7 +57,7 @@ export function ResourceEditorScreen({
       }
       subtitle={title || schoolClass?.name}
       submission={submission}
-      isSendCancellable={isUploading}
+      cancelSend={cancelUpload}
       submitButton={{ icon: 'check', label: t('common.save') }}
     >
       {requiredKind === 'file' && (
