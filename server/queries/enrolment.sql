@@ -21,7 +21,8 @@ SELECT
     coalesce(pending.id, gen_random_uuid()), m.masjid_id, sqlc.arg(class_id)::uuid, m.id, 'approved', sqlc.arg(now)::timestamptz,
     least(sqlc.arg(starts_on)::date, (SELECT min(merged.starts_on) FROM merged WHERE merged.learner_id = m.id))
 FROM memberships m
-LEFT JOIN enrolments pending ON pending.learner_id = m.id AND pending.class_id = sqlc.arg(class_id)::uuid AND pending.status = 'pending'
+LEFT JOIN enrolments pending ON pending.masjid_id = m.masjid_id AND pending.learner_id = m.id
+    AND pending.class_id = sqlc.arg(class_id)::uuid AND pending.status = 'pending'
 WHERE m.id = ANY(sqlc.arg(learner_ids)::uuid[])
 ON CONFLICT (id) DO UPDATE SET status = 'approved', starts_on = excluded.starts_on;
 

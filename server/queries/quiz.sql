@@ -37,6 +37,7 @@ ORDER BY created_at DESC, id DESC
 LIMIT @row_limit;
 
 -- name: ListCurrentQuizIDs :many
+-- With EXISTS in place of the scalar subquery, the prepared plan hashes every masjid's attempts.
 SELECT z.id FROM quizzes z
 WHERE (
     z.class_id = ANY(sqlc.arg(class_ids)::uuid[])
@@ -44,7 +45,7 @@ WHERE (
 ) AND (
     z.closes_at > sqlc.arg(now)::timestamptz
     OR z.released_at > sqlc.arg(released_after)::timestamptz
-    OR (z.released_at IS NULL AND EXISTS (SELECT 1 FROM attempts t WHERE t.quiz_id = z.id))
+    OR (z.released_at IS NULL AND (SELECT true FROM attempts t WHERE t.quiz_id = z.id LIMIT 1))
 );
 
 -- name: ListQuizSummaries :many
