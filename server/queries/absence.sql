@@ -2,21 +2,22 @@
 SELECT id FROM classes WHERE id = ANY(sqlc.arg(class_ids)::uuid[]) AND archived_on IS NULL;
 
 -- name: ListAbsenceOverviewEntries :many
--- recent_statuses is newest first.
+-- recent_statuses is newest first. IS TRUE keeps a condition out of the index scan: with no statistics,
+-- the plan would read every class's marks once for each learner.
 SELECT
     learner.id, learner.display_name, learner.guardian_contact, enrolled.class_names,
     counts.present_count, counts.absent_count, counts.late_count, counts.excused_count,
     ARRAY(
         SELECT m.status FROM effective_marks m
-        WHERE m.learner_id = learner.id AND m.class_id = ANY(sqlc.arg(class_ids)::uuid[])
+        WHERE m.learner_id = learner.id AND (m.class_id = ANY(sqlc.arg(class_ids)::uuid[])) IS TRUE
         ORDER BY m.date DESC, m.class_id
         LIMIT 8
     )::text[] AS recent_statuses,
     (
         SELECT count(*) FROM marks m
-        WHERE m.learner_id = learner.id AND m.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND m.date > (
+        WHERE m.learner_id = learner.id AND (m.class_id = ANY(sqlc.arg(class_ids)::uuid[])) IS TRUE AND m.date > (
             SELECT coalesce(max(other.date), '-infinity') FROM effective_marks other
-            WHERE other.learner_id = learner.id AND other.class_id = ANY(sqlc.arg(class_ids)::uuid[])
+            WHERE other.learner_id = learner.id AND (other.class_id = ANY(sqlc.arg(class_ids)::uuid[])) IS TRUE
                 AND other.status <> 'absent'
         )
     )::int AS consecutive_absence_count
@@ -35,7 +36,7 @@ CROSS JOIN LATERAL (
         count(*) FILTER (WHERE m.status = 'late')::int AS late_count,
         count(*) FILTER (WHERE m.status = 'excused')::int AS excused_count
     FROM effective_marks m
-    WHERE m.learner_id = learner.id AND m.class_id = ANY(sqlc.arg(class_ids)::uuid[]) AND m.date >= sqlc.arg(from_date)::date
+    WHERE m.learner_id = learner.id AND (m.class_id = ANY(sqlc.arg(class_ids)::uuid[])) IS TRUE AND m.date >= sqlc.arg(from_date)::date
 ) counts
 ORDER BY counts.absent_count DESC, learner.display_name, learner.id;
 
