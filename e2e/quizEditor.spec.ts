@@ -20,8 +20,12 @@ test.beforeEach(async ({ phone, school }) => {
   await tapOption(phone, 'Option 3 is correct');
 });
 
-async function scheduleQuiz(phone: Phone, { teacher, classId }: School) {
-  await phone.tapButton('Open quiz now');
+async function scheduleQuiz(
+  phone: Phone,
+  { teacher, classId }: School,
+  buttonLabel = 'Open quiz now',
+) {
+  await phone.tapButton(buttonLabel);
   await expect(phone.getButton('More actions')).toBeVisible();
   const { data } = await listClassQuizzes({
     ...actAs(teacher),
@@ -89,5 +93,7 @@ test('a schedule that closes before it opens must be corrected', async ({
   await phone.tapButton('Closing day');
   await phone.pickDateTime(addDays(getToday(), 12));
 
-  expect((await scheduleQuiz(phone, school)).summary.status).toBe('scheduled');
+  expect(
+    (await scheduleQuiz(phone, school, 'Schedule quiz')).summary.status,
+  ).toBe('scheduled');
 });
